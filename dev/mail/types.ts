@@ -1,0 +1,8 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The sign-in code in the subject, if there is one. */
+  code: string | null;
+  receivedAt: string;
+}
