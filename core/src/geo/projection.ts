@@ -1,0 +1,85 @@
+import type { Coordinates } from '../attendance/types';
+
+/** On the sphere that distances are measured on. */
+const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
+const MIN_SPAN_M = 40;
+const MAX_SCALE_BAR_PX = 100;
+
+export interface Offset {
+  eastM: number;
+  northM: number;
+}
+
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+/** A place that a map must show, with the circle around it if it has one. */
+export type MapFeature = Coordinates & { radiusM?: number };
+
+export interface MapFrame {
+  toPixel(point: Coordinates): Pixel;
+  pixelsPerM: number;
+  /** A round distance and its length on screen, for a scale bar or the step of a grid. */
+  scale: { metres: number; pixels: number; label: string };
+}
+
+const wrapDegrees = (degrees: number): number => degrees - 360 * Math.round(degrees / 360);
+const metresPerDegreeEast = (lat: number): number => METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+
+/** Treats the ground as flat around `origin`, which is true enough across a town. */
+function offsetFrom(origin: Coordinates, point: Coordinates): Offset {
+  return {
+    eastM: wrapDegrees(point.lng - origin.lng) * metresPerDegreeEast(origin.lat),
+    northM: (point.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+export function moveBy(origin: Coordinates, { eastM = 0, northM = 0 }: Partial<Offset>): Coordinates {
+  return {
+    lat: origin.lat + northM / METRES_PER_DEGREE,
+    lng: wrapDegrees(origin.lng + eastM / metresPerDegreeEast(origin.lat)),
+  };
+}
+
+function scaleFor(pixelsPerM: number): MapFrame['scale'] {
+  const longestM = MAX_SCALE_BAR_PX / pixelsPerM;
+  const magnitude = 10 ** Math.floor(Math.log10(longestM));
+  const metres = magnitude * ([5, 2].find((step) => step * magnitude <= longestM) ?? 1);
+  return {
+    metres,
+    pixels: metres * pixelsPerM,
+    label: metres < 1000 ? `${metres} m` : `${metres / 1000} km`,
+  };
+}
+
+/** Fits every feature into a view, north up and at one scale in both directions. */
+export function frameMap(
+  features: readonly [MapFeature, ...MapFeature[]],
+  view: { width: number; height: number; padding: number },
+): MapFrame {
+  const [origin] = features;
+  let [west, east, south, north] = [0, 0, 0, 0];
+  for (const { radiusM = 0, ...point } of features) {
+    const { eastM, northM } = offsetFrom(origin, point);
+    west = Math.min(west, eastM - radiusM);
+    east = Math.max(east, eastM + radiusM);
+    south = Math.min(south, northM - radiusM);
+    north = Math.max(north, northM + radiusM);
+  }
+  const fit = (pixels: number, spanM: number): number =>
+    Math.max(pixels - 2 * view.padding, 1) / Math.max(spanM, MIN_SPAN_M);
+  const pixelsPerM = Math.min(fit(view.width, east - west), fit(view.height, north - south));
+  return {
+    pixelsPerM,
+    scale: scaleFor(pixelsPerM),
+    toPixel(point) {
+      const { eastM, northM } = offsetFrom(origin, point);
+      return {
+        x: view.width / 2 + (eastM - (west + east) / 2) * pixelsPerM,
+        y: view.height / 2 - (northM - (south + north) / 2) * pixelsPerM,
+      };
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import { TextInput } from 'react-native';
+import type { DeviceViews } from '../../../app/device';
+import type { FakePhone } from '../../stand-ins/phone';
+import { GridMap } from './GridMap';
+import { PdfPages } from './PdfPages';
+import { PickerDialog } from './PickerDialog';
+
+export function browserViews(phone: FakePhone): DeviceViews {
+  return {
+    Map: GridMap,
+    Pdf: PdfPages,
+    Picker: PickerDialog,
+    // The bottom sheet's own input throws on blur in a browser.
+    SheetInput: TextInput,
+    useTextScale: () => useSyncExternalStore(phone.subscribe, () => phone.state().textScale),
+  };
+}

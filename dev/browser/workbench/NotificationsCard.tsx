@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { fetchNextShift } from '../next-shift';
+import { Card, Pill, type PanelProps } from './controls';
+
+export function NotificationsCard({ phone, state }: PanelProps): ReactElement {
+  const [lacksShift, setLacksShift] = useState(false);
+  const shade = phone.notifications();
+
+  async function push(type: 'shift_new' | 'shift_changed'): Promise<void> {
+    const shift = await fetchNextShift(phone);
+    setLacksShift(!shift);
+    if (!shift) return;
+    const facts = { count: 1, siteName: shift.site.name, start: shift.start, end: shift.end };
+    if (type === 'shift_new') phone.push({ type, refId: shift.id, details: facts });
+    else phone.push({ type, refId: shift.id, details: { ...facts, changes: ['instructions'] } });
+  }
+
+  return (
+    <Card title="Notifications">
+      {shade.map(({ id, title, body, pinned }) => (
+        <button key={id} type="button" className="wb-item" onClick={() => phone.tapNotification(id)}>
+          <span>
+            <strong>{title}</strong>
+            <small>{body}</small>
+          </span>
+          <em>{pinned ? 'Pinned' : 'Open'}</em>
+        </button>
+      ))}
+      <p>
+        {shade.length === 0 && 'None showing. '}Reminders to come: {state.reminders.length}.
+      </p>
+      <div className="wb-pills">
+        <Pill label="Push a new shift" onPress={() => push('shift_new')} />
+        <Pill label="Push a change" onPress={() => push('shift_changed')} />
+      </div>
+      {lacksShift && <p role="alert">Sign in first, as someone with a shift to come.</p>}
+    </Card>
+  );
+}
+
+export function HandOffCard({ state }: Pick<PanelProps, 'state'>): ReactElement | null {
+  const latest = Object.entries({
+    Maps: state.navigatedTo.at(-1)?.name,
+    'Share sheet': state.shared.at(-1)?.fileName,
+    Settings: state.opened.at(-1)?.replace('_', ' '),
+    'Crash report': state.crashes.at(-1),
+  }).filter(([, what]) => what);
+  if (latest.length === 0) return null;
+  return (
+    <Card title="Last handed to other apps">
+      {latest.map(([app, what]) => (
+        <p key={app}>
+          <strong>{app}:</strong> {what}
+        </p>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+@config "./tailwind.config.ts";
+
+@tailwind base;
+@tailwind components;
+@tailwind utilities;

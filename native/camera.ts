@@ -1,0 +1,31 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import type { Camera, Picture } from '../app/device';
+import { permissionOf } from './permission';
+
+function pictureOf({ assets }: ImagePicker.ImagePickerResult): Picture | null {
+  const asset = assets?.[0];
+  return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
+}
+
+export const camera: Camera = {
+  permission: async () => permissionOf(await ImagePicker.getCameraPermissionsAsync()),
+  async ask() {
+    await ImagePicker.requestCameraPermissionsAsync();
+  },
+  // Full quality, so that the picture is compressed only once.
+  capture: async () => pictureOf(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], quality: 1 })),
+  async pendingCapture() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? pictureOf(result) : null;
+  },
+  async toJpeg(picture, { resize, quality }) {
+    const context = ImageManipulator.manipulate(picture.uri);
+    if (resize) context.resize(resize);
+    // A decoded photo takes tens of megabytes, which a cheap phone cannot leave to the garbage collector.
+    const image = await context.renderAsync().finally(() => context.release());
+    const saving = image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    const { uri, width, height } = await saving.finally(() => image.release());
+    return { uri, width, height };
+  },
+};
