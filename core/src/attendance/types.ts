@@ -5,6 +5,15 @@ export interface Coordinates {
   lng: number;
 }
 
+export interface Geofence extends Coordinates {
+  radiusM: number;
+}
+
+export interface ShiftTimes {
+  start: Instant;
+  end: Instant;
+}
+
 /** A position as the phone reports it. `atMs` is the fix's own time, on the phone's clock. */
 export interface Fix extends Coordinates {
   accuracyM: number | null;
@@ -42,6 +51,9 @@ export interface LedgerEvent {
   cutoffAt: Instant | null;
 }
 
+/** Why an event arrived as a claim. `shift_cancelled` also covers a shift that was taken from the worker. */
+export type ClaimCause = 'outside_window' | 'shift_cancelled' | 'competes_with_correction';
+
 export interface ClockEvent extends LedgerEvent {
   userId: string;
   /** The server's clock on arrival. */
@@ -57,6 +69,16 @@ export interface ClockEvent extends LedgerEvent {
   flags: Flag[];
   /** Set when a correction added the event in place of a tap. */
   correctionId: string | null;
+  /** Stays set after the claim is decided. */
+  claimCause: ClaimCause | null;
+  /** With `clock_changed`: the time of the tap by the offset that the phone knew then. */
+  offeredAt: Instant | null;
+}
+
+/** An event that a correction adds, or that a worker asks for. */
+export interface EventDraft {
+  type: ClockEventType;
+  effectiveAt: Instant;
 }
 
 export interface RoutePoint extends Coordinates {
@@ -65,4 +87,18 @@ export interface RoutePoint extends Coordinates {
   userId: string;
   at: Instant;
   accuracyM: number | null;
+}
+
+export interface RoutePointInput extends Coordinates {
+  id: string;
+  /** On the phone's clock. */
+  at: Instant;
+  accuracyM?: number | null;
+}
+
+/** The reply of `POST /route-points`. */
+export interface RouteReceipt {
+  id: string;
+  stored: number;
+  discarded: number;
 }
