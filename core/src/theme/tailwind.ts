@@ -1,4 +1,5 @@
 import { cssName, paletteFor } from './palette';
+import { CARD_SHADOW } from './tokens';
 
 const tokenNames = Object.keys(paletteFor('light')).map(cssName);
 
@@ -9,8 +10,10 @@ export const tailwindTheme = {
     current: 'currentColor',
     ...Object.fromEntries(tokenNames.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])),
   },
+  // Or `shadow-card` would also mean a shadow in the colour `card`.
+  boxShadowColor: {},
   extend: {
     borderRadius: { field: '8px', card: '12px', sheet: '16px' },
-    boxShadow: { card: '0px 2px 3px rgba(0, 0, 0, 0.1)' },
+    boxShadow: { card: CARD_SHADOW },
   },
 };

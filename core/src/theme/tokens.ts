@@ -5,6 +5,8 @@ export type Scheme = 'light' | 'dark';
 export const TONES = ['good', 'warn', 'bad', 'info', 'idle'] as const;
 export type Tone = (typeof TONES)[number];
 
+export const CARD_SHADOW = '0px 2px 3px rgba(0, 0, 0, 0.1)';
+
 const IN_BOTH_SCHEMES = {
   good: '#047857',
   warn: '#B45309',

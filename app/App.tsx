@@ -1,0 +1,52 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/CrashBoundary';
+import { ToastHost } from './components/Toast';
+import type { DeviceViews } from './device';
+import { SignedInNavigator } from './navigation/SignedInNavigator';
+import type { Runtime } from './runtime';
+import { useAuth, useRuntime } from './store/hooks';
+import { RuntimeProvider } from './store/RuntimeProvider';
+import { useTheme } from './theme/theme';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+function Screens(): ReactElement {
+  const { device } = useRuntime();
+  const { dark } = useTheme();
+  const { status } = useAuth();
+  const started = status !== 'loading';
+
+  useEffect(() => {
+    if (started) device.system.hideSplash();
+  }, [device, started]);
+
+  return (
+    <View role="main" className="flex-1 overflow-hidden bg-page">
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <CrashBoundary onCrash={(error) => device.reportCrash(error)}>
+        {status === 'signed_in' && <SignedInNavigator />}
+      </CrashBoundary>
+      <ToastHost />
+    </View>
+  );
+}
+
+export function App({ runtime, views }: { runtime: Runtime; views: DeviceViews }): ReactElement {
+  return (
+    <RuntimeProvider runtime={runtime}>
+      <I18nextProvider i18n={runtime.i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider views={views}>
+              <Screens />
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </RuntimeProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import { LIMITS } from '@shiftlark/core/limits';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+const DIGITS = LIMITS.signInCodeDigits;
+
+interface CodeFieldProps {
+  label: string;
+  value: string;
+  error?: string;
+  onChange: (code: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+/** One input laid over six boxes, so that paste and autofill work. */
+export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const restingBorder = error ? 'border-bad-ink bg-card' : 'border-outline bg-card';
+  return (
+    <View className="gap-1.5">
+      <Text aria-hidden variant="caption" weight="semibold" color="label">
+        {label}
+      </Text>
+      <View>
+        <View aria-hidden className="flex-row gap-2">
+          {Array.from({ length: DIGITS }, (_, place) => (
+            <View
+              key={place}
+              className={`min-h-16 flex-1 items-center justify-center rounded-field border-2 ${
+                focused && place === value.length ? 'border-brand-text bg-brand-tint' : restingBorder
+              }`}
+            >
+              <Text variant="total" tabular>
+                {value[place]}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, DIGITS))}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          autoFocus
+          caretHidden
+          autoComplete="one-time-code"
+          inputMode="numeric"
+          // iOS sends no touches to a view that is wholly transparent.
+          className="absolute inset-0 text-transparent opacity-[0.02]"
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  text?: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
+      <Icon name={icon} size={48} color="outline" />
+      <Text variant="title" className="text-center">
+        {title}
+      </Text>
+      {text !== undefined && (
+        <Text variant="caption" color="secondary" className="text-center">
+          {text}
+        </Text>
+      )}
+      {action && (
+        <View className="min-w-48 max-w-full pt-3">
+          <Button variant="secondary" {...action} />
+        </View>
+      )}
+    </View>
+  );
+}

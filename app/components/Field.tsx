@@ -1,0 +1,96 @@
+import { use, useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { countCharacters } from '@shiftlark/core/fields';
+import { useTheme } from '../theme/theme';
+import { typeStyle } from '../theme/type';
+import { FieldError } from './FieldError';
+import { InSheetContext } from './Sheet';
+import { Text } from './Text';
+
+interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  /** Leaves the label to screen readers, where the place says what the field is for. */
+  hideLabel?: boolean;
+  error?: string;
+  /** Shows a counter. Typing past it is allowed, so that pasted text is never cut. */
+  limit?: number;
+  /** The height of a multiline field before it grows. */
+  lines?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  error,
+  limit,
+  lines = 3,
+  ref,
+  ...input
+}: FieldProps): ReactElement {
+  const { colors, dark, textScale, views } = useTheme();
+  const inSheet = use(InSheetContext);
+  const [focused, setFocused] = useState(false);
+  const { fontSize, lineHeight } = typeStyle('body', textScale);
+  const count = countCharacters(input.value.trim());
+
+  const props: TextInputProps = {
+    ...input,
+    'aria-label': label,
+    allowFontScaling: false,
+    keyboardAppearance: dark ? 'dark' : 'light',
+    placeholderTextColor: colors.secondary,
+    textAlignVertical: input.multiline ? 'top' : 'center',
+    onFocus(event) {
+      setFocused(true);
+      input.onFocus?.(event);
+    },
+    onBlur(event) {
+      setFocused(false);
+      input.onBlur?.(event);
+    },
+    // The sheet's input is not one that NativeWind knows, so it takes no classes.
+    style: {
+      minHeight: 34 + lineHeight * (input.multiline ? lines : 1),
+      maxHeight: 34 + lineHeight * (lines + 3),
+      paddingHorizontal: 14,
+      paddingVertical: 14,
+      borderWidth: 2,
+      borderRadius: 8,
+      borderColor: error ? colors.badInk : colors[focused ? 'brandText' : 'outline'],
+      outlineColor: error ? colors.badInk : colors.brandText,
+      outlineStyle: 'solid',
+      outlineWidth: focused ? 1 : 0,
+      backgroundColor: inSheet ? colors.field : colors.card,
+      color: colors.text,
+      fontSize,
+    },
+  };
+
+  return (
+    <View className="gap-1.5">
+      {!hideLabel && (
+        <Text aria-hidden variant="caption" weight="semibold" color="label">
+          {label}
+        </Text>
+      )}
+      {inSheet ? <views.SheetInput {...props} /> : <TextInput ref={ref} {...props} />}
+      {(error !== undefined || limit !== undefined) && (
+        <View className="flex-row flex-wrap gap-x-3">
+          <FieldError message={error} />
+          {limit !== undefined && (
+            <Text
+              variant="caption"
+              color={count > limit ? 'badInk' : 'secondary'}
+              className="ml-auto"
+              tabular
+            >
+              {`${count}/${limit}`}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

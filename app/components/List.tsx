@@ -1,0 +1,23 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { usePullToRefresh } from '../hooks/pull-to-refresh';
+
+const GUTTERS = { padding: 16 };
+
+function Gap(): ReactElement {
+  return <View className="h-2" />;
+}
+
+/** A long list of cards with the page's gutters and pull to refresh, for a `Screen` that does not scroll. */
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+  return (
+    <FlashList
+      contentContainerStyle={GUTTERS}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh()}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormats } from '../hooks/formats';
+import { useConnection } from '../store/hooks';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { online, syncedAtMs } = useConnection();
+  const formats = useFormats();
+  if (online) return null;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-warn-tint px-2 py-1.5"
+    >
+      <Icon name="cloud-offline" size={18} color="warnInk" />
+      <Text variant="caption" weight="bold" color="warnInk">
+        {t('status.offline')}
+      </Text>
+      {syncedAtMs !== null && (
+        <Text variant="caption" color="warnInk">
+          {t('common.updatedAt', { when: formats.when(syncedAtMs) })}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePullToRefresh } from '../hooks/pull-to-refresh';
+import type { Action } from './Button';
+import { Header, TitleBar } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+import { PageBody, useInTabs, type PageBodyProps } from './PageBody';
+
+interface ScreenProps extends PageBodyProps {
+  title: string;
+  /** The header's one round button. */
+  action?: Required<Action>;
+  /** In place of the title bar. */
+  header?: ReactNode;
+  refreshable?: boolean;
+}
+
+/** The frame of every screen behind the sign-in. */
+export function Screen({ title, action, header, refreshable, ...body }: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const onBack = useInTabs() ? undefined : (): void => navigation.goBack();
+  const pullToRefresh = usePullToRefresh();
+  return (
+    <View className="flex-1 bg-page">
+      <Header>{header ?? <TitleBar title={title} onBack={onBack} action={action} />}</Header>
+      <OfflineBanner />
+      <PageBody {...body} refreshControl={refreshable ? pullToRefresh : undefined} />
+    </View>
+  );
+}

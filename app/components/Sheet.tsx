@@ -1,0 +1,73 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ColorScope } from '../theme/ThemeProvider';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+export const InSheetContext = createContext(false);
+
+export interface SheetProps {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  /** No side padding, for rows or a calendar. */
+  flush?: boolean;
+  children?: ReactNode;
+}
+
+function Surface(): ReactElement {
+  return <View className="absolute inset-0 rounded-t-sheet bg-card" />;
+}
+
+function Grip(): ReactElement {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-outline/50" />;
+}
+
+/** It sits in a system modal, which keeps screen readers inside it and closes it on Android's back button. */
+export function Sheet({ open, title, onClose, flush, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <ColorScope>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + 16}
+            backgroundComponent={Surface}
+            handleComponent={Grip}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="flex-row items-center gap-3 px-4 pb-2">
+                <Text role="heading" variant="header" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+              <View className={flush ? '' : 'gap-3 px-4'} style={{ paddingBottom: insets.bottom + 16 }}>
+                <InSheetContext value>{children}</InSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </ColorScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorToken } from '@shiftlark/core/theme/palette';
+import { useTheme } from '../theme/theme';
+import { typeStyle, WEIGHTS, type TextVariant } from '../theme/type';
+
+interface TextProps extends Omit<NativeTextProps, 'style'> {
+  variant?: TextVariant;
+  color?: ColorToken;
+  weight?: keyof typeof WEIGHTS;
+  /** Digits of one width, for times and money. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  tabular,
+  ...props
+}: TextProps): ReactElement {
+  const { colors, textScale } = useTheme();
+  return (
+    <NativeText
+      allowFontScaling={false}
+      style={{
+        ...typeStyle(variant, textScale),
+        ...(weight && { fontWeight: WEIGHTS[weight] }),
+        ...(tabular && { fontVariant: ['tabular-nums'] }),
+        color: colors[color],
+        maxWidth: '100%',
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { payTabs } from './pay-screens';
+import type { TabEntry } from './routes';
+import { teamTabs } from './team-screens';
+
+export const TABS: TabEntry[] = [...teamTabs, ...payTabs];
