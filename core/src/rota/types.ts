@@ -1,5 +1,5 @@
 import type { LedgerEvent } from '../attendance/types';
-import type { Instant, LocalDate } from '../time/types';
+import type { Instant, LocalDate, LocalTime } from '../time/types';
 
 export interface Site {
   id: string;
@@ -44,4 +44,76 @@ export interface WorkerShift extends Shift {
   weekStart: LocalDate | null;
   /** This worker's own events on the shift. */
   clockEvents: LedgerEvent[];
+}
+
+/** A shift's times on the workspace's clock. They stay the same when it is repeated or copied. */
+export interface ClockSpan {
+  startTime: LocalTime;
+  endTime: LocalTime;
+  /** How many days after its start it ends: 1 for a night shift. */
+  endDay: number;
+}
+
+export interface Repeat {
+  /** 1 for Monday to 7 for Sunday. */
+  weekdays: number[];
+  everyWeeks: number;
+  until: LocalDate | null;
+}
+
+/** Whether the latest change to a shift has reached one person. */
+export interface Delivery {
+  userId: string;
+  /** The change was that they were taken off the shift. */
+  removed: boolean;
+  changedAt: Instant;
+  fetchedAt: Instant | null;
+  mailedAt: Instant | null;
+}
+
+/** A shift as the employer sees it. */
+export interface RotaShift extends Shift {
+  repeat: Repeat | null;
+  deliveries: Delivery[];
+}
+
+/** `userId` is also on the shift described here, at the same time. */
+export interface DoubleBooking {
+  code: 'double_booking';
+  userId: string;
+  shiftId: string;
+  siteName: string;
+  start: Instant;
+  end: Instant;
+}
+
+export interface SavedShift extends RotaShift {
+  warnings: DoubleBooking[];
+}
+
+/** The little that the week's grid shows of a shift. A large company has thousands in a week. */
+export interface RotaCard extends Pick<Shift, 'id' | 'siteId' | 'assigneeIds' | 'start' | 'end' | 'status'> {
+  repeats: boolean;
+  /** Whose phones have not fetched its latest change. */
+  unfetchedIds: string[];
+  doubleBookedIds: string[];
+}
+
+export interface RotaWeek {
+  people: { id: string; name: string; active: boolean }[];
+  sites: { id: string; name: string; address: string; taskTitles: string[] }[];
+  shifts: RotaCard[];
+}
+
+export interface CopiedWeek {
+  created: number;
+  /** Shifts that the other week has already, or that repeat by themselves. */
+  skipped: number;
+}
+
+export interface TaskTick {
+  id: string;
+  shiftId: string;
+  taskId: string;
+  done: boolean;
 }

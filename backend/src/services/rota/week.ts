@@ -1,0 +1,67 @@
+import { crewStatus, type CrewState } from '@shiftlark/core/attendance/status';
+import { doubleBookings } from '@shiftlark/core/rota/double-booking';
+import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
+import type { RotaCard, RotaWeek } from '@shiftlark/core/rota/types';
+import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
+import { DAY_MS } from '@shiftlark/core/time/units';
+import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
+import type { Context } from '../../context';
+import { CREW_STATE_JOIN } from '../attendance/crew-state';
+import type { Workplace } from './plans';
+import { fillSeries } from './series';
+import { ASSIGNEE_IDS, CREW_STATE_COLUMNS, epochMs } from './shift-sql';
+
+type CardRow = CrewState &
+  Bounds &
+  Pick<RotaCard, 'id' | 'siteId' | 'assigneeIds' | 'repeats' | 'unfetchedIds'>;
+
+async function readCards(ctx: Context, workspaceId: string, week: Bounds): Promise<RotaCard[]> {
+  // The shifts at the edges of the weeks on both sides are read too: a night shift can clash with them.
+  const rows = await ctx.db.rows<CardRow>(
+    `select s.id, s.site_id as "siteId", to_json(${ASSIGNEE_IDS}) as "assigneeIds", s.series_id is not null as repeats,
+       to_json(array(select user_id from shift_assignments where shift_id = s.id and fetched_at is null)) as "unfetchedIds",
+       ${epochMs('s.starts_at')} as "startMs", ${CREW_STATE_COLUMNS}
+     from shifts s ${CREW_STATE_JOIN}
+     where s.workspace_id = $1 and s.starts_at > $2 and s.ends_at > $3 and s.starts_at < $4
+     order by s.starts_at, s.id`,
+    [workspaceId, ...[week.startMs - LONGEST_SHIFT_MS, week.startMs, week.endMs + DAY_MS].map(toInstant)],
+  );
+  const clashes = doubleBookings(rows.filter(({ cancelled }) => !cancelled));
+  const nowMs = ctx.now().getTime();
+  return rows
+    .filter(({ startMs }) => startMs >= week.startMs && startMs < week.endMs)
+    .map((row) => ({
+      id: row.id,
+      siteId: row.siteId,
+      assigneeIds: row.assigneeIds,
+      start: toInstant(row.startMs),
+      end: toInstant(row.endMs),
+      status: crewStatus(row, nowMs),
+      repeats: row.repeats,
+      unfetchedIds: row.unfetchedIds,
+      doubleBookedIds: [...(clashes.get(row) ?? [])],
+    }));
+}
+
+/** All that the console needs to draw and edit a week. */
+export async function readRotaWeek(
+  ctx: Context,
+  workplace: Workplace,
+  weekStart: LocalDate,
+): Promise<RotaWeek> {
+  const { workspaceId, timezone } = workplace;
+  await fillSeries(ctx, workplace, addDays(weekStart, DAYS_PER_WEEK - 1));
+  const [shifts, people, sites] = await Promise.all([
+    readCards(ctx, workspaceId, weekBounds(weekStart, timezone)),
+    ctx.db.rows<RotaWeek['people'][number]>(
+      'select id, display_name as name, active from users where workspace_id = $1 order by lower(display_name), id',
+      [workspaceId],
+    ),
+    ctx.db.rows<RotaWeek['sites'][number]>(
+      'select id, name, address, task_titles as "taskTitles" from sites where workspace_id = $1 order by lower(name), id',
+      [workspaceId],
+    ),
+  ]);
+  return { people, sites, shifts };
+}

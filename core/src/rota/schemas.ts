@@ -1,0 +1,45 @@
+import { object, type InferType } from 'yup';
+import { monday } from '../attendance/schemas';
+import { choice, flag, instant, integer, list, localDate, text, uuid } from '../fields';
+import { LIMITS } from '../limits';
+import { DAYS_PER_WEEK } from '../time/calendar';
+
+export const MOST_WEEKS_BETWEEN_REPEATS = 4;
+
+export const repeatSchema = object({
+  weekdays: list(integer({ min: 1, max: DAYS_PER_WEEK }), { min: 1, max: DAYS_PER_WEEK }),
+  everyWeeks: integer({ min: 1, max: MOST_WEEKS_BETWEEN_REPEATS }).default(1),
+  until: localDate().nullable().default(null),
+});
+
+export const shiftSchema = object({
+  siteId: uuid(),
+  assigneeIds: list(uuid(), { min: 0, max: LIMITS.assigneesPerShift }),
+  start: instant(),
+  end: instant(),
+  instructions: text(LIMITS.notes).optional(),
+  /** A new shift without any takes its site's saved list. */
+  tasks: list(object({ title: text(LIMITS.name) }), { min: 0, max: LIMITS.tasksPerShift }).optional(),
+  repeat: repeatSchema.optional().default(undefined),
+});
+export type ShiftRequest = InferType<typeof shiftSchema>;
+
+export const shiftPatchSchema = shiftSchema.partial().shape({
+  /** `scheduled` brings a cancelled shift back. */
+  status: choice(['cancelled', 'scheduled']).optional(),
+  /** `following` makes the same change to every later shift of its series. */
+  scope: choice(['one', 'following']).optional(),
+});
+export type ShiftPatch = InferType<typeof shiftPatchSchema>;
+
+export const copyWeekSchema = object({ from: monday(), to: monday() });
+export type CopyWeekRequest = InferType<typeof copyWeekSchema>;
+
+export const taskTickSchema = object({
+  id: uuid(),
+  shiftId: uuid(),
+  taskId: uuid(),
+  done: flag(),
+  deviceAt: instant(),
+});
+export type TaskTickRequest = InferType<typeof taskTickSchema>;
