@@ -136,7 +136,10 @@ export interface Files {
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(name: string): Promise<void>;
-  /** Posts a JPEG as the multipart field `file`. Resolves on any status, and rejects when there is no reply. */
+  /**
+   * Posts a JPEG as the multipart field `file`. Resolves on any status, with the headers' names in lower case,
+   * and rejects when there is no reply.
+   */
   upload(
     transfer: Transfer & { fields: Record<string, string> },
   ): Promise<{ status: number; headers: Record<string, string>; body: string }>;
@@ -213,14 +216,17 @@ export interface PickerProps {
   mode: 'date' | 'time';
   value: string;
   label: string;
+  /** The words on its two buttons. */
+  words: { confirm: string; cancel: string };
   dark: boolean;
   onPick(value: string): void;
+  /** Follows `onPick`, or comes alone when the worker backs out. */
   onClose(): void;
 }
 
 /** The views that only the platform can draw. */
 export interface DeviceViews {
-  /** Null where no map can be drawn, as on Android without a Google Maps key. */
+  /** Fills its parent. Null where no map can be drawn, as on Android without a Google Maps key. */
   Map: ComponentType<MapProps> | null;
   Pdf: ComponentType<PdfProps>;
   /** Mounted while the worker is choosing. */

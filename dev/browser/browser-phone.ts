@@ -4,7 +4,7 @@ import type { Device } from '../../app/device';
 import { createFakePhone, type FakePhone } from '../stand-ins/phone';
 import type { PhoneState } from '../stand-ins/state';
 import { browserDisk, browserLens, browserStore } from './hardware';
-import { followNextShift } from './next-shift';
+import { followNextShift } from '../stand-ins/next-shift';
 import { setSignal } from './radio';
 import { SERVER_URL } from './settings';
 
@@ -18,7 +18,7 @@ declare global {
 /** Until someone moves it, the phone is on the site of its user's next shift, so a first clock-in verifies. */
 function stayingOnSite(phone: FakePhone, device: Device): Pick<Device, 'location' | 'push'> {
   async function goToSite(): Promise<void> {
-    if (phone.state().position === 'on_site') await followNextShift(phone);
+    if (phone.state().position === 'on_site') await followNextShift(SERVER_URL, phone);
   }
   return {
     location: { ...device.location, watch: (onFix) => goToSite().then(() => device.location.watch(onFix)) },

@@ -3,8 +3,8 @@ import { record, withChange, type PermissionName, type PhoneState, type PhoneSto
 
 function outcomeOf({ answers, platform, prompts }: PhoneState, name: PermissionName): Permission {
   if (answers[name] === 'allow') return 'granted';
-  // Android lets an app ask a second time. iOS asks once.
-  return platform === 'android' && !prompts.includes(name) ? 'askable' : 'denied';
+  // iOS asks once. Android asks twice, but notifee cannot tell whether it still would.
+  return platform === 'android' && name !== 'notifications' && !prompts.includes(name) ? 'askable' : 'denied';
 }
 
 /** Shows a system prompt, where the system would, and applies the worker's answer. */

@@ -1,8 +1,28 @@
-import type { Alert, AlertContent } from '@shiftlark/core/alerts/types';
+import type { Alert, AlertContent, AlertDetails } from '@shiftlark/core/alerts/types';
+import type { Shift } from '@shiftlark/core/rota/types';
 import type { Device } from '../../app/device';
 import { Listeners } from './process';
 
 export type ScriptedAlert = AlertContent & Partial<Pick<Alert, 'id' | 'userId'>>;
+
+export type Script = (shift: Shift) => ScriptedAlert;
+
+const factsOf = ({ site, start, end }: Shift): AlertDetails['shift_new'] => ({
+  count: 1,
+  siteName: site.name,
+  start,
+  end,
+});
+
+/** What the workbench and a development build's menu offer. */
+export const SCRIPTS: Record<string, Script> = {
+  'Push a new shift': (shift) => ({ type: 'shift_new', refId: shift.id, details: factsOf(shift) }),
+  'Push a change': (shift) => ({
+    type: 'shift_changed',
+    refId: shift.id,
+    details: { ...factsOf(shift), changes: ['instructions'] },
+  }),
+};
 
 export interface ScriptedPush {
   /** Delivers scripted alerts beside those from the app's own socket. */

@@ -54,31 +54,52 @@ function scaleFor(pixelsPerM: number): MapFrame['scale'] {
   };
 }
 
-/** Fits every feature into a view, north up and at one scale in both directions. */
-export function frameMap(
-  features: readonly [MapFeature, ...MapFeature[]],
-  view: { width: number; height: number; padding: number },
-): MapFrame {
-  const [origin] = features;
+type Features = readonly [MapFeature, ...MapFeature[]];
+
+/** The box around the features. `middle` is measured from the first of them. */
+function boxAround(features: Features): { middle: Offset; widthM: number; heightM: number } {
   let [west, east, south, north] = [0, 0, 0, 0];
-  for (const { radiusM = 0, ...point } of features) {
-    const { eastM, northM } = offsetFrom(origin, point);
+  for (const feature of features) {
+    const { radiusM = 0 } = feature;
+    const { eastM, northM } = offsetFrom(features[0], feature);
     west = Math.min(west, eastM - radiusM);
     east = Math.max(east, eastM + radiusM);
     south = Math.min(south, northM - radiusM);
     north = Math.max(north, northM + radiusM);
   }
-  const fit = (pixels: number, spanM: number): number =>
-    Math.max(pixels - 2 * view.padding, 1) / Math.max(spanM, MIN_SPAN_M);
-  const pixelsPerM = Math.min(fit(view.width, east - west), fit(view.height, north - south));
+  return {
+    middle: { eastM: (west + east) / 2, northM: (south + north) / 2 },
+    widthM: Math.max(east - west, MIN_SPAN_M),
+    heightM: Math.max(north - south, MIN_SPAN_M),
+  };
+}
+
+/** The centre, and the extent in degrees, that a street map needs to show every feature. */
+export function regionAround(features: Features): { centre: Coordinates; latSpan: number; lngSpan: number } {
+  const { middle, widthM, heightM } = boxAround(features);
+  return {
+    centre: moveBy(features[0], middle),
+    latSpan: heightM / METRES_PER_DEGREE,
+    lngSpan: widthM / metresPerDegreeEast(features[0].lat),
+  };
+}
+
+/** Fits every feature into a view, north up and at one scale in both directions. */
+export function frameMap(
+  features: Features,
+  view: { width: number; height: number; padding: number },
+): MapFrame {
+  const { middle, widthM, heightM } = boxAround(features);
+  const inside = (pixels: number): number => Math.max(pixels - 2 * view.padding, 1);
+  const pixelsPerM = Math.min(inside(view.width) / widthM, inside(view.height) / heightM);
   return {
     pixelsPerM,
     scale: scaleFor(pixelsPerM),
     toPixel(point) {
-      const { eastM, northM } = offsetFrom(origin, point);
+      const { eastM, northM } = offsetFrom(features[0], point);
       return {
-        x: view.width / 2 + (eastM - (west + east) / 2) * pixelsPerM,
-        y: view.height / 2 - (northM - (south + north) / 2) * pixelsPerM,
+        x: view.width / 2 + (eastM - middle.eastM) * pixelsPerM,
+        y: view.height / 2 - (northM - middle.northM) * pixelsPerM,
       };
     },
   };

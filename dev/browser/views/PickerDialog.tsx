@@ -31,9 +31,9 @@ export function PickerDialog(props: PickerProps): ReactElement {
         </label>
         <footer>
           <button type="button" onClick={() => props.onClose()}>
-            Cancel
+            {props.words.cancel}
           </button>
-          <button type="submit">OK</button>
+          <button type="submit">{props.words.confirm}</button>
         </footer>
       </form>
     </dialog>,

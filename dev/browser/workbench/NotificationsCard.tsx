@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { fetchNextShift } from '../next-shift';
+import { fetchNextShift } from '../../stand-ins/next-shift';
+import { SCRIPTS, type Script } from '../../stand-ins/push';
+import { SERVER_URL } from '../settings';
 import { Card, Pill, type PanelProps } from './controls';
 
 export function NotificationsCard({ phone, state }: PanelProps): ReactElement {
   const [lacksShift, setLacksShift] = useState(false);
   const shade = phone.notifications();
 
-  async function push(type: 'shift_new' | 'shift_changed'): Promise<void> {
-    const shift = await fetchNextShift(phone);
+  async function push(alertAbout: Script): Promise<void> {
+    const shift = await fetchNextShift(SERVER_URL, phone.pushToken());
     setLacksShift(!shift);
-    if (!shift) return;
-    const facts = { count: 1, siteName: shift.site.name, start: shift.start, end: shift.end };
-    if (type === 'shift_new') phone.push({ type, refId: shift.id, details: facts });
-    else phone.push({ type, refId: shift.id, details: { ...facts, changes: ['instructions'] } });
+    if (shift) phone.push(alertAbout(shift));
   }
 
   return (
@@ -30,8 +29,9 @@ export function NotificationsCard({ phone, state }: PanelProps): ReactElement {
         {shade.length === 0 && 'None showing. '}Reminders to come: {state.reminders.length}.
       </p>
       <div className="wb-pills">
-        <Pill label="Push a new shift" onPress={() => push('shift_new')} />
-        <Pill label="Push a change" onPress={() => push('shift_changed')} />
+        {Object.entries(SCRIPTS).map(([label, script]) => (
+          <Pill key={label} label={label} onPress={() => push(script)} />
+        ))}
       </div>
       {lacksShift && <p role="alert">Sign in first, as someone with a shift to come.</p>}
     </Card>

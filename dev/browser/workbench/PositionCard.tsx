@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { moveBy } from '@shiftlark/core/geo/projection';
 import { NEW_PHONE, whereIs } from '../../stand-ins/state';
-import { followNextShift } from '../next-shift';
+import { followNextShift } from '../../stand-ins/next-shift';
+import { SERVER_URL } from '../settings';
 import { Card, Pill, type PanelProps } from './controls';
 
 const GOOD_FIX = { hasFix: true, mocked: false, accuracyM: NEW_PHONE.accuracyM };
@@ -15,7 +16,7 @@ const FIXES = {
 export function PositionCard({ phone, state }: PanelProps): ReactElement {
   const { lat, lng } = whereIs(state);
   const away = (): typeof state.site => moveBy(phone.state().site, { eastM: 1200, northM: 1600 });
-  const fromSite = (move: () => unknown) => () => followNextShift(phone).then(move);
+  const fromSite = (move: () => unknown) => () => followNextShift(SERVER_URL, phone).then(move);
   return (
     <Card title="Position">
       <div className="wb-pills">

@@ -1,0 +1,11 @@
+const { appSettings } = require('../../native/config/settings');
+
+// Only what a development build asks the bundler for. Its native half comes from the root's app.config.ts.
+module.exports = {
+  name: 'Shiftlark',
+  slug: 'shiftlark',
+  scheme: 'shiftlark',
+  platforms: ['android', 'ios'],
+  userInterfaceStyle: 'automatic',
+  extra: appSettings,
+};

@@ -1,0 +1,35 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { addNetworkStateListener } from 'expo-network';
+import { defineTask } from 'expo-task-manager';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { Lifecycle } from '../app/device';
+import { reportCrash } from './crashes';
+
+const CATCH_UP_TASK = 'shiftlark-catch-up';
+const CATCH_UP_MINUTES = 15;
+
+/** iOS says `inactive` while a system prompt covers the app. */
+const isVisible = (status: AppStateStatus): boolean => status === 'active' || status === 'inactive';
+
+export const lifecycle: Lifecycle = {
+  isOnScreen: () => isVisible(AppState.currentState),
+  onScreenChange(listen) {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'inactive') listen(isVisible(status));
+    });
+    return () => subscription.remove();
+  },
+  onNetworkChange(listen) {
+    const subscription = addNetworkStateListener(({ isConnected }) => listen(isConnected !== false));
+    return () => subscription.remove();
+  },
+  onCatchUp(handle) {
+    defineTask(CATCH_UP_TASK, () =>
+      handle().then(
+        () => BackgroundTaskResult.Success,
+        () => BackgroundTaskResult.Failed,
+      ),
+    );
+    registerTaskAsync(CATCH_UP_TASK, { minimumInterval: CATCH_UP_MINUTES }).catch(reportCrash);
+  },
+};
