@@ -1,1 +1,81 @@
-export const notifications = {} as const;
+export const notifications = {
+  channels: {
+    clock: 'Clocked in',
+    alerts: 'Alerts',
+    reminders: 'Shift reminders',
+  },
+  clockedIn: {
+    title: 'Clocked in at {{site}}',
+    body: 'Since {{time}}. Your route is recorded until you clock out.',
+    openApp: 'Open Shiftlark to keep recording your route.',
+  },
+  reminders: {
+    start: {
+      title: 'Your shift starts at {{time}}',
+      body: 'Clock in when you arrive at {{site}}.',
+    },
+    end: {
+      title: 'You are still clocked in',
+      body: 'Your shift at {{site}} ended at {{time}}. Clock out if you have finished.',
+    },
+  },
+  refused: {
+    clockIn: 'Your clock-in at {{site}} was refused',
+    otherEvent: 'Your time at {{site}} was not recorded',
+    body: '{{reason}} If you worked, tap to ask for a correction.',
+  },
+  alerts: {
+    shift_new_one: 'New shift',
+    shift_new_other: '{{count}} new shifts',
+    shift_changed_one: 'Shift changed',
+    shift_changed_other: '{{count}} shifts changed',
+    shift_cancelled_one: 'Shift cancelled',
+    shift_cancelled_other: '{{count}} shifts cancelled',
+    shift: '{{site}}, {{when}}.',
+    firstShift: 'The first is at {{site}}, {{when}}.',
+    changes: {
+      time: 'The time has changed.',
+      site: 'The site has changed.',
+      instructions: 'The instructions have changed.',
+      tasks: 'The tasks have changed.',
+    },
+    message: {
+      text: 'Sent a message.',
+      photo: 'Sent a photo.',
+      issue: 'Reported an issue.',
+      issue_status: 'Updated an issue that you reported.',
+    },
+    pay: {
+      payslip: 'New payslip',
+      summary: 'New pay summary',
+      receipt: 'New payment receipt',
+    },
+    payDocuments_one: 'New pay document',
+    payDocuments_other: '{{count}} new pay documents',
+    payPeriod: 'For {{period}}.',
+    attendance: {
+      automatic: '{{name}} was clocked out automatically',
+      no_show: '{{name}} has not clocked in',
+    },
+    timesheet: {
+      corrected: 'Your hours were corrected',
+      accepted: 'Your hours were accepted',
+      declined: 'A change to your hours was declined',
+      approved: 'Your timesheet was approved',
+    },
+    week: 'Week of {{date}}.',
+  },
+  failures: {
+    outside_window: 'Clock-in was not open for this shift.',
+    shift_cancelled: 'This shift was cancelled.',
+    already_clocked_in: 'You were already clocked in.',
+    reason_required: 'Your position was not verified, so a reason was needed.',
+    not_found: 'This is no longer available to you.',
+    photo_limit: 'This shift has reached its photo limit.',
+    timesheet_approved: 'The timesheet has already been approved.',
+    too_large: 'The file is too large.',
+    not_an_image: 'The file is not a photo.',
+    damaged_image: 'The photo is damaged. Take it again.',
+    upload_failed: 'The photo could not be uploaded.',
+  },
+} as const;

@@ -1,0 +1,43 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Coordinates, Fix, RoutePoint } from '@shiftlark/core/attendance/types';
+import { positionOf } from '@shiftlark/core/attendance/verification';
+import { routePointsWrite } from '../outbox/route-batches';
+import { useRuntime } from '../store/hooks';
+import { defineQuery, type ServerQuery } from '../sync/queries';
+import { watchFixes } from '../tracking/fix';
+import { useQueued, useSaved, withData, type Loaded } from './hooks';
+
+const routeQuery = (shiftId: string): ServerQuery<RoutePoint[]> =>
+  defineQuery({
+    key: ['route', shiftId],
+    changedBy: [{ resource: 'route', id: shiftId }],
+    persist: false,
+    fetch: (api) => api.getAll<RoutePoint>(`/shifts/${shiftId}/route-points`, { limit: 1000 }),
+  });
+
+/** What the server has of the worker's route, followed by what is still on the phone. */
+export function useOwnRoute(shiftId: string): Loaded<Coordinates[]> {
+  const stored = useSaved(routeQuery(shiftId));
+  const queued = useQueued(routePointsWrite);
+
+  const route = useMemo(() => {
+    const known = new Set(stored.data?.map(({ id }) => id));
+    const unsent = queued
+      .flatMap(({ payload }) => (payload.shiftId === shiftId ? payload.points : []))
+      .filter(({ id }) => !known.has(id));
+    return stored.data || unsent.length > 0 ? [...(stored.data ?? []), ...unsent] : undefined;
+  }, [stored.data, queued, shiftId]);
+  return withData(stored, route);
+}
+
+export function useLivePosition(enabled: boolean): Fix | null {
+  const { device } = useRuntime();
+  const [fix, setFix] = useState<Fix | null>(null);
+  useEffect(() => {
+    if (!enabled) return undefined;
+    return watchFixes(device, (next) => {
+      if (positionOf(next)) setFix(next);
+    });
+  }, [device, enabled]);
+  return enabled ? fix : null;
+}

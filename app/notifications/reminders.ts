@@ -1,0 +1,72 @@
+import type { WorkerShift } from '@shiftlark/core/rota/types';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
+import { localTimeOf } from '@shiftlark/core/time/zone';
+import type { LocalNotification } from '../device';
+import type { SessionBase } from '../store/session';
+import type { Work } from '../store/work';
+import { coalesced, onAbort } from '../sync/flow';
+import { channelOf, isPushEnabled } from './channels';
+
+const BEFORE_START_MS = 30 * MINUTE_MS;
+const AFTER_END_MS = 15 * MINUTE_MS;
+/** Android keeps at most 50. */
+const MAX_REMINDERS = 40;
+
+type Reminder = LocalNotification & { atMs: number };
+
+function planReminders(session: SessionBase, work: Work): Reminder[] {
+  const { clock, i18n, account } = session;
+  if (!isPushEnabled(session)) return [];
+
+  const dueMs = (shift: WorkerShift, edge: 'start' | 'end'): number =>
+    Date.parse(shift[edge]) + (edge === 'start' ? -BEFORE_START_MS : AFTER_END_MS);
+  const working = work.duty()?.shift;
+  const coming = work.store
+    .getState()
+    .shifts.filter((shift) => shift.status !== 'cancelled' && shift.clockEvents.length === 0);
+
+  return [
+    ...(working ? [{ shift: working, edge: 'end' as const }] : []),
+    ...coming.map((shift) => ({ shift, edge: 'start' as const })),
+  ]
+    .filter(({ shift, edge }) => dueMs(shift, edge) > clock.now())
+    .slice(0, MAX_REMINDERS)
+    .map(({ shift, edge }) => {
+      const facts = { site: shift.site.name, time: localTimeOf(shift[edge], account.getState().zone) };
+      return {
+        id: `${edge}-${shift.id}`,
+        title: i18n.t(`notifications.reminders.${edge}.title`, facts),
+        body: i18n.t(`notifications.reminders.${edge}.body`, facts),
+        channel: channelOf(i18n, 'reminders'),
+        target: { screen: 'shift', id: shift.id },
+        atMs: dueMs(shift, edge) - (clock.offsetMs() ?? 0),
+      };
+    });
+}
+
+/** Keeps a reminder set before each coming shift, and one after the end of the shift being worked. */
+export function keepReminders(session: SessionBase, work: Work): void {
+  const { device, account, preferences, outbox, signal } = session;
+  let lastPlan: string | null = null;
+  let wasEnabled = isPushEnabled(session);
+
+  const rebuild = coalesced(async () => {
+    if (signal.aborted) return;
+    wasEnabled = isPushEnabled(session);
+    const reminders = planReminders(session, work);
+    const plan = JSON.stringify(reminders);
+    if (plan === lastPlan) return;
+    await device.notifications.setReminders(reminders).then(() => (lastPlan = plan), device.reportCrash);
+  });
+
+  onAbort(
+    signal,
+    work.store.subscribe(rebuild),
+    account.subscribe(rebuild),
+    preferences.subscribe(rebuild),
+    outbox.store.subscribe(() => {
+      if (isPushEnabled(session) !== wasEnabled) void rebuild();
+    }),
+  );
+  void rebuild();
+}

@@ -1,0 +1,89 @@
+import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
+
+const FIRST_WAIT_MS = SECOND_MS;
+const LONGEST_WAIT_MS = MINUTE_MS;
+
+/** For a failure that costs nothing, because the next sync or launch does the same work again. */
+export function ignore(): void {
+  return undefined;
+}
+
+export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
+/** Runs jobs one at a time, in the order given. */
+export function createTurns(): InTurn {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(ignore);
+    return result;
+  };
+}
+
+/** Every call is answered by a run that starts after it. Calls that arrive during a run share the next one. */
+export function coalesced<Result>(job: () => Promise<Result>): () => Promise<Result> {
+  const inTurn = createTurns();
+  let next: Promise<Result> | null = null;
+  return () =>
+    (next ??= inTurn(() => {
+      next = null;
+      return job();
+    }));
+}
+
+/** Waits for the work to end either way, but no longer than `limitMs`. The work itself carries on. */
+export function waitAtMost(limitMs: number, work: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, limitMs);
+    void work.catch(ignore).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Calls each function when the signal aborts. */
+export function onAbort(signal: AbortSignal, ...cleanUps: (() => void)[]): void {
+  for (const cleanUp of cleanUps) {
+    if (signal.aborted) cleanUp();
+    else signal.addEventListener('abort', () => cleanUp());
+  }
+}
+
+export interface Backoff {
+  /** Arranges one more try, unless one is already due. */
+  schedule(atLeastMs?: number): void;
+  isWaiting(): boolean;
+  cancel(): void;
+  /** Makes the next wait a short one again. */
+  reset(): void;
+}
+
+/** Waits double each time, and vary so that a whole workforce does not come back in the same second. */
+export function createBackoff(retry: () => unknown, signal: AbortSignal): Backoff {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let waitMs = FIRST_WAIT_MS;
+
+  function cancel(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+  onAbort(signal, cancel);
+
+  return {
+    schedule(atLeastMs = 0) {
+      if (timer !== undefined || signal.aborted) return;
+      const delayMs = Math.min(atLeastMs, LONGEST_WAIT_MS) + (waitMs * (1 + Math.random())) / 2;
+      waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+      timer = setTimeout(() => {
+        timer = undefined;
+        retry();
+      }, delayMs);
+    },
+    isWaiting: () => timer !== undefined,
+    cancel,
+    reset() {
+      waitMs = FIRST_WAIT_MS;
+    },
+  };
+}
