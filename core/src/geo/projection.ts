@@ -1,7 +1,7 @@
 import type { Coordinates } from '../attendance/types';
 
-/** On the sphere that distances are measured on. */
-const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
+export const EARTH_RADIUS_M = 6_371_008.8;
+const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 const MIN_SPAN_M = 40;
 const MAX_SCALE_BAR_PX = 100;
 
