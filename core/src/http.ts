@@ -20,3 +20,6 @@ export const DEVICE_TIME_HEADER = 'x-device-time';
 
 /** Sent with every reply: the server's clock, in ISO 8601. A reply without it is not from our server. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** Sent by the console with each write. Another site's page cannot add it, so it cannot use the cookie. */
+export const CONSOLE_HEADERS = { 'x-requested-with': 'shiftlark-console' } as const;

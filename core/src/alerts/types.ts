@@ -1,3 +1,4 @@
+import type { Page } from '../http';
 import type { Instant, LocalDate } from '../time/types';
 
 export type ShiftChange = 'time' | 'site' | 'instructions' | 'tasks';
@@ -44,3 +45,8 @@ export type AlertContent = {
 }[AlertType];
 
 export type Alert = AlertContent & { id: string; userId: string; createdAt: Instant; read: boolean };
+
+/** The reply of `GET /alerts`. */
+export interface AlertPage extends Page<Alert> {
+  unreadCount: number;
+}

@@ -1,0 +1,16 @@
+import { sendMail } from '../mail/queue';
+import { accountJobs } from './account';
+import { attendanceJobs } from './attendance';
+import type { Job } from './job';
+import { payJobs } from './pay';
+import { rotaJobs } from './rota';
+import { teamJobs } from './team';
+
+export const jobs: Job[] = [
+  sendMail,
+  ...accountJobs,
+  ...rotaJobs,
+  ...attendanceJobs,
+  ...teamJobs,
+  ...payJobs,
+];

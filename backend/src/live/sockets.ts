@@ -1,0 +1,77 @@
+import type { Server as HttpServer } from 'node:http';
+import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
+import { Server } from 'socket.io';
+import type { Context } from '../context';
+import type { Authenticator } from '../services/account/callers';
+import { roomOf, type Batch } from './announcer';
+import { startRelay } from './relay';
+import { guardSockets } from './socket-access';
+import type { LiveServer, LiveSocket } from './types';
+
+export interface Sockets {
+  /** Tells the sockets of every process. */
+  send(batch: Batch): void;
+  /** Drops this process's sockets in a way that makes them reconnect, to another. */
+  dropAll(): void;
+  stop(): Promise<void>;
+}
+
+/** Also keeps "last synced" true of a phone that is connected but has had nothing to fetch. */
+const RECHECK_INTERVAL_MS = 4 * MINUTE_MS;
+
+export async function startSockets(
+  ctx: Context,
+  server: HttpServer,
+  authenticator: Authenticator,
+): Promise<Sockets> {
+  const io: LiveServer = new Server(server, {
+    transports: ['websocket'],
+    serveClient: false,
+    connectTimeout: 15 * SECOND_MS,
+    // A client sends its token and nothing else.
+    maxHttpBufferSize: 4096,
+  });
+  const recheck = guardSockets(ctx, io, authenticator);
+  const recheckEveryone = (): Promise<void> => recheck([...io.sockets.sockets.values()]);
+
+  function socketsOf(userId: string): LiveSocket[] {
+    const ids = io.sockets.adapter.rooms.get(roomOf.user(userId)) ?? [];
+    return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
+  }
+
+  async function deliver({ changes, alerts, recheckedUserIds }: Batch): Promise<void> {
+    if (recheckedUserIds.length > 0) await recheck(recheckedUserIds.flatMap(socketsOf));
+    for (const { rooms, ...change } of changes) {
+      if (rooms.some((room) => io.sockets.adapter.rooms.has(room)))
+        io.local.to(rooms).emit('changed', change);
+    }
+    for (const alert of alerts) {
+      for (const socket of socketsOf(alert.userId)) socket.emit('alert', alert);
+    }
+  }
+
+  async function resync(): Promise<void> {
+    await recheckEveryone();
+    io.local.emit('resync');
+  }
+
+  io.on('batch', (batch) => void deliver(batch));
+  io.on('resync', () => void resync());
+  const stopRelay = await startRelay(ctx, io, () => {
+    io.serverSideEmit('resync');
+    void resync();
+  });
+  const timer = setInterval(() => void recheckEveryone(), RECHECK_INTERVAL_MS).unref();
+
+  return {
+    send(batch) {
+      io.serverSideEmit('batch', batch);
+      void deliver(batch);
+    },
+    dropAll: () => void io.engine.close(),
+    stop() {
+      clearInterval(timer);
+      return stopRelay();
+    },
+  };
+}

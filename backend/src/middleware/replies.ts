@@ -1,0 +1,70 @@
+import { hash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { ErrorBody } from '@shiftlark/core/http';
+import type { Response } from 'express';
+import type { Context } from '../context';
+import { isDatabaseUnavailable } from '../db/errors';
+import { ApiError, unavailable } from '../http/errors';
+import type { Download, Reply } from '../http/route';
+import { REQUEST_ID_HEADER } from './headers';
+
+function sendJson(res: Response, json: string): void {
+  // Only a caller that sends a tag, even an empty one, pays for hashing the reply.
+  const knownTag = res.req.headers['if-none-match'];
+  if (knownTag !== undefined && res.statusCode === 200 && res.req.method === 'GET') {
+    const tag = `"${hash('sha256', json, 'base64url').slice(0, 22)}"`;
+    res.setHeader('etag', tag);
+    // A proxy that compresses the reply puts W/ before its tag.
+    if (knownTag.endsWith(tag)) return void res.status(304).end();
+  }
+  res.setHeader('content-type', 'application/json; charset=utf-8');
+  res.end(json);
+}
+
+async function sendFile(ctx: Context, res: Response, { type, name, content }: Download): Promise<void> {
+  const isWhole = typeof content === 'string' || Buffer.isBuffer(content);
+  const { stream, size } = isWhole
+    ? { stream: Readable.from([content]), size: Buffer.byteLength(content) }
+    : content instanceof Readable
+      ? { stream: content, size: undefined }
+      : await ctx.files.open(content.fileKey);
+
+  if (name) res.attachment(name.replace(/[\p{Cc}\p{Cs}/\\]/gu, '-'));
+  if (size !== undefined) res.setHeader('content-length', size);
+  res.type(type).setHeader('content-security-policy', "default-src 'none'; frame-ancestors 'self'");
+  await pipeline(stream, res);
+}
+
+export async function sendReply(ctx: Context, res: Response, reply: Reply): Promise<void> {
+  res.statusCode = reply.status ?? 200;
+  if (reply.headers) res.set(reply.headers);
+  if (reply.file) await sendFile(ctx, res, reply.file);
+  else if (reply.json !== undefined) sendJson(res, reply.json);
+  else if (reply.body !== undefined) sendJson(res, JSON.stringify(reply.body));
+  else res.end();
+}
+
+function toRefusal(cause: unknown): ApiError {
+  if (cause instanceof ApiError) return cause;
+  return isDatabaseUnavailable(cause)
+    ? unavailable('database_unavailable', 'The server cannot take this just now. Try again shortly.', cause)
+    : new ApiError(500, 'server_error', 'Something went wrong on the server.', { cause });
+}
+
+export function sendError(ctx: Context, res: Response, error: unknown): void {
+  const { status, code, message, extras } = toRefusal(error);
+  const entry = { requestId: res.getHeader(REQUEST_ID_HEADER), err: extras.cause };
+  if (res.headersSent || res.destroyed) {
+    ctx.log.warn(entry, 'reply cut short');
+    res.destroy();
+    return;
+  }
+  if (extras.cause) ctx.log[status === 500 ? 'error' : 'warn'](entry, code);
+
+  res.statusCode = status;
+  if (status === 401) res.setHeader('www-authenticate', 'Bearer');
+  if (extras.retryAfterSeconds) res.setHeader('retry-after', extras.retryAfterSeconds);
+  const body: ErrorBody = { error: { code, message, fields: extras.fields, rows: extras.rows } };
+  sendJson(res, JSON.stringify(body));
+}

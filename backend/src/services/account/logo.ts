@@ -1,0 +1,53 @@
+import { LIMITS } from '@shiftlark/core/limits';
+import sharp from 'sharp';
+import type { Context } from '../../context';
+import { tooLarge, unprocessable } from '../../http/errors';
+
+const LOGO_EDGE_PX = 512;
+const FORMATS = ['png', 'jpeg', 'webp'];
+
+function refuse(): never {
+  const message = 'That file cannot be read as a picture. Choose a PNG, JPEG or WebP.';
+  throw unprocessable('not_an_image', message, { fields: { file: message } });
+}
+
+/** The logo is public, so it is drawn afresh: nothing that was hidden in the upload is served. */
+async function redraw(upload: Buffer | string): Promise<Buffer> {
+  const image = sharp(upload, { limitInputPixels: false });
+  const { format, width, height } = await image.metadata().catch(refuse);
+  if (!FORMATS.includes(format)) refuse();
+  if (width * height > LIMITS.photoPixels)
+    throw tooLarge('That picture has too many pixels. Choose a smaller one.');
+  return image
+    .autoOrient()
+    .resize(LOGO_EDGE_PX, LOGO_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+    .png()
+    .toBuffer()
+    .catch(refuse);
+}
+
+/** Takes a picture, the path of one, or null for no logo. */
+export async function setLogo(
+  ctx: Context,
+  workspaceId: string,
+  upload: Buffer | string | null,
+): Promise<void> {
+  const key = upload === null ? null : await ctx.files.save(workspaceId, await redraw(upload));
+  const { oldKey } = await ctx.db.one<{ oldKey: string | null }>(
+    `update workspaces set logo_key = $2
+     from (select logo_key from workspaces where id = $1 for no key update) earlier
+     where id = $1 returning earlier.logo_key as "oldKey"`,
+    [workspaceId, key],
+  );
+  ctx.live.changed({ everyoneIn: workspaceId }, 'workspace', workspaceId);
+  if (oldKey) await ctx.files.remove(oldKey);
+}
+
+/** A PNG. */
+export async function readLogo(ctx: Context, workspaceId: string): Promise<Buffer | null> {
+  const workspace = await ctx.db.first<{ key: string | null }>(
+    'select logo_key as key from workspaces where id = $1',
+    [workspaceId],
+  );
+  return workspace?.key ? ctx.files.read(workspace.key) : null;
+}

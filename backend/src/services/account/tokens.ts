@@ -1,0 +1,12 @@
+import { hash, randomBytes } from 'node:crypto';
+
+/** A session token is hexadecimal, so it never starts like this. */
+export const API_KEY_PREFIX = 'slk_';
+
+export function newToken(): string {
+  return randomBytes(24).toString('hex');
+}
+
+export function hashOf(secret: string): string {
+  return hash('sha256', secret, 'base64url');
+}
