@@ -1,83 +1,86 @@
 -- Up Migration
 
+-- Lets someone who types "Lukasz" find Łukasz. It ships with PostgreSQL, and a database's owner may add it.
+create extension if not exists unaccent;
+
 -- A direct thread is between its two people. A team's thread has its supervisor's id, and names them twice:
 -- the other members are whoever has that supervisor now.
-CREATE TABLE threads (
-  id uuid PRIMARY KEY,
-  workspace_id uuid NOT NULL REFERENCES workspaces,
-  kind text NOT NULL CHECK (kind IN ('direct', 'team')),
-  starter_id uuid NOT NULL REFERENCES users,
-  other_id uuid NOT NULL REFERENCES users,
-  last_seq integer NOT NULL DEFAULT 0
+create table threads (
+  id uuid primary key,
+  workspace_id uuid not null references workspaces,
+  kind text not null check (kind in ('direct', 'team')),
+  starter_id uuid not null references users,
+  other_id uuid not null references users,
+  last_seq integer not null default 0
 );
-CREATE INDEX ON threads (starter_id);
-CREATE INDEX ON threads (other_id);
+create index on threads (starter_id);
+create index on threads (other_id);
 
 -- A deleted photo keeps its row, so that a repeat of its upload does not bring it back. thread_id has no
 -- foreign key because a photo can arrive before the message that starts its thread.
-CREATE TABLE photos (
-  id uuid PRIMARY KEY,
-  workspace_id uuid NOT NULL REFERENCES workspaces,
-  user_id uuid NOT NULL REFERENCES users,
-  shift_id uuid REFERENCES shifts,
+create table photos (
+  id uuid primary key,
+  workspace_id uuid not null references workspaces,
+  user_id uuid not null references users,
+  shift_id uuid references shifts,
   thread_id uuid,
-  kind text NOT NULL CHECK (kind IN ('before', 'after', 'issue', 'chat')),
+  kind text not null check (kind in ('before', 'after', 'issue', 'chat')),
   caption text,
-  storage_key text NOT NULL,
-  thumbnail_key text NOT NULL,
-  width integer NOT NULL,
-  height integer NOT NULL,
-  taken_at timestamptz NOT NULL,
-  received_at timestamptz NOT NULL,
+  storage_key text not null,
+  thumbnail_key text not null,
+  width integer not null,
+  height integer not null,
+  taken_at timestamptz not null,
+  received_at timestamptz not null,
   deleted_at timestamptz,
-  CHECK ((kind = 'chat') = (thread_id IS NOT NULL) AND (kind = 'chat') = (shift_id IS NULL))
+  check ((kind = 'chat') = (thread_id is not null) and (kind = 'chat') = (shift_id is null))
 );
-CREATE INDEX ON photos (shift_id) WHERE deleted_at IS NULL;
-CREATE INDEX ON photos (user_id) WHERE kind = 'chat';
+create index on photos (shift_id) where deleted_at is null;
+create index on photos (user_id) where kind = 'chat';
 
 -- photo_ids here and photo_id below are the phone's word, and may name photos that are still on their way.
-CREATE TABLE issues (
-  id uuid PRIMARY KEY,
-  workspace_id uuid NOT NULL REFERENCES workspaces,
-  shift_id uuid NOT NULL REFERENCES shifts,
-  site_id uuid NOT NULL REFERENCES sites,
-  user_id uuid NOT NULL REFERENCES users,
-  recipient_id uuid NOT NULL REFERENCES users,
-  thread_id uuid NOT NULL REFERENCES threads,
-  category text NOT NULL CHECK (category IN ('damage', 'access', 'supplies', 'safety', 'other')),
-  description text NOT NULL,
-  photo_ids uuid[] NOT NULL,
-  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'acknowledged', 'resolved')),
-  created_at timestamptz NOT NULL,
-  device_at timestamptz NOT NULL,
-  position integer GENERATED ALWAYS AS IDENTITY
+create table issues (
+  id uuid primary key,
+  workspace_id uuid not null references workspaces,
+  shift_id uuid not null references shifts,
+  site_id uuid not null references sites,
+  user_id uuid not null references users,
+  recipient_id uuid not null references users,
+  thread_id uuid not null references threads,
+  category text not null check (category in ('damage', 'access', 'supplies', 'safety', 'other')),
+  description text not null,
+  photo_ids uuid[] not null,
+  status text not null default 'open' check (status in ('open', 'acknowledged', 'resolved')),
+  created_at timestamptz not null,
+  device_at timestamptz not null,
+  position integer generated always as identity
 );
-CREATE INDEX ON issues (workspace_id, position);
-CREATE INDEX ON issues (workspace_id, position) WHERE status <> 'resolved';
-CREATE INDEX ON issues (shift_id);
-CREATE INDEX ON issues (user_id);
-CREATE INDEX ON issues (recipient_id);
+create index on issues (workspace_id, position);
+create index on issues (workspace_id, position) where status <> 'resolved';
+create index on issues (shift_id);
+create index on issues (user_id);
+create index on issues (recipient_id);
 
-CREATE TABLE messages (
-  id uuid PRIMARY KEY,
-  thread_id uuid NOT NULL REFERENCES threads,
-  seq integer NOT NULL,
-  sender_id uuid NOT NULL REFERENCES users,
-  text text NOT NULL,
+create table messages (
+  id uuid primary key,
+  thread_id uuid not null references threads,
+  seq integer not null,
+  sender_id uuid not null references users,
+  text text not null,
   photo_id uuid,
-  issue_id uuid REFERENCES issues,
-  issue_step text CHECK (issue_step IN ('acknowledged', 'resolved')),
-  sent_at timestamptz NOT NULL,
-  device_at timestamptz NOT NULL,
-  UNIQUE (thread_id, seq)
+  issue_id uuid references issues,
+  issue_step text check (issue_step in ('acknowledged', 'resolved')),
+  sent_at timestamptz not null,
+  device_at timestamptz not null,
+  unique (thread_id, seq)
 );
-CREATE INDEX ON messages (sender_id);
+create index on messages (sender_id);
 
 -- One row each time that someone reads further: they had seen everything up to seq at read_at.
-CREATE TABLE thread_reads (
-  thread_id uuid NOT NULL REFERENCES threads,
-  user_id uuid NOT NULL REFERENCES users,
-  seq integer NOT NULL,
-  read_at timestamptz NOT NULL,
-  PRIMARY KEY (thread_id, user_id, seq)
+create table thread_reads (
+  thread_id uuid not null references threads,
+  user_id uuid not null references users,
+  seq integer not null,
+  read_at timestamptz not null,
+  primary key (thread_id, user_id, seq)
 );

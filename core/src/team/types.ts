@@ -3,7 +3,10 @@ import type { Page } from '../http';
 import type { Shift } from '../rota/types';
 import type { Instant } from '../time/types';
 
-export const PHOTO_KINDS = ['before', 'after', 'issue', 'chat'] as const;
+export const WORK_PHOTO_KINDS = ['before', 'after'] as const;
+export type WorkPhotoKind = (typeof WORK_PHOTO_KINDS)[number];
+
+export const PHOTO_KINDS = [...WORK_PHOTO_KINDS, 'issue', 'chat'] as const;
 export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
 export type UploadState = 'queued' | 'uploading' | 'uploaded' | 'failed';
@@ -81,15 +84,19 @@ export interface Message {
 
 export type MessageContent = 'text' | 'photo' | 'issue' | 'issue_status';
 
+export interface MessagePreview extends Pick<Message, 'senderId' | 'senderName' | 'text' | 'issueStep'> {
+  content: MessageContent;
+}
+
 export interface Thread {
   id: string;
   workspaceId: string;
   kind: 'direct' | 'team';
   memberIds: string[];
   /** The other person of a direct thread, or the supervisor of a team's. */
-  person: Colleague;
+  person: Omit<Colleague, 'role'>;
   lastMessageAt: Instant | null;
-  lastMessage: { senderId: string; senderName: string; content: MessageContent; text: string } | null;
+  lastMessage: MessagePreview | null;
   lastSeq: number;
   /** Counting stops at `MAX_UNREAD_COUNT`. */
   unreadCount: number;
@@ -103,7 +110,7 @@ export interface Colleague {
 }
 
 /** Why a supervisor should look at someone, the most pressing first. */
-export const CONCERNS = ['late', 'automatic', 'unverified', 'presence_gap'] as const;
+export const CONCERNS = ['late', 'missed', 'automatic', 'unverified', 'presence_gap'] as const;
 export type Concern = (typeof CONCERNS)[number];
 
 export interface TeamMemberStatus {
@@ -115,12 +122,12 @@ export interface TeamMemberStatus {
   site: { id: string; name: string } | null;
   /** When they clocked in, or when their break began. */
   since: Instant | null;
-  /** The shift that they are late for or due at next. */
+  /** The shift that they are late for, have missed or are due at next. */
   due: { siteName: string; start: Instant } | null;
   concerns: Concern[];
 }
 
-/** An item of `GET /team/members/:userId/shifts`. `status` is that person's own attendance. */
+/** An item of `GET /team/members/:userId/shifts`. */
 export interface ReviewedShift extends Shift {
   photos: Photo[];
 }

@@ -1,0 +1,77 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { LIMITS } from '@shiftlark/core/limits';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { tooLarge, unprocessable } from '../../http/errors';
+
+export interface PreparedImage {
+  jpeg: Buffer;
+  thumbnail: Buffer;
+  width: number;
+  height: number;
+}
+
+const THUMBNAIL_PX = 320;
+/** So that the grid of a full shift stays under 600 KB, however busy its pictures are. */
+const THUMBNAIL_BYTES = 26_000;
+const THUMBNAIL_QUALITY = 72;
+
+const SIGNATURE_BYTES = 12;
+const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const HEIC = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
+
+// No image is read twice, so a cache would only hold memory and deleted files.
+sharp.cache(false);
+const fewAtOnce = pLimit(2);
+/** A progressive JPEG, an interlaced PNG or a WebP cannot be streamed, and is held whole while it is decoded. */
+const oneAtOnce = pLimit(1);
+
+function refuseDamaged(): never {
+  throw unprocessable('damaged_image', 'The image is cut off or damaged. Take the photo again.');
+}
+
+/** Goes by the first bytes, so that no other format's decoder ever sees an upload. */
+async function checkFormat(path: string): Promise<void> {
+  const signature = (await buffer(createReadStream(path, { end: SIGNATURE_BYTES - 1 }))).toString('latin1');
+  if (signature === '') throw unprocessable('empty_file', 'The file is empty.');
+  if (HEIC.test(signature)) {
+    throw unprocessable('heic_not_supported', 'HEIC photos are not accepted. Convert it to JPEG first.');
+  }
+  if (!JPEG_PNG_OR_WEBP.test(signature)) {
+    throw unprocessable('not_an_image', 'The file is not a JPEG, PNG or WebP image.');
+  }
+}
+
+async function makeThumbnail(jpeg: Buffer, quality: number): Promise<Buffer> {
+  const thumbnail = await sharp(jpeg)
+    .resize(THUMBNAIL_PX, THUMBNAIL_PX, { withoutEnlargement: true })
+    .jpeg({ quality })
+    .toBuffer();
+  if (thumbnail.length <= THUMBNAIL_BYTES || quality === 1) return thumbnail;
+  return makeThumbnail(jpeg, Math.floor(quality * 0.7));
+}
+
+async function convert(path: string): Promise<PreparedImage> {
+  const { data, info } = await sharp(path, { autoOrient: true, failOn: 'error' })
+    .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: LIMITS.photoQuality * 100 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseDamaged);
+  const thumbnail = await makeThumbnail(data, THUMBNAIL_QUALITY);
+  return { jpeg: data, thumbnail, width: info.width, height: info.height };
+}
+
+/** Turns an upload into an upright JPEG with no metadata, or refuses it with the cause. */
+export async function prepareImage(path: string): Promise<PreparedImage> {
+  await checkFormat(path);
+  const { width, height, isProgressive, format } = await fewAtOnce(() =>
+    sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged),
+  );
+  if (width * height > LIMITS.photoPixels) {
+    throw tooLarge(`The image is ${width}×${height}. The limit is ${LIMITS.photoPixels / 1e6} megapixels.`);
+  }
+  const run = (): Promise<PreparedImage> => fewAtOnce(convert, path);
+  return isProgressive || format === 'webp' ? oneAtOnce(run) : run();
+}

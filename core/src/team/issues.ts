@@ -1,0 +1,6 @@
+import { ISSUE_STATUSES, type IssueStatus } from './types';
+
+/** An issue never goes back, so an acknowledgement that was queued offline cannot reopen a resolved one. */
+export function movesForward(from: IssueStatus, to: IssueStatus): boolean {
+  return ISSUE_STATUSES.indexOf(to) > ISSUE_STATUSES.indexOf(from);
+}
