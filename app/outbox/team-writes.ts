@@ -11,17 +11,19 @@ import { defineWrite } from './writes';
 
 // Beside its request, each payload holds what a screen needs to show the item before the server has it.
 
+export type Recipient = Pick<Colleague, 'id' | 'displayName'>;
+
 export type QueuedPhoto = PhotoUpload & { file: { name: string; width: number; height: number } };
 
 export type QueuedMessage = NewMessage & {
   /** The other person of a direct thread. */
-  recipient?: Colleague;
+  recipient?: Recipient;
 };
 
 export type QueuedIssue = IssueReport &
   Pick<Issue, 'siteId' | 'siteName'> & {
     /** Missing if the phone has never learned who receives the worker's reports. */
-    recipient?: Colleague;
+    recipient?: Recipient;
   };
 
 const ANY_THREAD: Subject = { resource: 'thread', id: null };

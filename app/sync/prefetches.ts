@@ -2,6 +2,7 @@ import type { Api } from '../api/client';
 import type { Device } from '../device';
 import type { AccountFolders } from '../store/records';
 import type { Cache } from './cache';
+import { prefetchPeople } from './team-queries';
 
 export interface PrefetchTools {
   api: Api;
@@ -11,4 +12,4 @@ export interface PrefetchTools {
 }
 
 /** What each sync fetches beyond the schedule and the alerts, so that it is there without signal. */
-export const prefetches: ((tools: PrefetchTools) => Promise<void>)[] = [];
+export const prefetches: ((tools: PrefetchTools) => Promise<void>)[] = [prefetchPeople];

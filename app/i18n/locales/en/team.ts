@@ -1,1 +1,24 @@
-export const team = {} as const;
+export const team = {
+  title: 'Team status',
+  empty: 'No team members yet',
+  emptyAdvice: 'The office adds people to your team.',
+  lastUpdate: 'Last updated {{when}}. It may have changed since.',
+  workingSince: '{{site}}, since {{time}}',
+  dueAt: '{{site}}, due {{time}}',
+  nothingDue: 'No shift due soon',
+  concerns: {
+    late: 'Late',
+    missed: 'Missed',
+    automatic: 'Clocked out automatically',
+    unverified: 'Not verified',
+    presence_gap: 'Not seen on site for a while',
+  },
+  message: 'Message',
+  review: 'Shifts and photos',
+  noShifts: 'No shifts yet',
+  noShiftsAdvice: 'Today’s and earlier shifts will show here.',
+  tasksDone: 'Tasks done: {{done}} of {{total}}',
+  taskDone: '{{title}}, done',
+  taskNotDone: '{{title}}, not done',
+  noPhotos: 'No before or after photos',
+} as const;

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIssueRecipient } from '../../../api/issues';
+import { directTo } from '../../../api/messages';
+import { useThreads } from '../../../api/threads';
+import { Button, type Action } from '../../../components/Button';
+import { ChoicePills } from '../../../components/ChoicePills';
+import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useAccount } from '../../../store/hooks';
+import { IssueList } from './IssueList';
+import { ThreadRow } from './ThreadRow';
+
+function NoMessages(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const navigation = useAppNavigation();
+  const supervisor = useIssueRecipient();
+  const offer: Action | undefined = supervisor && {
+    icon: 'chatbubble',
+    label: t('chat.messagePerson', { name: supervisor.displayName }),
+    onPress: () => navigation.navigate('Thread', directTo(user.id, supervisor)),
+  };
+  return (
+    <EmptyState
+      icon="chatbubbles"
+      title={t('chat.empty')}
+      action={supervisor?.id === user.id ? undefined : offer}
+    />
+  );
+}
+
+function ThreadList(): ReactElement {
+  return (
+    <QueryState query={useThreads()} empty={<NoMessages />}>
+      {(threads) => (
+        <List
+          data={threads}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ThreadRow thread={item} />}
+          // Holding the first row in place would hide a thread that moves above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={threads.some(({ lastMessage }) => lastMessage) ? null : NoMessages}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function ChatListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<'all' | 'issues'>('all');
+  const handlesIssues = user.role === 'supervisor' || user.isAdmin;
+
+  return (
+    <Screen
+      title={t('common.tabs.Chat')}
+      scroll={false}
+      footer={
+        <Button
+          icon="create"
+          label={t('chat.newMessage')}
+          onPress={() => navigation.navigate('NewMessage')}
+        />
+      }
+    >
+      {handlesIssues && (
+        <View className="px-4 pb-1 pt-3">
+          <ChoicePills
+            fill
+            label={t('chat.filter')}
+            options={[
+              { value: 'all', label: t('chat.all'), icon: 'chatbubbles' },
+              { value: 'issues', label: t('chat.issues'), icon: 'warning' },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        </View>
+      )}
+      {handlesIssues && filter === 'issues' ? <IssueList /> : <ThreadList />}
+    </Screen>
+  );
+}

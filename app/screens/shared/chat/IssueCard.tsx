@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { movesForward } from '@shiftlark/core/team/issues';
+import { STATUS_LOOKS } from '@shiftlark/core/theme/statuses';
+import type { IssueView } from '../../../api/chat-overlay';
+import { useAdvanceIssue } from '../../../api/issues';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/ChoicePills';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { StatusChip } from '../../../components/ToneChip';
+import { useTrySave } from '../../../hooks/saving';
+import { useAccount } from '../../../store/hooks';
+import { PhotoTiles } from '../photos/PhotoTile';
+import { CATEGORY_ICONS } from './category-icons';
+
+const STEPS = ['acknowledged', 'resolved'] as const;
+
+/** `children` end the card. */
+export function IssueCard({ issue, children }: { issue: IssueView; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const advance = useAdvanceIssue();
+  const trySave = useTrySave();
+  const status = issue.status === 'open' ? 'open_issue' : issue.status;
+  const awaited = issue.photoIds.length - issue.photos.length;
+  // Apart from its reporter, only those who handle an issue are shown it here.
+  const handles = user.isAdmin || issue.userId !== user.id;
+  const steps = STEPS.filter((step) => handles && movesForward(issue.status, step));
+
+  return (
+    <Card stripe={STATUS_LOOKS[status].tone}>
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Icon name={CATEGORY_ICONS[issue.category]} color="text" />
+          <Text variant="title" className="grow">
+            {t(`issues.categories.${issue.category}`)}
+          </Text>
+          <StatusChip status={status} />
+        </View>
+        <Text variant="caption" weight="medium" color="secondary">
+          {issue.siteName}
+        </Text>
+      </View>
+      <Text selectable>{issue.description}</Text>
+      {issue.photos.length > 0 && <PhotoTiles photos={issue.photos} quiet />}
+      {awaited > 0 && (
+        <Text variant="caption" color="secondary">
+          {t('issues.photosAwaited', { count: awaited })}
+        </Text>
+      )}
+      {steps.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {steps.map((step) => (
+            <View key={step} className="max-w-full grow">
+              <Pill
+                icon={STATUS_LOOKS[step].icon}
+                label={t(`issues.steps.${step}`)}
+                onPress={() => trySave(advance(issue, step))}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}

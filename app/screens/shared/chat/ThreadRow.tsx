@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Thread } from '@shiftlark/core/team/types';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { CountBadge } from '../../../components/CountBadge';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useFormats } from '../../../hooks/formats';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useSession } from '../../../store/hooks';
+import { lastLine, threadName } from './thread-words';
+
+export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
+  const { t } = useTranslation();
+  const { userId, clock } = useSession();
+  const navigation = useAppNavigation();
+  const { date, dateOf, time } = useFormats();
+  const { lastMessageAt: at, unreadCount } = thread;
+  const name = threadName(t, thread, userId);
+
+  return (
+    <Card
+      flush
+      label={unreadCount > 0 ? t('common.unread', { name, count: unreadCount }) : undefined}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+    >
+      <Row
+        title={name}
+        subtitle={lastLine(t, thread, userId)}
+        subtitleLines={1}
+        bold={unreadCount > 0}
+        icon={thread.kind === 'team' ? 'people' : undefined}
+        leading={<Avatar name={name} />}
+        end={
+          at && (
+            <View className="items-end gap-1">
+              <Text variant="caption" color="muted" tabular>
+                {dateOf(at) === dateOf(clock.now()) ? time(at) : date(dateOf(at), 'dayMonth')}
+              </Text>
+              <CountBadge count={unreadCount} />
+            </View>
+          )
+        }
+      />
+    </Card>
+  );
+}

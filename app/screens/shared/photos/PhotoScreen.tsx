@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { PhotoView } from '../../../api/photo-overlay';
+import { usePendingPhotos } from '../../../api/photos';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { StatusChip } from '../../../components/ToneChip';
+import { useFormats } from '../../../hooks/formats';
+import { useTrySave } from '../../../hooks/saving';
+import { useParams } from '../../../navigation/routes';
+import { wordFailure } from '../../../notifications/failure-words';
+import { useSession } from '../../../store/hooks';
+import { DeletePhoto } from './DeletePhoto';
+import { PhotoImage } from './PhotoImage';
+
+const ZOOM = 3;
+
+/** The photo as it is now: its upload may have moved on since the tile was tapped. */
+function useOpenedPhoto(): PhotoView {
+  const { fileName, failure, ...photo } = useParams<'Photo'>().photo;
+  return usePendingPhotos().added.find(({ id }) => id === photo.id) ?? { ...photo, uploadState: 'uploaded' };
+}
+
+export function PhotoScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { userId, outbox } = useSession();
+  const formats = useFormats();
+  const trySave = useTrySave();
+  const photo = useOpenedPhoto();
+  const [zoomed, setZoomed] = useState(false);
+  const width = useWindowDimensions().width * (zoomed ? ZOOM : 1);
+
+  return (
+    <Screen
+      title={t(`photos.names.${photo.kind}`)}
+      action={{
+        icon: zoomed ? 'contract' : 'expand',
+        label: t(zoomed ? 'photos.zoomOut' : 'photos.zoomIn'),
+        onPress: () => setZoomed(!zoomed),
+      }}
+      secondary={photo.userId === userId && <DeletePhoto photo={photo} />}
+    >
+      <ScrollView horizontal tabIndex={0} className="-mx-4 -mt-4 shrink-0 grow-0">
+        <View className="bg-idle-tint" style={{ width, height: (width * photo.height) / photo.width }}>
+          <PhotoImage photo={photo} size="file" />
+        </View>
+      </ScrollView>
+      <View className="gap-1">
+        {photo.caption !== null && <Text weight="medium">{photo.caption}</Text>}
+        <Text variant="caption" color="secondary">
+          {t('photos.byline', { name: photo.authorName, when: formats.when(photo.takenAt) })}
+        </Text>
+      </View>
+      {photo.failure ? (
+        <Notice
+          tone="bad"
+          icon="alert-circle"
+          text={wordFailure(i18n, photo.failure)}
+          action={{ label: t('common.tryAgain'), onPress: () => trySave(outbox.retry(photo.id)) }}
+        />
+      ) : (
+        photo.userId === userId && <StatusChip status={photo.uploadState} />
+      )}
+    </Screen>
+  );
+}

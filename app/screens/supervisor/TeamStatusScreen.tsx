@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TeamMemberStatus } from '@shiftlark/core/team/types';
+import { useTeamStatus } from '../../api/team';
+import { Across } from '../../components/Across';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { useFormats } from '../../hooks/formats';
+import { useConnection } from '../../store/hooks';
+import { useTheme } from '../../theme/theme';
+import { MemberSheet } from './MemberSheet';
+import { MemberStanding } from './MemberStanding';
+
+function Totals({
+  members,
+  updatedAtMs,
+}: {
+  members: TeamMemberStatus[];
+  updatedAtMs: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { online } = useConnection();
+  const formats = useFormats();
+  const working = members.filter(({ clockedIn }) => clockedIn).length;
+  return (
+    <View className="gap-3 pb-4">
+      <Across>
+        <Tile icon="play-circle" tone="good" figure={String(working)} label={t('status.clocked_in')} />
+        <Tile
+          icon="stop-circle"
+          tone="idle"
+          figure={String(members.length - working)}
+          label={t('status.not_clocked_in')}
+        />
+      </Across>
+      {!online && (
+        <Notice tone="warn" icon="time" text={t('team.lastUpdate', { when: formats.when(updatedAtMs) })} />
+      )}
+    </View>
+  );
+}
+
+function MemberRow({ member, onPress }: { member: TeamMemberStatus; onPress: () => void }): ReactElement {
+  const { largeText } = useTheme();
+  return (
+    <Card
+      stripe={member.concerns.length > 0 ? 'warn' : undefined}
+      onPress={onPress}
+      className="flex-row items-center"
+    >
+      {!largeText && <Avatar name={member.displayName} />}
+      <View className="flex-1">
+        <Text weight="semibold">{member.displayName}</Text>
+        <MemberStanding member={member} />
+      </View>
+      <Icon name="chevron-forward" size={20} color="muted" />
+    </Card>
+  );
+}
+
+export function TeamStatusScreen(): ReactElement {
+  const { t } = useTranslation();
+  const status = useTeamStatus();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = status.data?.find(({ userId }) => userId === chosenId);
+
+  return (
+    <Screen title={t('team.title')} scroll={false}>
+      <QueryState
+        query={status}
+        empty={<EmptyState icon="people" title={t('team.empty')} text={t('team.emptyAdvice')} />}
+      >
+        {(members) => (
+          <List
+            data={members}
+            keyExtractor={({ userId }) => userId}
+            renderItem={({ item }) => <MemberRow member={item} onPress={() => setChosenId(item.userId)} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={<Totals members={members} updatedAtMs={status.dataUpdatedAt} />}
+          />
+        )}
+      </QueryState>
+      {chosen && <MemberSheet member={chosen} onClose={() => setChosenId(null)} />}
+    </Screen>
+  );
+}
