@@ -48,6 +48,8 @@ export interface ShiftTime {
 export interface WorkedTime {
   shifts: Map<string, ShiftTime>;
   open: OpenStint | null;
+  /** The events that had nothing to act on, such as a second clock-in. */
+  ignoredIds: Set<string>;
 }
 
 /** Rounds half up. */
@@ -101,38 +103,35 @@ function endStint(time: WorkedTime, open: OpenStint, endMs: number, endedBy: Sti
   time.open = null;
 }
 
+function startStint(
+  time: WorkedTime,
+  { id, shiftId, verified, cutoffAt }: LedgerEvent,
+  startMs: number,
+): void {
+  if (time.open) endStint(time, time.open, startMs, 'overlap');
+  const cutoffMs = cutoffAt === null ? Infinity : Date.parse(cutoffAt);
+  time.open = { shiftId, clockInId: id, verified, startMs, cutoffMs, breaks: [], breakStartMs: null };
+}
+
+function ignore(time: WorkedTime, { id, shiftId, type }: LedgerEvent, atMs: number): void {
+  time.ignoredIds.add(id);
+  const { stints, findings } = tallyOf(time, shiftId);
+  if (type === 'out' && stints.length === 0) findings.push({ flag: 'no_clock_in', eventId: id, atMs });
+}
+
 function applyEvent(time: WorkedTime, event: LedgerEvent, atMs: number): void {
-  const { id, shiftId, verified, cutoffAt } = event;
-  const here = time.open?.shiftId === shiftId ? time.open : null;
-  switch (event.type) {
-    case 'in': {
-      if (here) return;
-      if (time.open) endStint(time, time.open, atMs, 'overlap');
-      const cutoffMs = cutoffAt === null ? Infinity : Date.parse(cutoffAt);
-      time.open = {
-        shiftId,
-        clockInId: id,
-        verified,
-        startMs: atMs,
-        cutoffMs,
-        breaks: [],
-        breakStartMs: null,
-      };
-      return;
-    }
-    case 'out': {
-      if (here) return endStint(time, here, atMs, 'out');
-      const { stints, findings } = tallyOf(time, shiftId);
-      if (stints.length === 0) findings.push({ flag: 'no_clock_in', eventId: id, atMs });
-      return;
-    }
-    case 'break_start':
-      if (here) here.breakStartMs ??= atMs;
-      return;
-    case 'break_end':
-      if (!here || here.breakStartMs === null) return;
-      here.breaks.push({ startMs: here.breakStartMs, endMs: atMs });
-      here.breakStartMs = null;
+  const here = time.open?.shiftId === event.shiftId ? time.open : null;
+  if (!here && event.type === 'in') {
+    startStint(time, event, atMs);
+  } else if (here && event.type === 'out') {
+    endStint(time, here, atMs, 'out');
+  } else if (here && event.type === 'break_start' && here.breakStartMs === null) {
+    here.breakStartMs = atMs;
+  } else if (here && event.type === 'break_end' && here.breakStartMs !== null) {
+    here.breaks.push({ startMs: here.breakStartMs, endMs: atMs });
+    here.breakStartMs = null;
+  } else {
+    ignore(time, event, atMs);
   }
 }
 
@@ -153,14 +152,16 @@ function groupByInstant(events: LedgerEvent[]): [number, LedgerEvent[]][] {
   const groups = new Map<number, LedgerEvent[]>();
   for (const event of [...events].sort((a, b) => (a.id < b.id ? -1 : 1))) {
     const atMs = Date.parse(event.effectiveAt);
-    groups.set(atMs, [...(groups.get(atMs) ?? []), event]);
+    const group = groups.get(atMs) ?? [];
+    group.push(event);
+    groups.set(atMs, group);
   }
   return [...groups].sort(([a], [b]) => a - b);
 }
 
 /** Turns one worker's events, given in any order, into stints and minutes. Every figure of hours comes from here. */
 export function countWorkedTime(events: readonly LedgerEvent[], nowMs: number): WorkedTime {
-  const time: WorkedTime = { shifts: new Map(), open: null };
+  const time: WorkedTime = { shifts: new Map(), open: null, ignoredIds: new Set() };
 
   for (const [atMs, waiting] of groupByInstant(events.filter(counts))) {
     if (time.open && time.open.cutoffMs < atMs) endStint(time, time.open, time.open.cutoffMs, 'automatic');

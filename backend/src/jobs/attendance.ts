@@ -1,0 +1,17 @@
+import { settleLapsedStints } from '../services/attendance/cutoffs';
+import { eraseExpiredRoutes } from '../services/attendance/route-trimming';
+import { reportAutomaticClockOuts, sweepAbsences } from '../services/attendance/supervisor-alerts';
+import type { Job } from './job';
+
+export const attendanceJobs: Job[] = [
+  {
+    name: 'end_lapsed_stints',
+    cron: '* * * * *',
+    async run(ctx) {
+      await settleLapsedStints(ctx);
+      await reportAutomaticClockOuts(ctx);
+    },
+  },
+  { name: 'sweep_absences', cron: '* * * * *', run: sweepAbsences },
+  { name: 'erase_expired_routes', cron: '40 * * * *', run: eraseExpiredRoutes },
+];

@@ -1,0 +1,121 @@
+import type { Readiness, TimesheetRow, TimesheetWeek } from '@shiftlark/core/attendance/timesheet-types';
+import { FLAGS } from '@shiftlark/core/attendance/types';
+import {
+  spreadOverDays,
+  weekBlockers,
+  weekReadiness,
+  weekStatus,
+  type WeekFacts,
+} from '@shiftlark/core/attendance/week';
+import { text, uuid } from '@shiftlark/core/fields';
+import type { LocalDate } from '@shiftlark/core/time/types';
+import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
+import { object } from 'yup';
+import type { Context } from '../../context';
+import { containing } from '../../db/database';
+import { readCursor, toPage, type PageQuery } from '../../http/paging';
+import type { Caller } from '../../http/route';
+import { WEEK_FACTS, WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
+
+interface WeekQuery extends PageQuery {
+  weekStart: LocalDate;
+  readiness?: Readiness;
+  search?: string;
+}
+
+interface PersonRow
+  extends WeekFacts, Pick<TimesheetRow, 'userId' | 'displayName' | 'payrollId' | 'adjustmentMinutes'> {
+  shiftMinutes: number;
+  paidMinutes: number;
+  /** They pass the search and come after the cursor. */
+  wanted: boolean;
+}
+
+const nameCursor = object({ name: text({ min: 0, max: 1000 }), id: uuid() });
+
+/** Everyone with hours, pay or a shift in the week: someone who missed theirs may have had no working phone. */
+function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: WeekQuery): Promise<PersonRow[]> {
+  const after = readCursor(query.cursor, nameCursor);
+  const { startMs, endMs } = weekBounds(query.weekStart, timezone);
+  return ctx.db.rows<PersonRow>(
+    `select u.id as "userId", u.display_name as "displayName", u.payroll_id as "payrollId", ${WEEK_FACTS},
+       coalesce(worked.minutes, 0) as "shiftMinutes", coalesce(paid.minutes, 0) as "paidMinutes",
+       coalesce(paid.adjusted, 0) as "adjustmentMinutes",
+       (u.display_name ilike $5 or coalesce(u.payroll_id, '') ilike $5)
+         and ($6::text is null or (lower(u.display_name), u.id) > (lower($6), $7::uuid)) as wanted
+     from users u
+     cross join lateral (
+       select sum(worked_minutes) as minutes from attendance where week_start = $2 and user_id = u.id) worked
+     cross join lateral (
+       select sum(minutes) as minutes, sum(minutes) filter (where decision_id is not null) as adjusted
+       from pay_lines where workspace_id = $1 and paid_week = $2 and user_id = u.id) paid
+     where u.workspace_id = $1 and (
+       worked.minutes is not null or paid.minutes is not null or (
+         select true from shift_assignments mine join shifts s on s.id = mine.shift_id
+         where mine.user_id = u.id and mine.starts_at >= $3 and mine.starts_at < $4
+           and mine.removed_at is null and s.cancelled_at is null limit 1))
+     order by lower(u.display_name), u.id`,
+    [
+      workspaceId,
+      query.weekStart,
+      toInstant(startMs),
+      toInstant(endMs),
+      containing(query.search ?? ''),
+      after?.name,
+      after?.id,
+    ],
+  );
+}
+
+const minutesOf = (person: PersonRow): number =>
+  person.approved ? person.paidMinutes : person.shiftMinutes + person.adjustmentMinutes;
+
+function totalsOf(people: PersonRow[], nowMs: number): TimesheetWeek['totals'] {
+  const totals = {
+    ready: { people: 0, minutes: 0 },
+    blocked: { people: 0, minutes: 0 },
+    approved: { people: 0, minutes: 0 },
+  };
+  for (const person of people) {
+    const total = totals[weekReadiness(person, nowMs)];
+    total.people += 1;
+    total.minutes += minutesOf(person);
+  }
+  return totals;
+}
+
+export async function listTimesheets(ctx: Context, caller: Caller, query: WeekQuery): Promise<TimesheetWeek> {
+  const { weekStart, readiness } = query;
+  const nowMs = ctx.now().getTime();
+  const people = await readPeople(ctx, caller, query);
+  const wanted = people.filter(
+    (person) => person.wanted && (!readiness || weekReadiness(person, nowMs) === readiness),
+  );
+  const page = toPage(wanted, query.limit, (last) => ({ name: last.displayName, id: last.userId }));
+
+  const shiftsByPerson = new Map<string, WorkedShiftRow[]>(page.items.map(({ userId }) => [userId, []]));
+  const worked = await ctx.db.rows<WorkedShiftRow>(WORKED_SHIFTS, [
+    caller.workspaceId,
+    weekStart,
+    [...shiftsByPerson.keys()],
+  ]);
+  for (const shift of worked) shiftsByPerson.get(shift.userId)?.push(shift);
+
+  const items = page.items.map((person): TimesheetRow => {
+    const { userId, displayName, payrollId, adjustmentMinutes } = person;
+    const shifts = shiftsByPerson.get(userId) ?? [];
+    return {
+      userId,
+      displayName,
+      payrollId,
+      status: weekStatus(person),
+      readiness: weekReadiness(person, nowMs),
+      days: spreadOverDays(shifts, weekStart, caller.timezone),
+      adjustmentMinutes,
+      workedMinutes: minutesOf(person),
+      blockers: weekBlockers(person, nowMs),
+      flags: FLAGS.filter((flag) => shifts.some((shift) => shift.flags.includes(flag))),
+    };
+  });
+  return { weekStart, items, nextCursor: page.nextCursor, totals: totalsOf(people, nowMs) };
+}
