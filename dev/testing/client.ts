@@ -71,7 +71,7 @@ export class Client {
 }
 
 /** The body of a call that must succeed. */
-export async function succeed<Body>(call: Promise<Reply<Body>>): Promise<Body> {
+export async function succeed<Body>(call: Reply<Body> | Promise<Reply<Body>>): Promise<Body> {
   const { status, body } = await call;
   if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
   return body;
