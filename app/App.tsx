@@ -8,7 +8,9 @@ import { CrashBoundary } from './components/CrashBoundary';
 import { ToastHost } from './components/Toast';
 import type { DeviceViews } from './device';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
+import { SignInNavigator } from './navigation/SignInNavigator';
 import type { Runtime } from './runtime';
+import { BrandingScreen } from './screens/auth/BrandingScreen';
 import { useAuth, useRuntime } from './store/hooks';
 import { RuntimeProvider } from './store/RuntimeProvider';
 import { useTheme } from './theme/theme';
@@ -17,8 +19,8 @@ import { ThemeProvider } from './theme/ThemeProvider';
 function Screens(): ReactElement {
   const { device } = useRuntime();
   const { dark } = useTheme();
-  const { status } = useAuth();
-  const started = status !== 'loading';
+  const auth = useAuth();
+  const started = auth.status !== 'loading';
 
   useEffect(() => {
     if (started) device.system.hideSplash();
@@ -28,7 +30,9 @@ function Screens(): ReactElement {
     <View role="main" className="flex-1 overflow-hidden bg-page">
       <StatusBar style={dark ? 'light' : 'dark'} />
       <CrashBoundary onCrash={(error) => device.reportCrash(error)}>
-        {status === 'signed_in' && <SignedInNavigator />}
+        {auth.status === 'signed_out' && <SignInNavigator />}
+        {auth.status === 'branding' && <BrandingScreen branding={auth.branding} />}
+        {auth.status === 'signed_in' && <SignedInNavigator />}
       </CrashBoundary>
       <ToastHost />
     </View>

@@ -68,20 +68,27 @@ export function Button({
   );
 }
 
+export interface IconButtonProps extends Required<Action> {
+  busy?: boolean;
+  disabled?: boolean;
+}
+
 export function IconButton({
   label,
   icon,
   onPress,
-  disabled,
-}: Required<Action> & { disabled?: boolean }): ReactElement {
+  busy = false,
+  disabled = false,
+}: IconButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={disabled}
+      aria-busy={busy}
+      disabled={disabled || busy}
       className="h-12 w-12 items-center justify-center rounded-full border border-divider bg-card"
     >
-      <Icon name={icon} color={disabled ? 'muted' : 'text'} />
+      {busy ? <Spinner /> : <Icon name={icon} color={disabled ? 'muted' : 'text'} />}
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   /** Leaves the label to screen readers, where the place says what the field is for. */
   hideLabel?: boolean;
+  hint?: string;
   error?: string;
   /** Shows a counter. Typing past it is allowed, so that pasted text is never cut. */
   limit?: number;
@@ -23,6 +24,7 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
 export function Field({
   label,
   hideLabel,
+  hint,
   error,
   limit,
   lines = 3,
@@ -76,6 +78,11 @@ export function Field({
         </Text>
       )}
       {inSheet ? <views.SheetInput {...props} /> : <TextInput ref={ref} {...props} />}
+      {hint !== undefined && error === undefined && (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      )}
       {(error !== undefined || limit !== undefined) && (
         <View className="flex-row flex-wrap gap-x-3">
           <FieldError message={error} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
-import { IconButton, type Action } from './Button';
+import { IconButton, type IconButtonProps } from './Button';
 import { Text } from './Text';
 
 export function Header({ children }: { children: ReactNode }): ReactElement {
@@ -21,7 +21,7 @@ export function Header({ children }: { children: ReactNode }): ReactElement {
 interface TitleBarProps {
   title: string;
   onBack?: () => void;
-  action?: Required<Action>;
+  action?: IconButtonProps;
 }
 
 export function TitleBar({ title, onBack, action }: TitleBarProps): ReactElement {

@@ -13,9 +13,17 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function LoadFailure({ error, retry }: { error: unknown; retry: () => unknown }): ReactElement {
+/** What stands in for data that is not there: a spinner, or why it did not come. */
+export function Unloaded({ query }: { query: Loaded<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const code = errorCode(error);
+  if (!query.isError) {
+    return (
+      <View className="grow items-center justify-center py-12">
+        <Spinner size="large" />
+      </View>
+    );
+  }
+  const code = errorCode(query.error);
   if (code === 'not_found') {
     return <EmptyState icon="help-circle" title={t('common.gone')} text={t('common.goneAdvice')} />;
   }
@@ -25,7 +33,7 @@ function LoadFailure({ error, retry }: { error: unknown; retry: () => unknown })
       icon={cause === 'notOnPhone' ? 'cloud-offline' : 'alert-circle'}
       title={t(`common.${cause}`)}
       text={t(`common.${cause}Advice`)}
-      action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: retry }}
+      action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: () => query.refetch() }}
     />
   );
 }
@@ -33,11 +41,6 @@ function LoadFailure({ error, retry }: { error: unknown; retry: () => unknown })
 /** Saved data always wins over a spinner or an error. */
 export function QueryState<Data>({ query, empty, children }: QueryStateProps<Data>): ReactNode {
   const { data } = query;
-  if (data !== undefined) return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
-  if (query.isError) return <LoadFailure error={query.error} retry={() => query.refetch()} />;
-  return (
-    <View className="grow items-center justify-center py-12">
-      <Spinner size="large" />
-    </View>
-  );
+  if (data === undefined) return <Unloaded query={query} />;
+  return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
 }

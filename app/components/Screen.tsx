@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePullToRefresh } from '../hooks/pull-to-refresh';
-import type { Action } from './Button';
+import type { IconButtonProps } from './Button';
 import { Header, TitleBar } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { PageBody, useInTabs, type PageBodyProps } from './PageBody';
@@ -10,7 +10,7 @@ import { PageBody, useInTabs, type PageBodyProps } from './PageBody';
 interface ScreenProps extends PageBodyProps {
   title: string;
   /** The header's one round button. */
-  action?: Required<Action>;
+  action?: IconButtonProps;
   /** In place of the title bar. */
   header?: ReactNode;
   refreshable?: boolean;

@@ -10,9 +10,10 @@ import {
   type DateStyle,
 } from '@shiftlark/core/time/format';
 import type { LocalDate, Moment } from '@shiftlark/core/time/types';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { localDateOf, localTimeOf } from '@shiftlark/core/time/zone';
 import { pickLanguage } from '../i18n';
-import { useRuntime, useZone } from '../store/hooks';
+import { useNow, useRuntime, useZone } from '../store/hooks';
 
 const METRES_PER_KM = 1000;
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -34,6 +35,10 @@ export interface Formats {
 
 export function useLanguage(): Language {
   return pickLanguage([useTranslation().i18n.language]);
+}
+
+export function useToday(): LocalDate {
+  return localDateOf(useNow(MINUTE_MS), useZone());
 }
 
 export function useFormats(): Formats {

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useRecoveredCapture } from '../hooks/camera';
+import { CancelledShiftPrompt } from '../screens/worker/clock/CancelledShiftPrompt';
 import { useOpenedNotification } from '../store/hooks';
-import { useTheme } from '../theme/theme';
+import { useNavigatorLook } from './look';
 import { payScreens } from './pay-screens';
 import type { Routes, TabRoutes } from './routes';
 import { TABS } from './tabs';
@@ -29,30 +30,19 @@ function Tabs(): ReactElement {
 }
 
 /** What can break in on any screen. */
-function Interruptions(): null {
+function Interruptions(): ReactElement {
   useOpenedNotification(useOpenTarget());
-  return null;
+  useRecoveredCapture();
+  return <CancelledShiftPrompt />;
 }
 
 export function SignedInNavigator(): ReactElement {
-  const { colors, dark } = useTheme();
-  const reducedMotion = useReducedMotion();
+  const { theme, screenOptions } = useNavigatorLook();
   const [ready, setReady] = useState(false);
-  const base = dark ? DarkTheme : DefaultTheme;
 
   return (
-    <NavigationContainer
-      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-      documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
-    >
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          cardStyle: { flex: 1 },
-          ...(reducedMotion && { animation: 'none' }),
-        }}
-      >
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setReady(true)}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS.map(({ name, component }) => (
           // Other parameters make another screen, so a notification never swaps the shift under a worker's thumb.

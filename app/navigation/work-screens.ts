@@ -1,4 +1,10 @@
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
+import { AlertsScreen } from '../screens/shared/alerts/AlertsScreen';
+import { UnsentScreen } from '../screens/shared/unsent/UnsentScreen';
+import { ClockScreen } from '../screens/worker/clock/ClockScreen';
+import { LiveMapScreen } from '../screens/worker/map/LiveMapScreen';
+import { OwnRouteScreen } from '../screens/worker/map/OwnRouteScreen';
+import { ShiftDetailScreen } from '../screens/worker/shift/ShiftDetailScreen';
 import type { StackEntry } from './routes';
 
 export type WorkRoutes = {
@@ -10,4 +16,11 @@ export type WorkRoutes = {
   Unsent: undefined;
 };
 
-export const workScreens: StackEntry[] = [];
+export const workScreens: StackEntry[] = [
+  { name: 'ShiftDetail', component: ShiftDetailScreen },
+  { name: 'LiveMap', component: LiveMapScreen },
+  { name: 'OwnRoute', component: OwnRouteScreen },
+  { name: 'Clock', component: ClockScreen },
+  { name: 'Alerts', component: AlertsScreen },
+  { name: 'Unsent', component: UnsentScreen },
+];

@@ -1,0 +1,16 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageBody, type PageBodyProps } from '../../components/PageBody';
+import { useTheme } from '../../theme/theme';
+
+/** The frame of the screens before Home. */
+export function EntryScreen(body: PageBodyProps): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient colors={[colors.entryFrom, colors.entryTo]} style={{ flex: 1, paddingTop: top }}>
+      <PageBody {...body} />
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlerts, useMarkAlertsRead, useUnreadAlertCount } from '../../../api/alerts';
+import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { Spinner } from '../../../components/Spinner';
+import { useTrySave } from '../../../hooks/saving';
+import { useOpenTarget } from '../../../navigation/targets';
+import { alertTarget } from '../../../notifications/alert-words';
+import { NotificationsNotice } from '../permissions/NotificationsNotice';
+import { AlertCard } from './AlertCard';
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const alerts = useAlerts();
+  const hasUnread = useUnreadAlertCount() > 0;
+  const markRead = useMarkAlertsRead();
+  const trySave = useTrySave();
+  const open = useOpenTarget();
+
+  return (
+    <Screen
+      title={t('alerts.title')}
+      action={
+        hasUnread
+          ? {
+              icon: 'checkmark-done',
+              label: t('alerts.markAllRead'),
+              onPress: () => trySave(markRead('all')),
+            }
+          : undefined
+      }
+      scroll={false}
+    >
+      <List
+        data={alerts.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: alert }) => (
+          <AlertCard
+            alert={alert}
+            onPress={() => {
+              open(alertTarget(alert));
+              return trySave(markRead([alert]));
+            }}
+          />
+        )}
+        onEndReached={alerts.loadMore}
+        ListHeaderComponent={<NotificationsNotice className="pb-3" />}
+        ListEmptyComponent={
+          <QueryState query={alerts}>
+            {() => <EmptyState icon="notifications" title={t('alerts.none')} text={t('alerts.noneAdvice')} />}
+          </QueryState>
+        }
+        ListFooterComponent={alerts.loadingMore ? <Spinner size="large" /> : null}
+      />
+    </Screen>
+  );
+}

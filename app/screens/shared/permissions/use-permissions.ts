@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTrackingHealth } from '../../../api/tracking';
+import type { Device, LocationAccess, Permission } from '../../../device';
+import { useRuntime } from '../../../store/hooks';
+
+export const PERMISSION_NAMES = ['location', 'background', 'camera', 'notifications'] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+
+export type Permissions = Record<PermissionName, Permission> & Pick<LocationAccess, 'servicesOn' | 'precise'>;
+
+async function readPermissions(device: Device): Promise<Permissions> {
+  const [{ whileUsing, ...access }, camera, notifications] = await Promise.all([
+    device.location.access(),
+    device.camera.permission(),
+    device.notifications.permission(),
+  ]);
+  return { ...access, location: whileUsing, camera, notifications };
+}
+
+const PROMPTS: Record<PermissionName, (device: Device) => Promise<void>> = {
+  location: (device) => device.location.askWhileUsing(),
+  background: (device) => device.location.askBackground(),
+  camera: (device) => device.camera.ask(),
+  notifications: (device) => device.notifications.ask(),
+};
+
+export interface PermissionControls {
+  /** Null until the phone has answered. */
+  permissions: Permissions | null;
+  /** Shows the system's prompt. */
+  ask: (name: PermissionName) => Promise<void>;
+}
+
+/** Read again whenever the worker comes back, from another screen or from Settings. */
+export function usePermissions(): PermissionControls {
+  const { device } = useRuntime();
+  const { recheck } = useTrackingHealth();
+  const [permissions, setPermissions] = useState<Permissions | null>(null);
+  const read = useCallback(() => readPermissions(device).then(setPermissions, device.reportCrash), [device]);
+
+  useFocusEffect(
+    useCallback(() => {
+      void read();
+      return device.lifecycle.onScreenChange(() => void read());
+    }, [device, read]),
+  );
+
+  return {
+    permissions,
+    async ask(name) {
+      await PROMPTS[name](device).catch(device.reportCrash);
+      await read();
+      void recheck();
+    },
+  };
+}

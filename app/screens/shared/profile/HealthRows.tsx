@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTrackingHealth } from '../../../api/tracking';
+import { Row } from '../../../components/Row';
+import { useFormats } from '../../../hooks/formats';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useRuntime } from '../../../store/hooks';
+import { useUnsentSummary } from '../unsent/summary';
+
+const ROUTE_TONES = { off: 'idle', recording: 'good', while_using: 'warn', not_recording: 'bad' } as const;
+
+export function RouteRow(): ReactElement {
+  const { t } = useTranslation();
+  const { when } = useFormats();
+  const { route, lastFixAtMs } = useTrackingHealth();
+  const lastFix =
+    lastFixAtMs === null
+      ? t('profile.tracking.noFix')
+      : t('profile.tracking.lastFix', { when: when(lastFixAtMs) });
+  return (
+    <Row
+      icon="pulse"
+      tone={ROUTE_TONES[route]}
+      title={t(`profile.tracking.${route}`)}
+      subtitle={route === 'off' ? t('profile.tracking.onlyAtWork') : lastFix}
+    />
+  );
+}
+
+export function BatteryRow(): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useRuntime().device;
+  const { battery } = useTrackingHealth();
+  if (!battery?.saverOn && !battery?.optimised) {
+    return <Row icon="battery-full" tone="good" title={t('profile.battery.fine')} />;
+  }
+  const trouble = battery.saverOn ? 'saver' : 'optimised';
+  return (
+    <Row
+      icon="battery-half"
+      tone="warn"
+      title={t(`profile.battery.${trouble}`)}
+      subtitle={t(`profile.battery.${trouble}Advice`)}
+      onPress={() => system.openBatterySettings()}
+    />
+  );
+}
+
+export function UnsentRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const summary = useUnsentSummary();
+  return (
+    <Row
+      icon={summary?.icon ?? 'cloud-done'}
+      tone={summary?.tone ?? 'good'}
+      title={t('unsent.title')}
+      subtitle={summary?.text ?? t('unsent.none')}
+      onPress={() => navigation.navigate('Unsent')}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Shift } from '@shiftlark/core/rota/types';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
+import { useClockStatus } from '../../../api/clock';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { useClockAction, useIsWithdrawn } from './ClockBar';
+
+function Prompt({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const clockOut = useClockAction(shift.id, 'out');
+  const [open, setOpen] = useState(true);
+  return (
+    <ConfirmSheet
+      open={open}
+      title={t('shifts.cancelled')}
+      text={t('shifts.cancelledWhileWorking', { site: shift.site.name })}
+      confirm={{
+        ...clockOut,
+        variant: 'danger',
+        onPress() {
+          setOpen(false);
+          clockOut.onPress();
+        },
+      }}
+      cancelLabel={t('common.notNow')}
+      onClose={() => setOpen(false)}
+    />
+  );
+}
+
+export function CancelledShiftPrompt(): ReactElement | null {
+  const shift = useClockStatus(MINUTE_MS)?.shift;
+  return useIsWithdrawn(shift) && shift ? <Prompt key={shift.id} shift={shift} /> : null;
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clockInOpensAtMs, clockInWindow } from '@shiftlark/core/attendance/clock-in';
+import type { ClockEventType } from '@shiftlark/core/attendance/types';
+import type { Shift } from '@shiftlark/core/rota/types';
+import { useClockStatus, type ClockStatus } from '../../../api/clock';
+import type { ShiftView } from '../../../api/shifts';
+import { Button, type Action } from '../../../components/Button';
+import { useFormats } from '../../../hooks/formats';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useNow, useSession } from '../../../store/hooks';
+import { CLOCK_ICONS } from './clock-icons';
+
+/** Cancelled, or taken from this worker, which comes to the same for them. */
+export function useIsWithdrawn(shift: Shift | undefined): boolean {
+  const { userId } = useSession();
+  return shift !== undefined && (shift.status === 'cancelled' || !shift.assigneeIds.includes(userId));
+}
+
+export function useClockAction(shiftId: string, type: ClockEventType): Action {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return {
+    label: t(`clock.action.${type}`),
+    icon: CLOCK_ICONS[type],
+    onPress: () => navigation.navigate('Clock', { shiftId, type }),
+  };
+}
+
+export function useBreakAction({ shift, breakSinceMs }: ClockStatus): Action {
+  return useClockAction(shift.id, breakSinceMs === null ? 'break_start' : 'break_end');
+}
+
+export function BreakButton({ status }: { status: ClockStatus }): ReactElement {
+  return <Button variant="secondary" {...useBreakAction(status)} />;
+}
+
+interface ClockBarProps {
+  shift: ShiftView;
+  /** In place of the grey bar that says why there is no clocking in now. */
+  whileWaiting?: ReactNode;
+}
+
+export function ClockBar({ shift, whileWaiting }: ClockBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { when } = useFormats();
+  const working = useClockStatus()?.shift;
+  const withdrawn = useIsWithdrawn(shift);
+  const window = clockInWindow(shift, useNow());
+  const isHere = working?.id === shift.id;
+  const action = useClockAction(shift.id, isHere ? 'out' : 'in');
+  const waiting = (label: string, icon: Action['icon']): ReactNode =>
+    whileWaiting ?? <Button {...action} variant="clockWaiting" label={label} icon={icon} disabled />;
+
+  if (isHere) return <Button {...action} variant="clockOut" />;
+  if (withdrawn) return waiting(t('shifts.cancelled'), 'ban');
+  if (window === 'closed') return waiting(t('clock.ended'), 'flag');
+  if (window === 'early') return waiting(t('clock.opensAt', { when: when(clockInOpensAtMs(shift)) }), 'time');
+  if (working)
+    return <Button {...action} variant="clockIn" label={t('clock.switchShift')} icon="swap-horizontal" />;
+  return (
+    <Button
+      {...action}
+      variant="clockIn"
+      label={shift.stints.length > 0 ? t('clock.inAgain') : action.label}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ClockEventType } from '@shiftlark/core/attendance/types';
+import { FIX_DEADLINE_MS } from '@shiftlark/core/attendance/verification';
+import type { Shift } from '@shiftlark/core/rota/types';
+import { SECOND_MS } from '@shiftlark/core/time/units';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ClockDisc, ClockDiscButton } from '../../../components/ClockDisc';
+import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
+import { useCountdown } from '../../../hooks/countdown';
+import { useFormats } from '../../../hooks/formats';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useNow } from '../../../store/hooks';
+
+/** A fix that takes longer than this is a weak one. */
+const PATIENCE_MS = 2 * SECOND_MS;
+
+function PlaceAndTime({ shift }: { shift: Shift }): ReactElement {
+  const time = useFormats().time(useNow());
+  return (
+    <View className="grow items-center justify-center gap-1">
+      <Text variant="title" color="secondary" className="text-center">
+        {shift.site.name}
+      </Text>
+      <Text variant="clock" tabular>
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+export function ConfirmOutStep({ shift, onConfirm }: { shift: Shift; onConfirm: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const unticked = shift.tasks.filter((task) => !task.doneAt);
+  return (
+    <ClockStep type="out" secondary={<CancelButton />}>
+      <PlaceAndTime shift={shift} />
+      {unticked.length > 0 && (
+        <Card stripe="warn">
+          <View className="gap-1">
+            <Text weight="semibold">{t('clock.tasksLeft', { count: unticked.length })}</Text>
+            <Text variant="caption" color="secondary" numberOfLines={4}>
+              {unticked.map(({ title }) => `• ${title}`).join('\n')}
+            </Text>
+          </View>
+        </Card>
+      )}
+      <ClockDiscButton tone="bad" icon="stop-circle" label={t('clock.action.out')} onPress={onConfirm} />
+    </ClockStep>
+  );
+}
+
+export function LocatingStep({ shift, type }: { shift: Shift; type: ClockEventType }): ReactElement {
+  const { t } = useTranslation();
+  const { secondsLeft } = useCountdown(FIX_DEADLINE_MS);
+  const weak = secondsLeft * SECOND_MS <= FIX_DEADLINE_MS - PATIENCE_MS;
+  return (
+    <ClockStep type={type} secondary={<CancelButton />}>
+      <PlaceAndTime shift={shift} />
+      <Text
+        aria-live="polite"
+        weight="medium"
+        color={weak ? 'warnInk' : 'secondary'}
+        className="px-6 text-center"
+      >
+        {t(weak ? 'clock.weakSignal' : 'clock.locating')}
+      </Text>
+      <ClockDisc tone="idle">
+        <Spinner size="large" color="onFill" />
+        {weak && (
+          <Text variant="total" color="onFill" tabular>
+            {t('clock.secondsLeft', { seconds: secondsLeft })}
+          </Text>
+        )}
+      </ClockDisc>
+    </ClockStep>
+  );
+}
+
+function CancelButton(): ReactElement {
+  const { t } = useTranslation();
+  return <Button variant="quiet" label={t('common.cancel')} onPress={useAppNavigation().goBack} />;
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatMinutes } from '@shiftlark/core/time/format';
+import { useShiftAlbum } from '../../../api/photos';
+import type { ShiftView } from '../../../api/shifts';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { SpringingIcon } from '../../../components/ClockDisc';
+import { Fact } from '../../../components/Fact';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/announcement';
+import { useFormats } from '../../../hooks/formats';
+import { useAppNavigation } from '../../../navigation/routes';
+import { HoursNotices } from './Correction';
+import { Receipt } from './Receipt';
+import { StintFacts } from './StintFacts';
+import type { Clocked } from './use-clock-flow';
+
+export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clocked }): ReactElement {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const { photos } = useShiftAlbum(shift.id);
+  const { eventId, atMs, reason } = clocked;
+  useAnnouncement(t('clock.result.at.out', { time: useFormats().time(atMs) }));
+
+  return (
+    <Screen
+      title={t('clock.summary.title')}
+      footer={<Button label={t('common.done')} icon="checkmark" onPress={goBack} />}
+    >
+      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-4">
+        <View
+          className={`h-20 w-20 items-center justify-center rounded-full ${reason ? 'bg-warn' : 'bg-good'}`}
+        >
+          <SpringingIcon name="checkmark" size={48} />
+        </View>
+        <View accessible>
+          <Text variant="clock" tabular>
+            {formatMinutes(shift.workedMinutes)}
+          </Text>
+          <Text color="secondary" weight="medium">
+            {t('clock.summary.worked')}
+          </Text>
+        </View>
+      </View>
+      <Receipt eventId={eventId} />
+      <HoursNotices shift={shift} />
+      <Card>
+        <StintFacts stints={shift.stints} />
+        {(['before', 'after'] as const).map((kind) => (
+          <Fact
+            key={kind}
+            icon={kind === 'before' ? 'image' : 'sparkles'}
+            label={t(`clock.summary.${kind}`)}
+            value={String(photos.filter((photo) => photo.kind === kind).length)}
+          />
+        ))}
+        <Fact
+          icon={reason ? 'warning' : 'shield-checkmark'}
+          label={t('permissions.location.name')}
+          value={reason ? t('status.not_verified') : t('clock.result.verified')}
+        />
+      </Card>
+      <Notice tone="idle" icon="eye-off" text={t('clock.summary.trackingStopped')} />
+    </Screen>
+  );
+}

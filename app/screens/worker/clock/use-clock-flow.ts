@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ClockEventType, Fix } from '@shiftlark/core/attendance/types';
+import { verifyLocation, type Doubt } from '@shiftlark/core/attendance/verification';
+import type { WorkerShift } from '@shiftlark/core/rota/types';
+import { useClock } from '../../../api/clock';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useSession } from '../../../store/hooks';
+import { getFix } from '../../../tracking/fix';
+
+export interface Clocked {
+  eventId: string;
+  atMs: number;
+  /** Null when the worker was verified on site. */
+  reason: string | null;
+  /** The shift that this clock-in took them out of. */
+  leftShift: WorkerShift | null;
+}
+
+type Step =
+  | { name: 'confirm' }
+  | { name: 'locating' }
+  | { name: 'override'; fix: Fix | null; doubt: Doubt; distanceM: number | null }
+  | { name: 'not_saved' }
+  | { name: 'done'; clocked: Clocked };
+
+interface ClockFlow {
+  step: Step;
+  locate: () => void;
+  save: (fix: Fix | null, reason: string | null) => Promise<void>;
+}
+
+/** From the tap to the saved event. Leaving the screen before the fix has come writes nothing. */
+export function useClockFlow(shift: WorkerShift, type: ClockEventType): ClockFlow {
+  const { device, clock, work } = useSession();
+  const navigation = useAppNavigation();
+  const writeEvent = useClock();
+  // A stray touch in a pocket must not end a shift.
+  const [step, setStep] = useState<Step>({ name: type === 'out' ? 'confirm' : 'locating' });
+
+  async function save(fix: Fix | null, reason: string | null): Promise<void> {
+    const working = work.duty()?.shift;
+    const leftShift = type === 'in' && working && working.id !== shift.id ? working : null;
+    const atMs = clock.now();
+    try {
+      const eventId = await writeEvent({ shift, type, fix, overrideReason: reason });
+      setStep({ name: 'done', clocked: { eventId, atMs, reason, leftShift } });
+      device.system.pulse(reason ? 'warning' : 'success');
+    } catch {
+      setStep({ name: 'not_saved' });
+    }
+  }
+
+  const judge = useEffectEvent((fix: Fix | null) => {
+    const verdict = verifyLocation(fix, shift.site);
+    if (verdict.verified) void save(fix, null);
+    else setStep({ name: 'override', fix, doubt: verdict.reason, distanceM: verdict.distanceM });
+  });
+
+  useEffect(() => {
+    if (step.name !== 'locating') return undefined;
+    const search = new AbortController();
+    void getFix(device, { signal: search.signal }).then((fix) => {
+      if (!search.signal.aborted) judge(fix);
+    });
+    // A screen stays mounted while it slides away, and a fix in that moment must not undo a Cancel.
+    const stopListening = navigation.addListener('beforeRemove', () => search.abort());
+    return () => {
+      stopListening();
+      search.abort();
+    };
+  }, [device, navigation, step.name]);
+
+  return { step, save, locate: () => setStep({ name: 'locating' }) };
+}
