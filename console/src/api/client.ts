@@ -1,0 +1,47 @@
+import { CONSOLE_HEADERS, SERVER_TIME_HEADER, type Page } from '@shiftlark/core/http';
+import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
+import axios, { type AxiosRequestConfig } from 'axios';
+
+const PAGE_SIZE = 1000;
+
+/** The session is an HttpOnly cookie, which the browser sends and no script can read. */
+export const http = axios.create({ headers: CONSOLE_HEADERS });
+
+let clockOffsetMs = 0;
+
+http.interceptors.response.use((response) => {
+  const serverMs = Date.parse(String(response.headers[SERVER_TIME_HEADER]));
+  if (!Number.isNaN(serverMs)) clockOffsetMs = serverMs - Date.now();
+  return response;
+});
+
+/** Who is late must not depend on the clock of the office's computer. */
+export function serverNowMs(): number {
+  return Date.now() + clockOffsetMs;
+}
+
+export async function get<Reply>(url: string, params?: object): Promise<Reply> {
+  return (await http.get<Reply>(url, { params, timeout: 15 * SECOND_MS })).data;
+}
+
+/** Every page of a list. */
+export async function getAll<Item>(url: string, params?: object): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: Page<Item> = await get(url, { limit: PAGE_SIZE, ...params, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** `data` is JSON, or a `FormData` with files, which get longer to arrive. */
+export async function send<Reply = void>(
+  method: AxiosRequestConfig['method'],
+  url: string,
+  data?: object,
+): Promise<Reply> {
+  const timeout = data instanceof FormData ? 10 * MINUTE_MS : MINUTE_MS;
+  return (await http.request<Reply>({ method, url, data, timeout })).data;
+}

@@ -1,0 +1,35 @@
+import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { formatDateRange } from '@shiftlark/core/time/format';
+import type { LocalDate, Moment } from '@shiftlark/core/time/types';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
+import { toMs } from '@shiftlark/core/time/zone';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+const numbers = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 });
+
+/** "1 site", "1,200 sites" */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${numbers.format(count)} ${count === 1 ? one : many}`;
+}
+
+export function countOfPeople(count: number): string {
+  return countOf(count, 'person', 'people');
+}
+
+export function formatWeek(weekStart: LocalDate): string {
+  return formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
+}
+
+/** "just now", "5 minutes ago" */
+export function formatAgo(moment: Moment, nowMs: number): string {
+  if (nowMs - toMs(moment) < MINUTE_MS) return 'just now';
+  return formatDistanceStrict(moment, nowMs, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+export function formatMetres(metres: number): string {
+  return metres < 1000 ? `${Math.round(metres)} m` : `${numbers.format(metres / 1000)} km`;
+}
+
+export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + amountOf(item), 0);
+}

@@ -1,0 +1,149 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { correctionSchema } from '@shiftlark/core/attendance/schemas';
+import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
+import type { ClockEventType, ShiftTimes } from '@shiftlark/core/attendance/types';
+import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
+import { addOutline, trashOutline } from 'ionicons/icons';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { v4 as newId } from 'uuid';
+import { array } from 'yup';
+import { useZone } from '../api/account';
+import { useCorrect } from '../api/timesheets';
+import { useNow } from '../hooks/use-now';
+import { Button, IconButton } from '../kit/Button';
+import { TextAreaField, TextField } from '../kit/Fields';
+import { FormDrawer } from '../kit/Form';
+import { Notice } from '../kit/Notice';
+import { toast } from '../kit/Toasts';
+import {
+  blankLine,
+  changeOfTimes,
+  minutesAfter,
+  startingLines,
+  timeLineSchema,
+  type TimeLine,
+} from './correction';
+import { EVENT_NAMES } from './words';
+
+const linesSchema = array(timeLineSchema).required();
+const formSchema = correctionSchema.pick(['reason']).shape({ lines: linesSchema });
+
+interface CorrectionDrawerProps {
+  personName: string;
+  timesheet: Timesheet;
+  shift: ShiftTimes & { id: string };
+  onClose: () => void;
+}
+
+export function CorrectionDrawer({
+  personName,
+  timesheet,
+  shift,
+  onClose,
+}: CorrectionDrawerProps): ReactElement {
+  const zone = useZone();
+  const nowMs = useNow();
+  const correct = useCorrect();
+  // Saving again after a lost reply must not correct twice, and an event that arrives meanwhile must not be voided unseen.
+  const [{ id, events }] = useState(() => ({
+    id: newId(),
+    events: timesheet.clockEvents.filter((event) => event.shiftId === shift.id),
+  }));
+  const form = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: { reason: '', lines: startingLines(events, shift, zone, nowMs) },
+  });
+  const { control } = form;
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
+  const lines = useWatch({ control, name: 'lines' });
+  const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
+
+  function outcome(): string {
+    if (!linesSchema.isValidSync(lines)) return '–';
+    const minutes = minutesAfter(changeOfTimes(events, lines, zone), timesheet, shift, nowMs);
+    return minutes === null ? 'Still clocked in' : formatMinutes(minutes);
+  }
+
+  async function save(values: { reason: string; lines: TimeLine[] }): Promise<void> {
+    const change = changeOfTimes(events, values.lines, zone);
+    if (change.voids.length + change.events.length === 0)
+      return form.setError('root', { message: 'Change, add or remove a time first.' });
+    const decision = await correct.mutateAsync({
+      id,
+      userId: timesheet.userId,
+      shiftId: shift.id,
+      reason: values.reason,
+      ...change,
+    });
+    toast(`Corrected to ${formatMinutes(decision.minutesAfter)}. ${personName} has been told.`);
+    onClose();
+  }
+
+  return (
+    <FormDrawer
+      title="Correct time"
+      subtitle={`${personName} · ${formatDateTimeRange(shift.start, shift.end, zone)}`}
+      form={form}
+      submitLabel="Save correction"
+      onSubmit={save}
+      onClose={onClose}
+      footer={
+        <p role="status">
+          <span className="block text-caption text-secondary">Hours on this shift</span>{' '}
+          <span className="block text-lg font-bold tabular-nums leading-6">{outcome()}</span>
+        </p>
+      }
+    >
+      {timesheet.status === 'approved' && (
+        <Notice tone="info">
+          This week is approved and will not change. Any difference goes to the next open week as an
+          adjustment.
+        </Notice>
+      )}
+      {fields.map((line, index) => (
+        <div
+          key={line.id}
+          role="group"
+          aria-label={EVENT_NAMES[line.type]}
+          className="grid grid-cols-[1fr_1.2fr_auto] gap-3"
+        >
+          <TextField
+            control={control}
+            name={`lines.${index}.time`}
+            type="time"
+            label={EVENT_NAMES[line.type]}
+          />
+          <TextField control={control} name={`lines.${index}.date`} type="date" label="Date" />
+          <IconButton
+            label={`Remove ${EVENT_NAMES[line.type].toLowerCase()}`}
+            icon={trashOutline}
+            className="mt-7"
+            onClick={() => remove(index)}
+          />
+        </div>
+      ))}
+      <div className="flex flex-wrap gap-2">
+        <Button
+          size="small"
+          icon={addOutline}
+          label="Add break"
+          onClick={() =>
+            insert(fields.at(-1)?.type === 'out' ? fields.length - 1 : fields.length, [
+              blank('break_start'),
+              blank('break_end'),
+            ])
+          }
+        />
+        <Button size="small" icon={addOutline} label="Add clock-in" onClick={() => append(blank('in'))} />
+        <Button size="small" icon={addOutline} label="Add clock-out" onClick={() => append(blank('out'))} />
+      </div>
+      <TextAreaField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint={`${personName} will see the old times, the new times, your name and this reason.`}
+      />
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { TimesheetStint } from '@shiftlark/core/attendance/timesheet-types';
+import { formatMinutes } from '@shiftlark/core/time/format';
+import type { ReactElement } from 'react';
+import { sumOf } from '../format';
+
+const PARTS = [
+  { field: 'onSiteMinutes', label: 'On site', color: 'bg-good-ink' },
+  { field: 'awayMinutes', label: 'Away', color: 'bg-warn' },
+  { field: 'unknownMinutes', label: 'Unknown', color: 'bg-outline/40' },
+] as const;
+
+export function PresenceBar({ stints }: { stints: readonly TimesheetStint[] }): ReactElement | null {
+  const parts = PARTS.map((part) => ({
+    ...part,
+    minutes: sumOf(stints, (stint) => stint.presence?.[part.field] ?? 0),
+  })).filter((part) => part.minutes > 0);
+  if (parts.length === 0) return null;
+  return (
+    <div>
+      <div className="flex h-1.5 gap-0.5 overflow-hidden rounded-full">
+        {parts.map(({ label, color, minutes }) => (
+          <span key={label} className={color} style={{ flexGrow: minutes }} />
+        ))}
+      </div>
+      <ul className="mt-1.5 flex flex-wrap gap-x-4 text-caption tabular-nums text-secondary">
+        {parts.map(({ label, color, minutes }) => (
+          <li key={label} className="flex items-center gap-1.5">
+            <span className={`size-2 rounded-full ${color}`} />
+            {label} {formatMinutes(minutes)}
+          </li>
+        ))}
+      </ul>
+    </div>
+  );
+}

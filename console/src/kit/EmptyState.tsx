@@ -1,0 +1,35 @@
+import { searchOutline } from 'ionicons/icons';
+import type { ReactElement, ReactNode } from 'react';
+import { useSetUrlParams } from '../hooks/use-url-state';
+import { Button } from './Button';
+import { Icon, type IconSource } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
+  return (
+    <div className="flex flex-col items-center px-6 py-14 text-center">
+      <Icon icon={icon} size={48} className="text-outline" />
+      <p className="mt-3 text-base font-semibold">{title}</p>
+      {hint && <p className="mt-1 max-w-md text-balance text-secondary">{hint}</p>}
+      {action && <div className="mt-5 flex flex-wrap justify-center gap-2">{action}</div>}
+    </div>
+  );
+}
+
+/** For a list that the address's `search` and `show` have emptied. */
+export function NoMatches(): ReactElement {
+  const setParams = useSetUrlParams();
+  return (
+    <EmptyState
+      icon={searchOutline}
+      title="Nothing matches"
+      action={<Button label="Show all" onClick={() => setParams({ search: null, show: null })} />}
+    />
+  );
+}

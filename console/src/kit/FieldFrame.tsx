@@ -1,0 +1,51 @@
+import { alertCircleOutline } from 'ionicons/icons';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { Icon } from './Icon';
+
+export interface FieldWords {
+  label: string;
+  hint?: ReactNode;
+  optional?: boolean;
+}
+
+export interface FieldProps<Values extends FieldValues, Checked> extends FieldWords {
+  control: Control<Values, unknown, Checked>;
+  name: Path<Values>;
+}
+
+interface FieldFrameProps extends FieldWords {
+  error?: string;
+  /** Spread what this is given on the input, to tie it to its label, hint and error. */
+  children: (input: { id: string; 'aria-invalid': boolean; 'aria-describedby': string }) => ReactNode;
+}
+
+export function FieldFrame({ label, hint, optional, error, children }: FieldFrameProps): ReactElement {
+  const id = useId();
+  return (
+    <div className="flex min-w-0 flex-col gap-1.5">
+      <div className="flex items-baseline justify-between gap-2">
+        <label htmlFor={id} className="font-medium text-label">
+          {label}
+        </label>
+        {optional && <span className="text-caption text-secondary">Optional</span>}
+      </div>
+      {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': `${id}-help` })}
+      <div id={`${id}-help`} className="text-caption text-secondary empty:hidden">
+        {error ? (
+          <p role="alert" className="flex gap-1.5 font-medium text-bad-ink">
+            <Icon icon={alertCircleOutline} size={16} className="mt-0.5" />
+            {error}
+          </p>
+        ) : (
+          hint
+        )}
+      </div>
+    </div>
+  );
+}
+
+/** Fields side by side. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return <div className="grid auto-cols-fr grid-flow-col gap-4">{children}</div>;
+}

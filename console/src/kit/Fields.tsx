@@ -1,0 +1,133 @@
+import { useId, type ComponentProps, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type InputProps = Pick<
+  ComponentProps<'input'>,
+  'type' | 'placeholder' | 'autoComplete' | 'autoFocus' | 'inputMode' | 'min' | 'max' | 'step' | 'readOnly'
+>;
+
+export function TextField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & InputProps,
+): ReactElement {
+  const { control, name, label, hint, optional, ...input } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
+      {(aria) => (
+        <input
+          autoComplete="off"
+          className="input"
+          {...aria}
+          {...input}
+          {...field}
+          value={field.value ?? ''}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+/** The form holds a number, or null while the field is empty. */
+export function NumberField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & InputProps,
+): ReactElement {
+  const { control, name, label, hint, optional, ...input } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
+      {(aria) => (
+        <input
+          type="number"
+          step="any"
+          className="input"
+          {...aria}
+          {...input}
+          {...field}
+          value={field.value ?? ''}
+          onChange={({ target }) => field.onChange(target.value === '' ? null : target.valueAsNumber)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+export function TextAreaField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & { placeholder?: string; rows?: number },
+): ReactElement {
+  const { control, name, placeholder, rows = 3, ...words } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...words} error={fieldState.error?.message}>
+      {(aria) => (
+        <textarea
+          className="input"
+          rows={rows}
+          placeholder={placeholder}
+          {...aria}
+          {...field}
+          value={field.value ?? ''}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+export function SelectField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & { options: readonly { value: string; label: string }[] },
+): ReactElement {
+  const { control, name, options, ...words } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...words} error={fieldState.error?.message}>
+      {(aria) => (
+        <select className="input" {...aria} {...field} value={field.value ?? ''}>
+          {options.map((option) => (
+            <option key={option.value} value={option.value}>
+              {option.label}
+            </option>
+          ))}
+        </select>
+      )}
+    </FieldFrame>
+  );
+}
+
+export function CheckboxField<Values extends FieldValues, Checked>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Checked>): ReactElement {
+  const id = useId();
+  const {
+    field: { value, ...field },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <div className="flex gap-3">
+      <input
+        id={id}
+        type="checkbox"
+        aria-describedby={`${id}-help`}
+        className="tick-box mt-px"
+        {...field}
+        checked={Boolean(value)}
+      />
+      <div>
+        <label htmlFor={id} className="block cursor-pointer font-medium text-label">
+          {label}
+        </label>
+        <p id={`${id}-help`} className="text-caption text-secondary">
+          {error ? (
+            <span role="alert" className="font-medium text-bad-ink">
+              {error.message}
+            </span>
+          ) : (
+            hint
+          )}
+        </p>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+
+interface PageProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** At most one of them is a primary button, and it comes last. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, subtitle, actions, children }: PageProps): ReactElement {
+  return (
+    <div className="mx-auto flex max-w-[1600px] flex-col gap-5 p-6">
+      <title>{`${title} · Shiftlark`}</title>
+      <div className="flex flex-wrap items-center justify-between gap-x-6 gap-y-3">
+        <div className="min-w-0 flex-1 basis-56">
+          <h1 className="text-2xl font-bold tracking-tight">{title}</h1>
+          {subtitle && <p className="mt-0.5 text-secondary">{subtitle}</p>}
+        </div>
+        {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
+      </div>
+      {children}
+    </div>
+  );
+}
+
+/** The row of filters above a table. */
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <div className="flex flex-wrap items-center justify-between gap-3">{children}</div>;
+}

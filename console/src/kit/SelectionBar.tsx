@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Selection } from '../hooks/use-selection';
+import { Button } from './Button';
+
+/** Goes below a table, and floats in view while any of its rows are ticked. */
+export function SelectionBar({
+  selection,
+  children,
+}: {
+  selection: Selection;
+  children: ReactNode;
+}): ReactElement | null {
+  if (selection.ids.length === 0) return null;
+  return (
+    <div
+      role="group"
+      aria-label="Selected rows"
+      className="sticky bottom-6 z-20 flex flex-wrap items-center gap-2 self-center rounded-2xl border bg-card py-2 pl-5 pr-2 shadow-2xl motion-safe:animate-rise"
+    >
+      <span role="status" className="font-semibold tabular-nums">
+        {selection.ids.length} selected
+      </span>
+      <Button label="Clear" variant="quiet" className="mr-4" onClick={() => selection.setAll(false)} />
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,46 @@
+import clsx from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import type { ChipLook } from './Chip';
+import { Icon } from './Icon';
+import { TINTS } from './tones';
+
+interface TileProps extends ChipLook {
+  value: ReactNode;
+  /** With `onClick` the tile is a filter. */
+  selected?: boolean;
+  onClick?: () => void;
+}
+
+export function Tile({ tone, icon, label, value, selected = false, onClick }: TileProps): ReactElement {
+  const frame = 'card flex min-w-0 items-center gap-3 border-2 p-3 text-left lg:gap-4 lg:p-4';
+  const content = (
+    <>
+      <span className={clsx('grid size-10 shrink-0 place-items-center rounded-full lg:size-12', TINTS[tone])}>
+        <Icon icon={icon} size={22} />
+      </span>
+      <span className="min-w-0">
+        <span className="block text-2xl font-bold tabular-nums leading-7">{value}</span>{' '}
+        <span className="block text-secondary">{label}</span>
+      </span>
+    </>
+  );
+  if (!onClick) return <div className={clsx(frame, 'border-transparent')}>{content}</div>;
+  return (
+    <button
+      type="button"
+      aria-pressed={selected}
+      onClick={onClick}
+      className={clsx(
+        frame,
+        'transition',
+        selected ? 'border-brand-text' : 'border-transparent hover:border-outline/40',
+      )}
+    >
+      {content}
+    </button>
+  );
+}
+
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  return <div className="grid grid-cols-[repeat(auto-fit,minmax(9rem,1fr))] gap-3 lg:gap-4">{children}</div>;
+}

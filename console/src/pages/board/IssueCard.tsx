@@ -1,0 +1,72 @@
+import type { Issue, IssueCategory, IssueStep } from '@shiftlark/core/team/types';
+import { checkmarkOutline, eyeOutline } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { useAdvanceIssue } from '../../api/issues';
+import { formatAgo } from '../../format';
+import { useNow } from '../../hooks/use-now';
+import { Button } from '../../kit/Button';
+import { StatusChip } from '../../kit/StatusChip';
+import { toast, toastError } from '../../kit/Toasts';
+import { PhotoLink } from './PhotoGrid';
+
+const CATEGORY_NAMES: Record<IssueCategory, string> = {
+  damage: 'Damage',
+  access: 'Access',
+  supplies: 'Supplies',
+  safety: 'Safety',
+  other: 'Other',
+};
+
+export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: () => void }): ReactElement {
+  const nowMs = useNow();
+  const advance = useAdvanceIssue(issue.id);
+  const stepTo = (step: IssueStep): { busy: boolean; onClick: () => void } => ({
+    busy: advance.isPending && advance.variables === step,
+    onClick: () =>
+      void advance
+        .mutateAsync(step)
+        .then(() => toast(`${issue.reporterName} will see that it is ${step}`), toastError),
+  });
+  return (
+    <article
+      aria-label={`${CATEGORY_NAMES[issue.category]} at ${issue.siteName}`}
+      className="flex min-w-0 flex-col gap-2 rounded-xl border p-4"
+    >
+      <div className="flex items-start justify-between gap-3">
+        <p className="min-w-0 font-semibold">
+          {CATEGORY_NAMES[issue.category]}
+          {onOpenShift && (
+            <>
+              {' at '}
+              <button type="button" className="link text-left font-semibold" onClick={onOpenShift}>
+                {issue.siteName}
+              </button>
+            </>
+          )}
+        </p>
+        <span className="shrink-0">
+          <StatusChip status={issue.status === 'open' ? 'open_issue' : issue.status} />
+        </span>
+      </div>
+      <p className="whitespace-pre-line">{issue.description}</p>
+      {issue.photos.length > 0 && (
+        <div className="grid grid-cols-[repeat(auto-fill,3.5rem)] gap-2">
+          {issue.photos.map((photo) => (
+            <PhotoLink key={photo.id} photo={photo} />
+          ))}
+        </div>
+      )}
+      <p className="text-caption text-secondary">
+        {issue.reporterName}, {formatAgo(issue.createdAt, nowMs)}
+      </p>
+      {issue.status !== 'resolved' && (
+        <div className="mt-auto flex flex-wrap gap-2 pt-1">
+          {issue.status === 'open' && (
+            <Button size="small" label="Acknowledge" icon={eyeOutline} {...stepTo('acknowledged')} />
+          )}
+          <Button size="small" label="Resolve" icon={checkmarkOutline} {...stepTo('resolved')} />
+        </div>
+      )}
+    </article>
+  );
+}

@@ -1,0 +1,51 @@
+import { minutesLate } from '@shiftlark/core/attendance/status';
+import { isPhoneSilent, type RankedEntry, type Standing } from '@shiftlark/core/board/standing';
+import { formatMinutes } from '@shiftlark/core/time/format';
+import { localTimeOf } from '@shiftlark/core/time/zone';
+import { alarmOutline, personAddOutline } from 'ionicons/icons';
+import type { ChipLook } from '../../kit/Chip';
+import { statusLook } from '../../kit/StatusChip';
+
+export const STANDING_LOOKS: Record<Standing, ChipLook> = {
+  no_show: { ...statusLook('failed'), label: 'No-show' },
+  late: { tone: 'warn', icon: alarmOutline, label: 'Late' },
+  missed: statusLook('missed'),
+  unassigned: { tone: 'warn', icon: personAddOutline, label: 'Unassigned' },
+  claimed: { ...statusLook('pending'), label: 'Claimed time' },
+  on_break: statusLook('on_break'),
+  clocked_in: statusLook('clocked_in'),
+  due: statusLook('scheduled'),
+  completed: statusLook('completed'),
+  cancelled: statusLook('cancelled'),
+};
+
+const lateness = (minutes: number): string =>
+  `${minutes < 60 ? `${minutes} min` : formatMinutes(minutes)} late`;
+
+/** The line that goes with the chip. */
+export function standingDetail(entry: RankedEntry, zone: string, nowMs: number): string | null {
+  const { standing, attendance } = entry;
+  if (standing === 'late' || standing === 'no_show') return lateness(Math.max(1, minutesLate(entry, nowMs)));
+  if (!attendance?.firstInAt) return null;
+
+  const { firstInAt, breakSince, verified } = attendance;
+  const outAt = attendance.openUntil ?? attendance.lastOutAt;
+  if (standing === 'on_break' && breakSince) return `Since ${localTimeOf(breakSince, zone)}`;
+  if (standing === 'completed' && outAt) {
+    const automatic = attendance.openUntil !== null || attendance.flags.includes('automatic');
+    return automatic ? 'Never clocked out' : `${localTimeOf(firstInAt, zone)}–${localTimeOf(outAt, zone)}`;
+  }
+  const late = minutesLate(entry, Date.parse(firstInAt));
+  return [
+    `In at ${localTimeOf(firstInAt, zone)}`,
+    verified === false ? 'not verified' : late > 0 && lateness(late),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Said only where a silent phone could make the board wrong. */
+export function mayHaveNoSignal({ person, standing }: RankedEntry, nowMs: number): boolean {
+  const isExpected = ['no_show', 'late', 'missed', 'clocked_in', 'on_break'].includes(standing);
+  return isExpected && person !== null && person.lastSyncedAt !== null && isPhoneSilent(person, nowMs);
+}

@@ -1,0 +1,177 @@
+import {
+  EXCEPTION_KINDS,
+  type Exception,
+  type ExceptionKind,
+  type ExceptionPage,
+  type Verdict,
+} from '@shiftlark/core/attendance/exception-types';
+import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
+import { checkmarkDoneOutline, checkmarkOutline, closeOutline, personOutline } from 'ionicons/icons';
+import { useState, type ReactElement } from 'react';
+import { useZone } from '../../api/account';
+import { useExceptions } from '../../api/exceptions';
+import { usePeople } from '../../api/people';
+import { sumOf } from '../../format';
+import { useSelection } from '../../hooks/use-selection';
+import { useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
+import { CONCERN_NAMES } from '../../hours/words';
+import { Button, LinkButton } from '../../kit/Button';
+import { Chip } from '../../kit/Chip';
+import { EmptyState } from '../../kit/EmptyState';
+import { Lines, PersonLines } from '../../kit/Lines';
+import { Notice } from '../../kit/Notice';
+import { Page } from '../../kit/Page';
+import { Pills } from '../../kit/Pills';
+import { QueryState } from '../../kit/QueryState';
+import { SelectionBar } from '../../kit/SelectionBar';
+import { Table, type Column } from '../../kit/Table';
+import { DecisionDialog, type Deciding } from './DecisionDialog';
+import { ExceptionDrawer } from './ExceptionDrawer';
+import { kindLook, minutesIf } from './words';
+
+/** The worker's own words, where there are any. */
+function reasonGiven({ request, clockEvents, eventIds, kind }: Exception): string | null | undefined {
+  if (kind !== 'unverified') return request?.reason;
+  return clockEvents.find((event) => eventIds.includes(event.id) && event.overrideReason)?.overrideReason;
+}
+
+function outcomeColumn(verdict: Verdict): Column<Exception> {
+  return {
+    header: `If ${verdict}`,
+    align: 'right',
+    className: 'w-[6.5rem]',
+    wideOnly: verdict === 'declined',
+    cell: (exception) => {
+      const [before, after] = [exception.effect.minutesNow, minutesIf(verdict, exception)];
+      return (
+        <Lines title={formatMinutes(after)} detail={before !== after && `now ${formatMinutes(before)}`} />
+      );
+    },
+  };
+}
+
+function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all' }): ReactElement {
+  const zone = useZone();
+  const drawer = useUrlDrawer('exception');
+  const selection = useSelection(page.items.map(({ id }) => id));
+  const [deciding, setDeciding] = useState<Deciding | null>(null);
+  const opened = page.items.find(({ id }) => id === drawer.id);
+  const decideSelected = (verdict: Verdict): void =>
+    setDeciding({ verdict, exceptions: page.items.filter(({ id }) => selection.has(id)) });
+
+  const columns: Column<Exception>[] = [
+    {
+      header: 'Person',
+      cell: ({ userName, blocksApproval }) => (
+        <PersonLines name={userName} detail={blocksApproval && 'Blocks approval'} />
+      ),
+    },
+    {
+      header: 'What happened',
+      className: 'w-48 xl:w-[19rem]',
+      cell: (exception) => (
+        <>
+          <Chip {...kindLook(exception.kind)} />
+          {reasonGiven(exception) && (
+            <span className="mt-0.5 block truncate text-caption text-secondary">
+              “{reasonGiven(exception)}”
+            </span>
+          )}
+        </>
+      ),
+    },
+    {
+      header: 'Shift',
+      cell: ({ site, shift }) => (
+        <Lines title={site.name} detail={formatDateTimeRange(shift.start, shift.end, zone)} />
+      ),
+    },
+    outcomeColumn('accepted'),
+    outcomeColumn('declined'),
+  ];
+
+  return (
+    <>
+      <Table
+        label="Exceptions"
+        columns={columns}
+        rows={page.items}
+        rowId={({ id }) => id}
+        rowName={(exception) => `${exception.userName}, ${CONCERN_NAMES[exception.kind]}`}
+        selection={selection}
+        onOpen={({ id }) => drawer.open(id)}
+        empty={
+          <EmptyState
+            icon={checkmarkDoneOutline}
+            title={kind === 'all' ? 'Nothing to decide' : 'None of these are left'}
+            hint="Forgotten clock-outs, clock-ins away from the site and requests to correct time appear here."
+            action={<LinkButton to="/timesheets" label="Go to timesheets" />}
+          />
+        }
+      />
+      {page.nextCursor && (
+        <p className="text-center text-secondary">
+          These are the oldest {page.items.length}. The next ones appear as you decide these.
+        </p>
+      )}
+      <SelectionBar selection={selection}>
+        <Button label="Decline selected" icon={closeOutline} onClick={() => decideSelected('declined')} />
+        <Button
+          label="Accept selected"
+          icon={checkmarkOutline}
+          variant="primary"
+          onClick={() => decideSelected('accepted')}
+        />
+      </SelectionBar>
+      {opened && (
+        <ExceptionDrawer
+          key={opened.id}
+          exception={opened}
+          onDecide={(verdict) => setDeciding({ verdict, exceptions: [opened] })}
+          onClose={drawer.close}
+        />
+      )}
+      {deciding && (
+        <DecisionDialog {...deciding} onDecided={drawer.close} onClose={() => setDeciding(null)} />
+      )}
+    </>
+  );
+}
+
+function OnePersonNotice({ userId, onClear }: { userId: string; onClear: () => void }): ReactElement {
+  const name = usePeople().data?.find(({ id }) => id === userId)?.displayName ?? 'one person';
+  return (
+    <Notice
+      tone="info"
+      icon={personOutline}
+      action={<Button size="small" label="Show everyone" className="-my-1" onClick={onClear} />}
+    >
+      Showing only <strong className="font-semibold">{name}</strong>
+    </Notice>
+  );
+}
+
+export function ExceptionsPage(): ReactElement {
+  const [kind, setKind] = useUrlChoice('kind', ['all', ...EXCEPTION_KINDS]);
+  const [userId, setUserId] = useUrlText('person');
+  const query = useExceptions({ kind: kind === 'all' ? undefined : kind, userId: userId || undefined });
+  const kinds = EXCEPTION_KINDS.map((value) => ({
+    value,
+    label: CONCERN_NAMES[value],
+    count: query.data?.counts[value] ?? 0,
+  })).filter(({ value, count }) => count > 0 || value === kind);
+  return (
+    <Page title="Exceptions" subtitle="Hours that need your decision, oldest first">
+      {userId && <OnePersonNotice userId={userId} onClear={() => setUserId('')} />}
+      {kinds.length > 0 && (
+        <Pills
+          label="Kind"
+          options={[{ value: 'all', label: 'All', count: sumOf(kinds, ({ count }) => count) }, ...kinds]}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <QueryState query={query}>{(page) => <Queue page={page} kind={kind} />}</QueryState>
+    </Page>
+  );
+}

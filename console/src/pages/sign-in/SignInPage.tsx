@@ -1,0 +1,39 @@
+import type { Lookup } from '@shiftlark/core/account/schemas';
+import type { SignInChallenge } from '@shiftlark/core/account/types';
+import { useState, type ReactElement } from 'react';
+import { requestSignInCode } from '../../api/account';
+import logo from '../../logo.svg';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+export function SignInPage(): ReactElement {
+  const [sent, setSent] = useState<(SignInChallenge & { lookup: Lookup }) | null>(null);
+  const send = async (lookup: Lookup): Promise<void> =>
+    setSent({ ...(await requestSignInCode(lookup)), lookup });
+  return (
+    <main className="flex min-h-dvh flex-col items-center justify-center gap-6 bg-gradient-to-b from-entry-from to-entry-to p-6">
+      <title>Sign in · Shiftlark</title>
+      <p className="flex items-center gap-3.5 text-2xl font-bold tracking-tight">
+        <img src={logo} alt="" className="size-12 rounded-full ring-4 ring-info/20" />
+        Shiftlark
+      </p>
+      <div className="w-[25rem] max-w-full rounded-2xl bg-card p-8 shadow-xl">
+        {sent?.challengeId ? (
+          <CodeStep
+            key={sent.challengeId}
+            challengeId={sent.challengeId}
+            company={sent.workspace}
+            email={sent.lookup.email}
+            onResend={() => send(sent.lookup)}
+            onBack={() => setSent(null)}
+          />
+        ) : (
+          <EmailStep onSend={send} />
+        )}
+      </div>
+      <p className="text-center text-secondary">
+        Looking for your own shifts? Use the Shiftlark app on your phone.
+      </p>
+    </main>
+  );
+}

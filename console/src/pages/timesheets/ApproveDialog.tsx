@@ -1,0 +1,57 @@
+import type { TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
+import { formatMinutes } from '@shiftlark/core/time/format';
+import type { LocalDate } from '@shiftlark/core/time/types';
+import type { ReactElement } from 'react';
+import { useApprove } from '../../api/timesheets';
+import { countOf, countOfPeople, formatWeek, sumOf } from '../../format';
+import { useThisWeek } from '../../hooks/use-week';
+import { ConfirmDialog } from '../../kit/ConfirmDialog';
+import { Facts } from '../../kit/Facts';
+import { Notice } from '../../kit/Notice';
+import { toast, toastProblem } from '../../kit/Toasts';
+
+interface ApproveDialogProps {
+  weekStart: LocalDate;
+  rows: readonly TimesheetRow[];
+  onClose: () => void;
+}
+
+export function ApproveDialog({ weekStart, rows, onClose }: ApproveDialogProps): ReactElement {
+  const approve = useApprove(weekStart);
+  const isOver = weekStart < useThisWeek();
+
+  async function confirm(): Promise<void> {
+    const { approved, blocked } = await approve.mutateAsync(rows.map((row) => row.userId));
+    const outcome = `${countOf(approved.length, 'timesheet')} approved`;
+    if (blocked.length === 0) toast(outcome);
+    else toastProblem(`${outcome}. ${countOf(blocked.length, 'timesheet')} became blocked in the meantime.`);
+  }
+
+  return (
+    <ConfirmDialog
+      title={`Approve ${countOf(rows.length, 'timesheet')}?`}
+      confirmLabel="Approve"
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <div className="rounded-xl border p-4 text-text">
+        <Facts
+          facts={{
+            Week: formatWeek(weekStart),
+            Who: rows.length === 1 ? rows[0]?.displayName : countOfPeople(rows.length),
+            Hours: formatMinutes(sumOf(rows, (row) => row.workedMinutes)),
+          }}
+        />
+      </div>
+      <p>
+        An approved week never changes. Time that arrives later comes to you as an exception, to be paid in
+        the next open week.
+      </p>
+      {!isOver && (
+        <Notice tone="warn">
+          This week is not over yet. That also goes for any shift still to be worked in it.
+        </Notice>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { createBrowserRouter, replace } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import { useSession } from '../api/account';
+import { Loading } from '../kit/QueryState';
+import { BrokenPage, UnknownPage } from './DeadEnds';
+import { PAGE_GROUPS } from './pages';
+import { Root } from './Root';
+import { useTheme } from './theme';
+
+const pageRoutes = Object.values(PAGE_GROUPS)
+  .flat()
+  .map(({ path, load }) => ({ path, lazy: { Component: load } }));
+
+const router = createBrowserRouter(
+  [
+    {
+      Component: Root,
+      ErrorBoundary: BrokenPage,
+      children: [
+        // A page that fails or is still loading leaves the sidebar standing.
+        {
+          ErrorBoundary: BrokenPage,
+          HydrateFallback: Loading,
+          children: [
+            ...pageRoutes,
+            { path: '/', loader: () => replace('/board') },
+            { path: '*', Component: UnknownPage },
+          ],
+        },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL.replace(/\/$/, '') },
+);
+
+export function Console(): ReactElement {
+  useTheme(useSession().data?.workspace.primaryColor);
+  return <RouterProvider router={router} />;
+}

@@ -1,0 +1,29 @@
+import { cloudOfflineOutline } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { useLiveUpdates } from '../api/live';
+import { Notice } from '../kit/Notice';
+import { Sidebar } from './Sidebar';
+
+export function Shell(): ReactElement {
+  const { isLost } = useLiveUpdates();
+  return (
+    <div className="flex min-h-dvh">
+      <a href="#page" className="link fixed -top-20 left-3 z-50 bg-card p-3 focus:top-3">
+        Skip to the page
+      </a>
+      <Sidebar />
+      <main id="page" tabIndex={-1} className="min-w-0 flex-1 focus-visible:outline-none">
+        {isLost && (
+          <div className="px-6 pt-6">
+            <Notice tone="warn" icon={cloudOfflineOutline}>
+              <strong>Connection lost.</strong> What you see may be out of date. It will catch up by itself.
+            </Notice>
+          </div>
+        )}
+        <Outlet />
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}

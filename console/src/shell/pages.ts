@@ -1,0 +1,74 @@
+import type { Overview } from '@shiftlark/core/board/types';
+import {
+  alertCircleOutline,
+  businessOutline,
+  colorPaletteOutline,
+  peopleOutline,
+  pulseOutline,
+  settingsOutline,
+  timeOutline,
+} from 'ionicons/icons';
+import type { ComponentType } from 'react';
+import type { IconSource } from '../kit/Icon';
+
+export interface ConsolePage {
+  path: string;
+  title: string;
+  icon: IconSource;
+  load: () => Promise<ComponentType>;
+  /** How many things on the page are waiting for the office. */
+  waiting?: (overview: Overview) => number;
+}
+
+export const PAGE_GROUPS: Record<string, ConsolePage[]> = {
+  Work: [
+    {
+      path: '/board',
+      title: 'Live board',
+      icon: pulseOutline,
+      load: async () => (await import('../pages/board/BoardPage')).BoardPage,
+      waiting: (overview) => overview.openIssues,
+    },
+  ],
+  Payroll: [
+    {
+      path: '/exceptions',
+      title: 'Exceptions',
+      icon: alertCircleOutline,
+      load: async () => (await import('../pages/exceptions/ExceptionsPage')).ExceptionsPage,
+      waiting: (overview) => overview.exceptions,
+    },
+    {
+      path: '/timesheets',
+      title: 'Timesheets',
+      icon: timeOutline,
+      load: async () => (await import('../pages/timesheets/TimesheetsPage')).TimesheetsPage,
+    },
+  ],
+  Company: [
+    {
+      path: '/people',
+      title: 'People',
+      icon: peopleOutline,
+      load: async () => (await import('../pages/people/PeoplePage')).PeoplePage,
+    },
+    {
+      path: '/sites',
+      title: 'Sites',
+      icon: businessOutline,
+      load: async () => (await import('../pages/sites/SitesPage')).SitesPage,
+    },
+    {
+      path: '/branding',
+      title: 'Branding',
+      icon: colorPaletteOutline,
+      load: async () => (await import('../pages/branding/BrandingPage')).BrandingPage,
+    },
+    {
+      path: '/settings',
+      title: 'Settings',
+      icon: settingsOutline,
+      load: async () => (await import('../pages/settings/SettingsPage')).SettingsPage,
+    },
+  ],
+};

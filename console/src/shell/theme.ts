@@ -1,0 +1,35 @@
+import { cssVariables, paletteFor } from '@shiftlark/core/theme/palette';
+import type { Scheme } from '@shiftlark/core/theme/tokens';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+export type Appearance = Scheme | 'system';
+
+export const useAppearance = create<{ appearance: Appearance }>()(
+  persist((): { appearance: Appearance } => ({ appearance: 'system' }), {
+    name: 'shiftlark-console-appearance',
+  }),
+);
+
+const prefersDark = window.matchMedia('(prefers-color-scheme: dark)');
+
+function watchSystemScheme(onChange: () => void): () => void {
+  prefersDark.addEventListener('change', onChange);
+  return () => prefersDark.removeEventListener('change', onChange);
+}
+
+/** Sets the colour tokens of the whole page. */
+export function useTheme(brandColor: string | undefined): void {
+  const { appearance } = useAppearance();
+  const systemScheme = useSyncExternalStore<Scheme>(watchSystemScheme, () =>
+    prefersDark.matches ? 'dark' : 'light',
+  );
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  useLayoutEffect(() => {
+    const { style } = document.documentElement;
+    style.colorScheme = scheme;
+    for (const [name, value] of Object.entries(cssVariables(paletteFor(scheme, brandColor))))
+      style.setProperty(name, value);
+  }, [scheme, brandColor]);
+}

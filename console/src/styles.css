@@ -1,0 +1,54 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  html {
+    @apply bg-page;
+    scrollbar-gutter: stable;
+  }
+  html:has(dialog[open]) {
+    @apply overflow-hidden;
+  }
+  body {
+    @apply break-words text-sm text-text antialiased;
+  }
+  * {
+    @apply border-divider;
+  }
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-brand-text;
+  }
+}
+
+@layer components {
+  .card {
+    @apply rounded-xl bg-card shadow-card;
+  }
+  .cell {
+    @apply truncate px-3 py-1.5 first:pl-4 last:pr-4;
+  }
+  .input {
+    @apply block min-h-11 w-full rounded-lg border border-outline bg-field px-3 py-2 text-sm text-text;
+    @apply placeholder:text-secondary focus-visible:-outline-offset-1;
+    @apply aria-[invalid=true]:border-bad-ink aria-[invalid=true]:outline-bad-ink;
+  }
+  .tick-box {
+    @apply size-[18px] shrink-0 cursor-pointer accent-brand-text;
+  }
+  .link {
+    @apply rounded font-medium text-brand-text underline underline-offset-2 hover:no-underline;
+  }
+}
+
+/* The classes that Ionicons' own SVGs carry. */
+.ionicon {
+  fill: currentColor;
+  stroke: currentColor;
+}
+.ionicon-fill-none {
+  fill: none;
+}
+.ionicon-stroke-width {
+  stroke-width: 36px;
+}

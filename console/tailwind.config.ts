@@ -1,0 +1,25 @@
+import { tailwindTheme } from '@shiftlark/core/theme/tailwind';
+import type { Config } from 'tailwindcss';
+
+export default {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  // `card` names both a colour and a shadow, and `shadow-card` is to mean the shadow.
+  corePlugins: { boxShadowColor: false },
+  theme: {
+    ...tailwindTheme,
+    extend: {
+      ...tailwindTheme.extend,
+      fontSize: { caption: ['13px', '20px'] },
+      keyframes: {
+        appear: { from: { opacity: '0' } },
+        rise: { from: { transform: 'translateY(8px)' } },
+        slide: { from: { transform: 'translateX(48px)' } },
+      },
+      animation: {
+        'appear-late': 'appear 200ms 200ms backwards',
+        rise: 'rise 140ms ease-out',
+        slide: 'slide 160ms ease-out',
+      },
+    },
+  },
+} satisfies Config;
