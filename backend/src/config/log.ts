@@ -25,5 +25,17 @@ function describeError(error: unknown): object {
 
 /** JSON lines. Log a failure as `{ err }`. */
 export function createLog(destination?: DestinationStream): Logger {
-  return pino({ serializers: { err: describeError } }, destination);
+  return pino(
+    {
+      serializers: { err: describeError },
+      hooks: {
+        // Given an error and no words, pino would use the error's message.
+        logMethod([entry, words = '', ...values], write) {
+          if (typeof entry === 'string') write.call(this, entry);
+          else write.call(this, entry, words, ...values);
+        },
+      },
+    },
+    destination,
+  );
 }

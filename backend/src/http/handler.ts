@@ -69,12 +69,15 @@ export function createHandler(ctx: Context, authenticator: Authenticator): Handl
       sendError(ctx, res, error);
     }
     // The declared path and not the address, whose query may hold what someone searched for.
-    ctx.log.info({
-      requestId: res.getHeader(REQUEST_ID_HEADER),
-      method: req.method,
-      path: route.path,
-      status: res.statusCode,
-      ms: Math.round(performance.now() - startedAt),
-    });
+    ctx.log.info(
+      {
+        requestId: res.getHeader(REQUEST_ID_HEADER),
+        method: req.method,
+        path: route.path,
+        status: res.statusCode,
+        ms: Math.round(performance.now() - startedAt),
+      },
+      'request',
+    );
   };
 }

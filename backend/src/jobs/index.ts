@@ -4,13 +4,5 @@ import { attendanceJobs } from './attendance';
 import type { Job } from './job';
 import { payJobs } from './pay';
 import { rotaJobs } from './rota';
-import { teamJobs } from './team';
 
-export const jobs: Job[] = [
-  sendMail,
-  ...accountJobs,
-  ...rotaJobs,
-  ...attendanceJobs,
-  ...teamJobs,
-  ...payJobs,
-];
+export const jobs: Job[] = [sendMail, ...accountJobs, ...rotaJobs, ...attendanceJobs, ...payJobs];

@@ -54,7 +54,11 @@ export async function startRelay(
   }
 
   pool.on('acquire', (client) => lent.add(client));
-  pool.on('release', (_error, client) => lent.delete(client));
+  pool.on('release', (error, client) => {
+    lent.delete(client);
+    // The adapter keeps quiet about a large message that it could not send.
+    if (error instanceof Error) recover();
+  });
   pool.on('connect', (client) => {
     client.on('notification', () => (isHearing = true));
     client.on('error', recover);

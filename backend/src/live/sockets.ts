@@ -39,7 +39,7 @@ export async function startSockets(
     return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
   }
 
-  async function deliver({ changes, alerts, recheckedUserIds }: Batch): Promise<void> {
+  async function emit({ changes, alerts, recheckedUserIds }: Batch): Promise<void> {
     if (recheckedUserIds.length > 0) await recheck(recheckedUserIds.flatMap(socketsOf));
     for (const { rooms, ...change } of changes) {
       if (rooms.some((room) => io.sockets.adapter.rooms.has(room)))
@@ -50,12 +50,20 @@ export async function startSockets(
     }
   }
 
+  // In turn, so that nothing slips past a check on someone who has just lost the right to hear it.
+  let emitting = Promise.resolve();
+  function deliver(batch: Batch): void {
+    emitting = emitting
+      .then(() => emit(batch))
+      .catch((err: unknown) => ctx.log.error({ err }, 'batch not delivered'));
+  }
+
   async function resync(): Promise<void> {
     await recheckEveryone();
     io.local.emit('resync');
   }
 
-  io.on('batch', (batch) => void deliver(batch));
+  io.on('batch', deliver);
   io.on('resync', () => void resync());
   const stopRelay = await startRelay(ctx, io, () => {
     io.serverSideEmit('resync');
@@ -66,7 +74,7 @@ export async function startSockets(
   return {
     send(batch) {
       io.serverSideEmit('batch', batch);
-      void deliver(batch);
+      deliver(batch);
     },
     dropAll: () => void io.engine.close(),
     stop() {

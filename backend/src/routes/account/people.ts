@@ -4,9 +4,11 @@ import { choice, textFlag } from '@shiftlark/core/fields';
 import { searchQuery } from '../../http/paging';
 import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
+import { checkKeyMayChange } from '../../services/account/api-keys';
 import { invitePeople } from '../../services/account/invitations';
 import { createPerson, signOutEverywhere, updatePerson } from '../../services/account/people';
 import { getPerson, listPeople } from '../../services/account/people-list';
+import { isApiKey } from '../../services/account/tokens';
 
 export const peopleRoutes: Route[] = [
   route({
@@ -23,10 +25,10 @@ export const peopleRoutes: Route[] = [
     caller: 'employer',
     summary: 'Add a person',
     body: personSchema,
-    handle: async (ctx, { user, body }) => ({
-      status: 201,
-      body: await createPerson(ctx, user.workspaceId, body),
-    }),
+    async handle(ctx, { user, body, credential }) {
+      if (isApiKey(credential?.token)) await checkKeyMayChange(ctx, user.workspaceId, body);
+      return { status: 201, body: await createPerson(ctx, user.workspaceId, body) };
+    },
   }),
   route({
     method: 'get',
@@ -43,9 +45,10 @@ export const peopleRoutes: Route[] = [
     summary: 'Change a person, or mark them as a leaver',
     params: idParams,
     body: personPatchSchema,
-    handle: async (ctx, { user, params, body }) => ({
-      body: await updatePerson(ctx, user.workspaceId, params.id, body),
-    }),
+    async handle(ctx, { user, params, body, credential }) {
+      if (isApiKey(credential?.token)) await checkKeyMayChange(ctx, user.workspaceId, body, params.id);
+      return { body: await updatePerson(ctx, user.workspaceId, params.id, body) };
+    },
   }),
   route({
     method: 'post',

@@ -1,11 +1,13 @@
 import type { ApiKey, NewApiKey } from '@shiftlark/core/account/employer-types';
+import type { PersonPatch } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
 import { instant, uuid } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
 import { object } from 'yup';
 import type { Context } from '../../context';
-import { notFound } from '../../http/errors';
+import { forbidden, notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
+import { getPerson } from './people-list';
 import { API_KEY_PREFIX, hashOf, newToken } from './tokens';
 
 const SHOWN_CHARACTERS = 10;
@@ -55,4 +57,19 @@ export async function revokeKeysOf(ctx: Context, userId: string): Promise<void> 
     userId,
     ctx.now(),
   ]);
+}
+
+/** Whoever could make an administrator, or redirect one's codes, could sign in and make keys of their own. */
+export async function checkKeyMayChange(
+  ctx: Context,
+  workspaceId: string,
+  change: PersonPatch,
+  userId?: string,
+): Promise<void> {
+  const before = userId ? await getPerson(ctx, workspaceId, userId) : undefined;
+  const after = { ...before, ...change };
+  const opensWayIn = !before?.isAdmin || after.email !== before.email || (after.active && !before.active);
+  if (after.isAdmin && opensWayIn) {
+    throw forbidden('An API key cannot make an administrator or change one’s e-mail. Use the console.');
+  }
 }

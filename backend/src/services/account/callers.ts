@@ -5,7 +5,7 @@ import { batched } from '../../db/batched';
 import { prepared } from '../../db/database';
 import type { Caller } from '../../http/route';
 import { sessionCutoffs, type Client } from './sessions';
-import { API_KEY_PREFIX, hashOf } from './tokens';
+import { hashOf, isApiKey } from './tokens';
 import { USER_COLUMNS } from './users';
 
 export interface Identity {
@@ -82,7 +82,7 @@ export function createAuthenticator(ctx: Context): Authenticator {
 
   return {
     async identify(token) {
-      const row = await (token.startsWith(API_KEY_PREFIX)
+      const row = await (isApiKey(token)
         ? ctx.db.first<IdentityRow>(FIND_API_KEY, [hashOf(token)])
         : findSession(ctx, hashOf(token)));
       if (!row) return undefined;

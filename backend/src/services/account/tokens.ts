@@ -3,6 +3,10 @@ import { hash, randomBytes } from 'node:crypto';
 /** A session token is hexadecimal, so it never starts like this. */
 export const API_KEY_PREFIX = 'slk_';
 
+export function isApiKey(token = ''): boolean {
+  return token.startsWith(API_KEY_PREFIX);
+}
+
 export function newToken(): string {
   return randomBytes(24).toString('hex');
 }
