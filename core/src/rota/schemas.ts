@@ -6,7 +6,13 @@ import { DAYS_PER_WEEK } from '../time/calendar';
 
 export const MOST_WEEKS_BETWEEN_REPEATS = 4;
 
-export const repeatSchema = object({
+/** `following` makes a change to every later shift of a series too. */
+export const SCOPES = ['one', 'following'] as const;
+export type Scope = (typeof SCOPES)[number];
+
+export const crewField = list(uuid(), { min: 0, max: LIMITS.assigneesPerShift });
+
+const repeatSchema = object({
   weekdays: list(integer({ min: 1, max: DAYS_PER_WEEK }), { min: 1, max: DAYS_PER_WEEK }),
   everyWeeks: integer({ min: 1, max: MOST_WEEKS_BETWEEN_REPEATS }).default(1),
   until: localDate().nullable().default(null),
@@ -14,7 +20,7 @@ export const repeatSchema = object({
 
 export const shiftSchema = object({
   siteId: uuid(),
-  assigneeIds: list(uuid(), { min: 0, max: LIMITS.assigneesPerShift }),
+  assigneeIds: crewField,
   start: instant(),
   end: instant(),
   instructions: text(LIMITS.notes).optional(),
@@ -27,8 +33,7 @@ export type ShiftRequest = InferType<typeof shiftSchema>;
 export const shiftPatchSchema = shiftSchema.partial().shape({
   /** `scheduled` brings a cancelled shift back. */
   status: choice(['cancelled', 'scheduled']).optional(),
-  /** `following` makes the same change to every later shift of its series. */
-  scope: choice(['one', 'following']).optional(),
+  scope: choice(SCOPES).optional(),
 });
 export type ShiftPatch = InferType<typeof shiftPatchSchema>;
 

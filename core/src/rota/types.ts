@@ -94,15 +94,9 @@ export interface SavedShift extends RotaShift {
 /** The little that the week's grid shows of a shift. A large company has thousands in a week. */
 export interface RotaCard extends Pick<Shift, 'id' | 'siteId' | 'assigneeIds' | 'start' | 'end' | 'status'> {
   repeats: boolean;
-  /** Whose phones have not fetched its latest change. */
+  /** Whose phones have not fetched its latest change. It stops mattering once the shift is over. */
   unfetchedIds: string[];
   doubleBookedIds: string[];
-}
-
-export interface RotaWeek {
-  people: { id: string; name: string; active: boolean }[];
-  sites: { id: string; name: string; address: string; taskTitles: string[] }[];
-  shifts: RotaCard[];
 }
 
 export interface CopiedWeek {

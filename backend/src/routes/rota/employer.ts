@@ -55,7 +55,7 @@ export const employerShiftRoutes = [
     method: 'get',
     path: '/employer/rota/:weekStart',
     caller: 'employer',
-    summary: 'Read a week of the rota in brief, with its people and sites',
+    summary: 'Read a week of the rota in brief, with its double bookings',
     params: object({ weekStart: monday() }),
     handle: async (ctx, { user, params }) => ({ body: await readRotaWeek(ctx, user, params.weekStart) }),
   }),

@@ -71,3 +71,7 @@ export async function pageRotaShifts(
   );
   return toPage(shifts, query.limit, ({ start, id }) => ({ start, id }));
 }
+
+export function getShiftsById(ctx: Context, workspaceId: string, ids: string[]): Promise<RotaShift[]> {
+  return selectShifts(ctx, 's.id = any($2)', [workspaceId, ids]);
+}

@@ -1,7 +1,8 @@
 import { crewStatus, type CrewState } from '@shiftlark/core/attendance/status';
+import type { Page } from '@shiftlark/core/http';
 import { doubleBookings } from '@shiftlark/core/rota/double-booking';
 import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
-import type { RotaCard, RotaWeek } from '@shiftlark/core/rota/types';
+import type { RotaCard } from '@shiftlark/core/rota/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { DAY_MS } from '@shiftlark/core/time/units';
@@ -39,29 +40,18 @@ async function readCards(ctx: Context, workspaceId: string, week: Bounds): Promi
       end: toInstant(row.endMs),
       status: crewStatus(row, nowMs),
       repeats: row.repeats,
-      unfetchedIds: row.unfetchedIds,
+      unfetchedIds: row.endMs > nowMs ? row.unfetchedIds : [],
       doubleBookedIds: [...(clashes.get(row) ?? [])],
     }));
 }
 
-/** All that the console needs to draw and edit a week. */
+/** A week of the rota. Repeating shifts are made first if it is further ahead than they have been kept. */
 export async function readRotaWeek(
   ctx: Context,
   workplace: Workplace,
   weekStart: LocalDate,
-): Promise<RotaWeek> {
-  const { workspaceId, timezone } = workplace;
+): Promise<Page<RotaCard>> {
   await fillSeries(ctx, workplace, addDays(weekStart, DAYS_PER_WEEK - 1));
-  const [shifts, people, sites] = await Promise.all([
-    readCards(ctx, workspaceId, weekBounds(weekStart, timezone)),
-    ctx.db.rows<RotaWeek['people'][number]>(
-      'select id, display_name as name, active from users where workspace_id = $1 order by lower(display_name), id',
-      [workspaceId],
-    ),
-    ctx.db.rows<RotaWeek['sites'][number]>(
-      'select id, name, address, task_titles as "taskTitles" from sites where workspace_id = $1 order by lower(name), id',
-      [workspaceId],
-    ),
-  ]);
-  return { people, sites, shifts };
+  const items = await readCards(ctx, workplace.workspaceId, weekBounds(weekStart, workplace.timezone));
+  return { items, nextCursor: null };
 }
