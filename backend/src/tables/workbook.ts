@@ -1,0 +1,61 @@
+import { fork } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { LIMITS } from '@shiftlark/core/limits';
+import { SECOND_MS } from '@shiftlark/core/time/units';
+import { tooLarge, unavailable, unprocessable } from '../http/errors';
+
+/** How many rows of titles and notes may stand above the header. */
+export const MOST_TITLE_ROWS = 30;
+
+const WORKBOOK_LIMITS = {
+  maxBytes: 6 * LIMITS.importBytes,
+  maxParts: 1000,
+  maxRows: LIMITS.importRows + MOST_TITLE_ROWS + 1,
+  maxCells: 100 * LIMITS.importRows,
+};
+const HEAP_MB = 256;
+const TIMEOUT_MS = 30 * SECOND_MS;
+
+export type ConversionRequest = typeof WORKBOOK_LIMITS & { path: string };
+
+interface Sheet {
+  name: string;
+  csv: Buffer;
+}
+
+export type Conversion = { sheets: Sheet[] } | { fault: 'too_large' | 'damaged' };
+
+function convert(path: string): Promise<Conversion> {
+  const child = fork(createRequire(import.meta.url).resolve('@shiftlark/backend/workbook-to-csv.js'), {
+    execArgv: [`--max-old-space-size=${HEAP_MB}`],
+    env: { TZ: 'UTC' },
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    serialization: 'advanced',
+    timeout: TIMEOUT_MS,
+  });
+  return new Promise<Conversion>((resolve, reject) => {
+    child.once('spawn', () => child.send({ ...WORKBOOK_LIMITS, path } satisfies ConversionRequest));
+    child.once('message', (reply) => resolve(reply as Conversion));
+    // With no reply, it was stopped for the time or the memory that it took.
+    child.once('close', () => resolve({ fault: 'too_large' }));
+    child.on('error', (cause) =>
+      reject(unavailable('busy', 'Workbooks cannot be read just now. Try again.', cause)),
+    );
+  });
+}
+
+/** Each sheet of an XLSX file, as comma-separated text. */
+export async function readSheets(path: string): Promise<Sheet[]> {
+  const conversion = await convert(path);
+  if ('sheets' in conversion) return conversion.sheets;
+  if (conversion.fault === 'too_large') {
+    const rows = LIMITS.importRows.toLocaleString('en');
+    throw tooLarge(
+      `This workbook holds too much. Copy up to ${rows} rows of the table into a new one, or save it as CSV.`,
+    );
+  }
+  throw unprocessable(
+    'unreadable_file',
+    'This file is damaged, or is not an Excel workbook. Open it, and save it again as .xlsx or CSV UTF-8.',
+  );
+}

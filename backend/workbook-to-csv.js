@@ -1,0 +1,94 @@
+// @ts-check
+// A program of its own, started by src/tables/workbook.ts: the workbook reader holds its thread until it has
+// finished, and a damaged file can make it use any amount of memory. It is JavaScript so that Node can run it
+// as it stands, beside the sources or the bundle.
+
+import { buffer } from 'node:stream/consumers';
+import { stringify } from 'csv-stringify/sync';
+import { zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
+import yauzl from 'yauzl';
+
+/** @import { Conversion, ConversionRequest } from './src/tables/workbook' */
+
+const FILLED_CELL = /<(?:\w+:)?c r="([A-Z]+)(\d+)"[^<>/]*>/g;
+const FIRST_REAL_YEAR = 1910;
+
+class TooLarge extends Error {}
+
+/**
+ * The reader fills every cell up to the farthest one, so a sheet is measured before it is read.
+ * @param {Buffer} part
+ * @param {ConversionRequest} limits
+ */
+function checkExtent(part, { maxRows, maxCells }) {
+  let [rows, lastRow, width] = [0, 0, 0];
+  for (const [, letters = '', row] of part.toString('latin1').matchAll(FILLED_CELL)) {
+    if (Number(row) !== lastRow) rows += 1;
+    lastRow = Number(row);
+    width = Math.max(
+      width,
+      [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
+    );
+    if (rows > maxRows || lastRow * width > maxCells) throw new TooLarge();
+  }
+}
+
+/**
+ * Gives the workbook again, uncompressed, so that the reader sees only what was measured here. yauzl stops at
+ * a part that is longer than it was declared to be.
+ * @param {ConversionRequest} request
+ * @returns {Promise<Uint8Array>}
+ */
+async function unpack(request) {
+  const zip = await yauzl.openPromise(request.path, { autoClose: false });
+  if (zip.entryCount > request.maxParts) throw new TooLarge();
+  const entries = [];
+  for await (const entry of zip.eachEntry()) if (/\.(xml|rels)$/.test(entry.fileName)) entries.push(entry);
+  if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > request.maxBytes)
+    throw new TooLarge();
+
+  const parts = new Map();
+  for (const entry of entries) {
+    const part = await buffer(await zip.openReadStreamPromise(entry));
+    checkExtent(part, request);
+    parts.set(entry.fileName, part);
+  }
+  return zipSync(Object.fromEntries(parts), { level: 0 });
+}
+
+/**
+ * A date cell has no zone, and arrives as UTC. A time cell is a fraction of a day at the calendar's start.
+ * @param {Date} cell
+ * @returns {string}
+ */
+function dateText(cell) {
+  const text = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString();
+  const [date, time] = [text.slice(0, 10), text.slice(11, 19)];
+  if (cell.getUTCFullYear() < FIRST_REAL_YEAR) return time;
+  return time === '00:00:00' ? date : `${date} ${time}`;
+}
+
+/**
+ * @param {ConversionRequest} request
+ * @returns {Promise<Conversion>}
+ */
+async function convert(request) {
+  try {
+    const workbook = await readWorkbook(await unpack(request));
+    // Cells share their strings in a workbook, so its text can be far longer than the file.
+    const cells = workbook.flatMap(({ data }) => data.map((row) => row.join('').length));
+    if (cells.reduce((sum, length) => sum + length, 0) > request.maxBytes) throw new TooLarge();
+    const sheets = workbook.map(({ sheet, data }) => ({
+      name: sheet,
+      csv: Buffer.from(stringify(data, { cast: { date: dateText, boolean: String }, quoted_string: true })),
+    }));
+    return { sheets };
+  } catch (error) {
+    return { fault: error instanceof TooLarge ? 'too_large' : 'damaged' };
+  }
+}
+
+process.once('message', async (/** @type {ConversionRequest} */ request) =>
+  process.send?.(await convert(request)),
+);

@@ -1,0 +1,44 @@
+import { headerKey } from './names';
+import type { Column, Mapping } from './types';
+
+/** Gives every column of a file a name of its own, so that a mapping can point at any of them. */
+export function labelHeaders(cells: readonly string[]): string[] {
+  const seen = new Map<string, number>();
+  return cells.map((cell, index) => {
+    const label = cell.trim().replace(/\s+/g, ' ') || `Column ${index + 1}`;
+    const count = (seen.get(headerKey(label)) ?? 0) + 1;
+    seen.set(headerKey(label), count);
+    return count === 1 ? label : `${label} (${count})`;
+  });
+}
+
+/** Which of a row's cells are the headers of which columns. A header that appears twice is given twice. */
+export function matchHeaders(cells: readonly string[], columns: readonly Column[]): Mapping {
+  const keys = cells.map(headerKey);
+  const labels = labelHeaders(cells);
+  const headed = (names: readonly string[]): string[] => {
+    const wanted = new Set<string | undefined>(names.map(headerKey));
+    return labels.filter((_, index) => wanted.has(keys[index]));
+  };
+  return Object.fromEntries(
+    columns.map(({ name, synonyms, parts = [] }) => {
+      const best = [name, ...synonyms].find((candidate) => keys.includes(headerKey(candidate)));
+      return [name, headed(best ? [best] : parts)];
+    }),
+  );
+}
+
+/** Ranks rows as the header: by how many columns they name and, among equals, by how many words they hold. */
+export function headerScorer(columns: readonly Column[]): (cells: readonly string[]) => number {
+  const columnOf = new Map(
+    columns.flatMap(({ name, synonyms, parts = [] }) =>
+      [name, ...synonyms, ...parts].map((header) => [headerKey(header), name] as const),
+    ),
+  );
+  return (cells) => {
+    const words = cells.filter((cell) => /\p{L}/u.test(cell));
+    const named = new Set(words.flatMap((cell) => columnOf.get(headerKey(cell)) ?? [])).size;
+    // One known word proves nothing: it may be a title such as "Staff", or a role such as "supervisor".
+    return (named > 1 ? named : 0) + words.length / (words.length + 1);
+  };
+}
