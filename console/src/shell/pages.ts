@@ -2,6 +2,8 @@ import type { Overview } from '@shiftlark/core/board/types';
 import {
   alertCircleOutline,
   businessOutline,
+  calendarOutline,
+  cloudUploadOutline,
   colorPaletteOutline,
   peopleOutline,
   pulseOutline,
@@ -28,6 +30,12 @@ export const PAGE_GROUPS: Record<string, ConsolePage[]> = {
       icon: pulseOutline,
       load: async () => (await import('../pages/board/BoardPage')).BoardPage,
       waiting: (overview) => overview.openIssues,
+    },
+    {
+      path: '/rota',
+      title: 'Rota',
+      icon: calendarOutline,
+      load: async () => (await import('../pages/rota/RotaPage')).RotaPage,
     },
   ],
   Payroll: [
@@ -57,6 +65,12 @@ export const PAGE_GROUPS: Record<string, ConsolePage[]> = {
       title: 'Sites',
       icon: businessOutline,
       load: async () => (await import('../pages/sites/SitesPage')).SitesPage,
+    },
+    {
+      path: '/import',
+      title: 'Import',
+      icon: cloudUploadOutline,
+      load: async () => (await import('../pages/import/ImportPage')).ImportPage,
     },
     {
       path: '/branding',
