@@ -1,9 +1,8 @@
 import { approvalSchema, monday, submissionSchema } from '@shiftlark/core/attendance/schemas';
 import { READINESS, type Submission } from '@shiftlark/core/attendance/timesheet-types';
-import { choice, text, uuid } from '@shiftlark/core/fields';
-import { LIMITS } from '@shiftlark/core/limits';
+import { choice, uuid } from '@shiftlark/core/fields';
 import { object } from 'yup';
-import { pageQuery } from '../../http/paging';
+import { searchQuery } from '../../http/paging';
 import { route } from '../../http/route';
 import { approveWeek, submitWeek } from '../../services/attendance/approval';
 import { getTimesheet } from '../../services/attendance/timesheet';
@@ -40,10 +39,9 @@ export const timesheetRoutes = [
     path: '/employer/timesheets',
     caller: 'employer',
     summary: "List everyone's hours for a week",
-    query: pageQuery.shape({
+    query: searchQuery.shape({
       weekStart: monday(),
       readiness: choice(READINESS).optional(),
-      search: text({ min: 0, max: LIMITS.name.max }).optional(),
     }),
     async handle(ctx, { user, query }) {
       return { body: await listTimesheets(ctx, user, query) };

@@ -61,6 +61,11 @@ export async function settleLapsedStints(ctx: Context): Promise<void> {
       rows.map(async (row) => {
         const view = await readLedger(ctx, { ...row, fromMs: now.getTime() });
         await commitChange(ctx, planChange(view, { ledger: view.ledger }, now.getTime()));
+        ctx.live.changed(
+          { users: view.colleagueIds, adminsOf: row.worker.workspaceId },
+          'shift',
+          row.shiftId,
+        );
       }),
     );
   } while (rows.length === STINTS_PER_ROUND);

@@ -1,5 +1,6 @@
 import type { AlertDetails } from '@shiftlark/core/alerts/types';
 import { MISSED_AFTER_END_MS, NO_SHOW_AFTER_START_MS } from '@shiftlark/core/attendance/status';
+import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import type { Instant } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
@@ -22,6 +23,10 @@ const DESCRIBE_INCIDENTS = `
       else array[u.supervisor_id] end as "recipientIds"
   from found join users u on u.id = found.user_id join shifts s on s.id = found.shift_id
   join sites site on site.id = s.site_id`;
+
+/** The shifts `s` that end after $1 and are not cancelled. The bound on their start is for the index. */
+const STANDING_SHIFTS = `s.ends_at > $1 and s.cancelled_at is null
+  and s.starts_at > $1::timestamptz - interval '${LONGEST_SHIFT_MS} milliseconds'`;
 
 async function report(tx: Context, cause: Details['cause'], incidents: Incident[]): Promise<void> {
   await createAlerts(
@@ -58,7 +63,7 @@ async function reportNoShows(tx: Context, endingAfter: Instant, nowMs: number): 
        insert into no_shows (shift_id, user_id, starts_at)
        select s.id, mine.user_id, s.starts_at
        from shifts s join shift_assignments mine on mine.shift_id = s.id and mine.removed_at is null
-       where s.ends_at > $1 and s.starts_at <= $2 and s.cancelled_at is null
+       where ${STANDING_SHIFTS} and s.starts_at <= $2
          and not exists (select from attendance where shift_id = s.id and user_id = mine.user_id)
        on conflict do nothing returning user_id, shift_id)
      ${DESCRIBE_INCIDENTS}`,
@@ -72,7 +77,7 @@ async function announceMissedShifts(tx: Context, endingAfter: Instant, nowMs: nu
   const missed = await tx.db.rows<{ id: string; workspaceId: string; userId: string | null }>(
     `select s.id, s.workspace_id as "workspaceId", mine.user_id as "userId"
      from shifts s left join shift_assignments mine on mine.shift_id = s.id and mine.removed_at is null
-     where s.ends_at > $1 and s.ends_at <= $2 and s.cancelled_at is null
+     where ${STANDING_SHIFTS} and s.ends_at <= $2
        and not exists (
          select from attendance where shift_id = s.id and user_id = mine.user_id and first_in_at is not null)`,
     [endingAfter, toInstant(nowMs - MISSED_AFTER_END_MS)],
