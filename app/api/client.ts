@@ -144,7 +144,8 @@ export function createApi({ device, clock, connection, credentials, signal }: Ap
   async function get<Body>(path: string, params?: Params): Promise<Body> {
     const url = http.getUri({ url: path, params });
     const known = reads.get(url);
-    const answer = await call('get', url, undefined, known?.headers.etag);
+    // The server tags its answer only for a caller that sends a tag, if only an empty one.
+    const answer = await call('get', url, undefined, known?.headers.etag ?? '""');
     const reply = known && answer?.status === 304 ? known : succeeded(answer);
 
     reads.delete(url);

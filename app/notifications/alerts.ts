@@ -39,6 +39,7 @@ export function notifyOfAlerts(session: SessionBase): void {
     const saved = await record.read();
     if (saved) told = saved;
     else await record.write(told);
+    for (const id of told.ids) showing.add(id);
   }).catch(ignore);
 
   async function tell(newestFirst: readonly Alert[]): Promise<void> {

@@ -4,11 +4,12 @@ import { SECOND_MS } from '@shiftlark/core/time/units';
 import { createTurns, ignore, waitAtMost } from '../sync/flow';
 import { savedAccountOf, type SavedAccount } from './account';
 import { languageOf } from './preferences';
-import { foldersOf, keysUnder, storedRecord } from './records';
+import { decodeRecord, encodeRecord, foldersOf, keysUnder, storedRecord } from './records';
 import { openSession, type Phone, type Session } from './session';
 
 /** The longest that a poor connection may hold up the way in or out. */
 const PATIENCE_MS = 3 * SECOND_MS;
+const SECRET_KEY = 'session';
 
 export type AuthState =
   | { status: 'loading' }
@@ -32,8 +33,11 @@ export interface Auth extends AuthActions {
   restore(): Promise<void>;
 }
 
-/** A token is filed under its owner, so that no mishap can pair it with another account's outbox. */
-const tokenKeyOf = (userId: string): string => `token.${userId}`;
+/** The token is kept with its owner's id, so that no mishap can pair it with another account's outbox. */
+interface Secret {
+  userId: string;
+  token: string;
+}
 
 export function createAuth(phone: Phone): Auth {
   const { device, publicApi, preferences } = phone;
@@ -58,7 +62,8 @@ export function createAuth(phone: Phone): Auth {
   /** The token goes first, so a launch after a kill halfway through finds it missing and finishes the job. */
   async function erase(userId: string): Promise<void> {
     const { cache } = foldersOf(userId);
-    await secrets.remove(tokenKeyOf(userId)).catch(device.reportCrash);
+    await secrets.remove(SECRET_KEY).catch(device.reportCrash);
+    await device.notifications.cancelAll().catch(device.reportCrash);
     await keysUnder(storage, cache)
       .then((keys) => storage.remove(keys))
       .catch(device.reportCrash);
@@ -76,9 +81,15 @@ export function createAuth(phone: Phone): Auth {
 
   async function restore(): Promise<AuthState> {
     const userId = (await signedIn.read())?.userId;
-    if (!userId) return { status: 'signed_out', expired: false };
+    if (!userId) {
+      await secrets.remove(SECRET_KEY).catch(ignore);
+      return { status: 'signed_out', expired: false };
+    }
 
-    const readSecret = (): Promise<string | null> => secrets.get(tokenKeyOf(userId));
+    async function readSecret(): Promise<string | null> {
+      const secret = decodeRecord<Secret>(await secrets.get(SECRET_KEY));
+      return secret && secret.userId === userId ? secret.token : null;
+    }
     const [account, token] = await Promise.all([
       savedAccountOf(device, userId).read(),
       readSecret().catch(ignore),
@@ -122,7 +133,7 @@ export function createAuth(phone: Phone): Auth {
         await signedIn
           .write({ userId: user.id })
           .then(() => savedAccountOf(device, user.id).write(account))
-          .then(() => secrets.set(tokenKeyOf(user.id), token))
+          .then(() => secrets.set(SECRET_KEY, encodeRecord({ userId: user.id, token } satisfies Secret)))
           .catch(ignore);
 
         const session = await open(account, () => Promise.resolve(token));

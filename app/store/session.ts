@@ -8,7 +8,7 @@ import { createRefusals, type Refusals } from '../notifications/refusals';
 import { keepReminders } from '../notifications/reminders';
 import { openOutbox, type Outbox } from '../outbox/outbox';
 import { openCache, type Cache } from '../sync/cache';
-import { ignore } from '../sync/flow';
+import { ignore, onAbort } from '../sync/flow';
 import { createSync, type Sync } from '../sync/sync';
 import { createTracker, type Tracker } from '../tracking/tracker';
 import { choicesOf, openAccount, preferencesWrite, type AccountStore, type SavedAccount } from './account';
@@ -134,7 +134,7 @@ export async function openSession(
     start() {
       notifyOfAlerts(base);
       keepReminders(base, work);
-      signal.addEventListener('abort', preferences.subscribe(shareLanguage));
+      onAbort(signal, preferences.subscribe(shareLanguage));
       shareLanguage();
       void tracker.reconcile();
       void sync.resync();
@@ -143,7 +143,6 @@ export async function openSession(
     async end() {
       lifetime.abort();
       await Promise.all([tracker.stop(), cache.close(), push.gateway.register(null).catch(ignore)]);
-      await device.notifications.cancelAll().catch(ignore);
     },
 
     halt: () => lifetime.abort(),

@@ -42,11 +42,19 @@ export function waitAtMost(limitMs: number, work: Promise<unknown>): Promise<voi
   });
 }
 
-/** Calls each function when the signal aborts. */
+const cleanUpsOf = new WeakMap<AbortSignal, (() => void)[]>();
+
+/** Calls each function when the signal aborts. They share a listener, since a session has dozens. */
 export function onAbort(signal: AbortSignal, ...cleanUps: (() => void)[]): void {
-  for (const cleanUp of cleanUps) {
-    if (signal.aborted) cleanUp();
-    else signal.addEventListener('abort', () => cleanUp());
+  const cleanUpAll = (): void => cleanUps.forEach((cleanUp) => cleanUp());
+  if (signal.aborted) return cleanUpAll();
+
+  const earlier = cleanUpsOf.get(signal);
+  if (earlier) {
+    earlier.push(...cleanUps);
+  } else {
+    cleanUpsOf.set(signal, cleanUps);
+    signal.addEventListener('abort', cleanUpAll);
   }
 }
 

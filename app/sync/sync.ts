@@ -7,7 +7,7 @@ import { touches, type Subject } from './queries';
 import { createSocket } from './socket';
 
 /** How long a socket that never dropped is trusted to have told of every change. */
-const TRUST_SOCKET_MS = HOUR_MS;
+const TRUST_SOCKET_MS = 6 * HOUR_MS;
 /** Trouble that returns sooner than this is the same trouble, and the waits keep growing. */
 const CALM_MS = 2 * MINUTE_MS;
 /** A write's receipt and its announcement come a moment apart, and one refetch serves both. */
@@ -21,8 +21,10 @@ const IN_POCKET: Subject[] = [{ resource: 'shift', id: null }, ALERTS];
 export interface Sync {
   /** Sends what is queued and fetches everything again: at launch, on reconnecting, and on a pull to refresh. */
   resync: () => Promise<void>;
-  /** Sends what is queued, and resyncs unless the socket has been listening all along. */
+  /** Sends what is queued, and resyncs unless the phone is in step. */
   catchUp(): Promise<void>;
+  /** Whether the socket has been listening since a resync that is still good. */
+  isInStep(): boolean;
   /** Takes the place of the retry timers, which Android pauses in the background. */
   nudge(): Promise<void>;
   /** Asks whether the server still answers, and still knows the session. */
@@ -98,7 +100,7 @@ export function createSync(
     }
   });
 
-  function missedNothing(): boolean {
+  function isInStep(): boolean {
     if (!inStep) return false;
     const isRecent = Math.abs(device.now() - inStep.atMs) < TRUST_SOCKET_MS;
     return !device.lifecycle.isOnScreen() || (inStep.whole && isRecent);
@@ -136,9 +138,10 @@ export function createSync(
     resync,
     probe,
     changed,
+    isInStep,
 
     async catchUp() {
-      await Promise.all([outbox.flush(), !missedNothing() && resync()]);
+      await Promise.all([outbox.flush(), !isInStep() && resync()]);
     },
 
     nudge() {

@@ -73,7 +73,7 @@ export interface Company {
   addShift(crew: { id: string }[], fields?: Fields): Promise<Shift>;
 }
 
-const USUAL_SITE = {
+export const USUAL_SITE = {
   name: 'Harbour House',
   address: '12 Quay Street, Manchester',
   lat: 53.4794,

@@ -73,6 +73,8 @@ export const notifications = {
     not_found: 'This is no longer available to you.',
     photo_limit: 'This shift has reached its photo limit.',
     timesheet_approved: 'The timesheet has already been approved.',
+    recipient_left: 'This person no longer works here.',
+    empty_file: 'The photo is empty. Take it again.',
     too_large: 'The file is too large.',
     not_an_image: 'The file is not a photo.',
     damaged_image: 'The photo is damaged. Take it again.',
