@@ -77,6 +77,7 @@ async function develop(): Promise<void> {
         PORT: ports.server,
         PUBLIC_URL: urls.server,
         CORS_ORIGINS: appOrigins.join(),
+        LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
       },
     },
     {

@@ -51,7 +51,11 @@ async function bringUpToDate(stage: Stage): Promise<void> {
 
   demo.clock.set(startedMs);
   for (const person of [demo.worker, demo.supervisor]) await ensureShiftNow(demo, person, shifts);
-  for (const person of demo.people) await succeed(person.post('/auth/sign-out'));
+  for (const person of demo.people) {
+    // A phone that has fetched its shifts is not e-mailed about them.
+    await succeed(person.get(`/shifts?from=${demo.thisWeek}&to=${addDays(demo.today, 4 * DAYS_PER_WEEK)}`));
+    await succeed(person.post('/auth/sign-out'));
+  }
 }
 
 /** Makes the demo firm, or brings it up to now, by playing its story through a server whose clock it moves. */
