@@ -11,3 +11,4 @@ function serverUrl(): string {
 export const PHONE_NAME = query.get('phone');
 export const SERVER_URL = serverUrl();
 export const INBOX_URL = String(process.env.EXPO_PUBLIC_INBOX_URL ?? '');
+export const CONSOLE_URL = String(process.env.EXPO_PUBLIC_CONSOLE_URL ?? `${SERVER_URL}/console/`);

@@ -3,7 +3,7 @@ import { Image, useColorScheme } from 'react-native';
 import { cssVariables, paletteFor } from '@shiftlark/core/theme/palette';
 import logo from '../../../assets/logo.png';
 import type { FakePhone } from '../../stand-ins/phone';
-import { SERVER_URL } from '../settings';
+import { CONSOLE_URL } from '../settings';
 import { Pill, Switch } from './controls';
 import { HandOffCard, NotificationsCard } from './NotificationsCard';
 import { PhoneFrame } from './PhoneFrame';
@@ -53,7 +53,7 @@ export function Workbench(): ReactElement {
           <Image source={logo} style={{ width: 40, height: 40, borderRadius: 10 }} />
           <h1>Shiftlark</h1>
           <Switch label="Two phones" on={showsBoth} onChange={setShowsBoth} />
-          <a className="wb-pill" href={`${SERVER_URL}/console/`} target="_blank" rel="noreferrer">
+          <a className="wb-pill" href={CONSOLE_URL} target="_blank" rel="noreferrer">
             Open the console
           </a>
         </header>
