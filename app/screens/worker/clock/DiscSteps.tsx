@@ -14,6 +14,7 @@ import { useCountdown } from '../../../hooks/countdown';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useNow } from '../../../store/hooks';
+import { ClockStep } from './ClockStep';
 
 /** A fix that takes longer than this is a weak one. */
 const PATIENCE_MS = 2 * SECOND_MS;

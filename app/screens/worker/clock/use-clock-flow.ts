@@ -35,7 +35,7 @@ export function useClockFlow(shift: WorkerShift, type: ClockEventType): ClockFlo
   const navigation = useAppNavigation();
   const writeEvent = useClock();
   // A stray touch in a pocket must not end a shift.
-  const [step, setStep] = useState<Step>({ name: type === 'out' ? 'confirm' : 'locating' });
+  const [step, setStep] = useState<Step>(type === 'out' ? { name: 'confirm' } : { name: 'locating' });
 
   async function save(fix: Fix | null, reason: string | null): Promise<void> {
     const working = work.duty()?.shift;
