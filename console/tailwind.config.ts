@@ -9,6 +9,17 @@ export default {
     ...tailwindTheme,
     extend: {
       ...tailwindTheme.extend,
+      fontFamily: {
+        sans: [
+          '-apple-system',
+          'BlinkMacSystemFont',
+          '"Segoe UI"',
+          'Roboto',
+          'Helvetica',
+          'Arial',
+          'sans-serif',
+        ],
+      },
       fontSize: { caption: ['13px', '20px'] },
       keyframes: {
         appear: { from: { opacity: '0' } },

@@ -5,7 +5,6 @@
 @layer base {
   html {
     @apply bg-page;
-    scrollbar-gutter: stable;
   }
   html:has(dialog[open]) {
     @apply overflow-hidden;

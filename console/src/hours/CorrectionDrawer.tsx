@@ -58,6 +58,8 @@ export function CorrectionDrawer({
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
+  const countOfType = (type: ClockEventType): number => fields.filter((line) => line.type === type).length;
+  const nextType = countOfType('in') > countOfType('out') ? 'out' : 'in';
 
   function outcome(): string {
     if (!linesSchema.isValidSync(lines)) return '–';
@@ -135,8 +137,12 @@ export function CorrectionDrawer({
             ])
           }
         />
-        <Button size="small" icon={addOutline} label="Add clock-in" onClick={() => append(blank('in'))} />
-        <Button size="small" icon={addOutline} label="Add clock-out" onClick={() => append(blank('out'))} />
+        <Button
+          size="small"
+          icon={addOutline}
+          label={`Add ${EVENT_NAMES[nextType].toLowerCase()}`}
+          onClick={() => append(blank(nextType))}
+        />
       </div>
       <TextAreaField
         control={control}

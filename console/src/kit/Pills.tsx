@@ -35,7 +35,16 @@ export function Pills<Value extends string>({
           >
             {chosen && <Icon icon={checkmarkOutline} size={16} className="-ml-1" />}
             {option.label}{' '}
-            {option.count !== undefined && <span className="font-normal tabular-nums">{option.count}</span>}
+            {option.count !== undefined && (
+              <span
+                className={clsx(
+                  '-mr-1.5 min-w-5 rounded-full px-1.5 text-xs font-semibold tabular-nums leading-5',
+                  chosen ? 'bg-card' : 'bg-field',
+                )}
+              >
+                {option.count}
+              </span>
+            )}
           </button>
         );
       })}

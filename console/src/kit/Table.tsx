@@ -60,7 +60,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
         aria-rowcount={rows.length + (hasFooter ? 2 : 1)}
         className={clsx('w-full table-fixed tabular-nums', !plain && 'min-w-[38rem]')}
       >
-        <thead className={clsx('bg-card', !plain && 'sticky top-0 z-10 shadow-rule')}>
+        <thead className={clsx('bg-card', !plain && 'sticky top-0 z-10 shadow-[0_1px_rgb(var(--divider))]')}>
           <tr aria-rowindex={1} className="h-11 text-caption text-muted">
             {selection && (
               <td className="w-10">
@@ -96,7 +96,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
                   onOpen(row);
                 }}
                 className={clsx(
-                  'h-12 border-t',
+                  'h-[53px] border-t',
                   onOpen && 'cursor-pointer',
                   selection?.has(id) ? 'bg-brand-tint' : onOpen && 'hover:bg-field/60',
                 )}

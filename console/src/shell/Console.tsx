@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { createBrowserRouter, replace } from 'react-router';
+import { createBrowserRouter, Navigate } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { useSession } from '../api/account';
 import { Loading } from '../kit/QueryState';
@@ -24,7 +24,7 @@ const router = createBrowserRouter(
           HydrateFallback: Loading,
           children: [
             ...pageRoutes,
-            { path: '/', loader: () => replace('/board') },
+            { path: '/', element: <Navigate to="/board" replace /> },
             { path: '*', Component: UnknownPage },
           ],
         },

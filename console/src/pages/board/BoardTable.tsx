@@ -70,7 +70,7 @@ export function BoardTable({ entries, nowMs, empty, onOpen }: BoardTableProps): 
     },
     {
       header: 'Status',
-      className: 'w-40 xl:w-[18.5rem]',
+      className: 'w-40 xl:w-[17.5rem]',
       cell: (entry) => (
         <span className="flex gap-x-2.5 max-xl:flex-col xl:items-center">
           <span className="shrink-0">
@@ -87,7 +87,7 @@ export function BoardTable({ entries, nowMs, empty, onOpen }: BoardTableProps): 
     },
     {
       header: 'Phone last synced',
-      className: 'w-[9.5rem] lg:w-[10.5rem]',
+      className: 'w-36 lg:w-[10.25rem]',
       cell: (entry) => <LastSync entry={entry} nowMs={nowMs} />,
     },
   ];

@@ -1,4 +1,4 @@
-import type { Photo, PhotoKind } from '@shiftlark/core/team/types';
+import { PHOTO_KINDS, type Photo, type PhotoKind } from '@shiftlark/core/team/types';
 import { localTimeOf } from '@shiftlark/core/time/zone';
 import type { ReactElement } from 'react';
 import { useZone } from '../../api/account';
@@ -32,7 +32,7 @@ export function PhotoGrid({ photos }: { photos: readonly Photo[] }): ReactElemen
   const zone = useZone();
   return (
     <ul className="grid grid-cols-3 gap-3">
-      {photos.map((photo) => (
+      {PHOTO_KINDS.flatMap((kind) => photos.filter((photo) => photo.kind === kind)).map((photo) => (
         <li key={photo.id} className="text-caption">
           <PhotoLink photo={photo} />
           <p className="mt-1 flex justify-between">

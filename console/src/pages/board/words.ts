@@ -1,6 +1,5 @@
 import { minutesLate } from '@shiftlark/core/attendance/status';
 import { isPhoneSilent, type RankedEntry, type Standing } from '@shiftlark/core/board/standing';
-import { formatMinutes } from '@shiftlark/core/time/format';
 import { localTimeOf } from '@shiftlark/core/time/zone';
 import { alarmOutline, personAddOutline } from 'ionicons/icons';
 import type { ChipLook } from '../../kit/Chip';
@@ -20,7 +19,7 @@ export const STANDING_LOOKS: Record<Standing, ChipLook> = {
 };
 
 const lateness = (minutes: number): string =>
-  `${minutes < 60 ? `${minutes} min` : formatMinutes(minutes)} late`;
+  `${minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`} late`;
 
 /** The line that goes with the chip. */
 export function standingDetail(entry: RankedEntry, zone: string, nowMs: number): string | null {

@@ -27,7 +27,7 @@ const TABS = {
   Profile: personOutline,
 };
 const TILES = [
-  { icon: timeOutline, figure: '22:30', word: 'This week' },
+  { icon: timeOutline, figure: '22:30', word: 'Hours this week' },
   { icon: notificationsOutline, figure: '2', word: 'Unread alerts' },
 ];
 
@@ -49,7 +49,7 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
           <CompanyMark company={company} size={52} />
           <div className="min-w-0">
             <p className="truncate text-sm text-secondary">{company.name}</p>
-            <p className="truncate text-xl font-bold">Hello, {user.firstName}</p>
+            <p className="truncate text-xl font-bold">Good morning, {user.firstName}</p>
           </div>
         </div>
         <div className="flex flex-1 flex-col gap-4 px-4 pb-4">

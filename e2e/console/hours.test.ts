@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { moveBy } from '@shiftlark/core/geo/projection';
+import { succeed } from '../../dev/testing/client';
+import type { Person } from '../../dev/testing/company';
+import { expectAccessible } from '../support/accessibility';
+import { expect, test } from '../support/test';
+
+const WEEK = '2027-05-31';
+const at = (time: string) => `2027-06-01T${time}:00+01:00`;
+
+test('Helen clears last week’s exceptions, corrects a forgotten clock-out and approves the hours', async ({
+  company,
+  scene,
+}) => {
+  const [amara, ioana, tom] = [
+    await company.hire('Amara Okafor'),
+    await company.hire('Ioana Popescu'),
+    await company.hire('Tom Reilly'),
+  ];
+  async function work(
+    person: Person,
+    start: string,
+    end: string,
+    { awayM = 0, forgetsToClockOut = false } = {},
+  ) {
+    const shift = await company.addShift([person], { start: at(start), end: at(end) });
+    const away = awayM > 0 && {
+      ...moveBy(shift.site, { eastM: awayM }),
+      overrideReason: 'Collecting the keys',
+    };
+    await succeed(person.clock(shift, 'in', { deviceAt: at(start), ...away }));
+    return forgetsToClockOut ? undefined : succeed(person.clock(shift, 'out', { deviceAt: at(end) }));
+  }
+  await work(amara, '06:00', '09:00', { awayM: 640 });
+  await work(amara, '09:45', '12:00', { awayM: 900 });
+  await work(ioana, '18:00', '21:00', { forgetsToClockOut: true });
+  const out = (await work(tom, '09:00', '17:00'))!;
+  const later = {
+    voids: [out.id],
+    events: [{ type: 'out', effectiveAt: at('17:45') }],
+    reason: 'I stayed to mop a spill',
+  };
+  await succeed(tom.post('/correction-requests', { id: randomUUID(), shiftId: out.shiftId, ...later }));
+
+  const page = await scene.console(company.admin, '/timesheets');
+  const button = (name: string) => page.getByRole('button', { name, exact: true }).last();
+  const row = (name: string) => page.getByRole('row', { name });
+  await button('Previous week').click();
+  await expect(row('Ioana Popescu')).toContainText(/7:00.*Blocked/);
+  await expect(row('Ioana Popescu').getByRole('checkbox')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await test.step('a blocked row leads to its cause, which a correction clears', async () => {
+    await page.getByRole('link', { name: 'Automatic clock-out' }).click();
+    await page.getByRole('table', { name: 'Exceptions' }).getByRole('button').click();
+    await expect(page.getByRole('group', { name: 'If you accept' })).toContainText('7:00');
+    await expect(page.getByRole('group', { name: 'If you decline' })).toContainText('3:00');
+    await expectAccessible(page);
+    await button('Correct').click();
+    const clockOut = page.getByRole('group', { name: 'Clock-out' });
+    await clockOut.getByLabel('Clock-out', { exact: true }).fill('21:20');
+    await clockOut.getByLabel('Date').fill('2027-06-01');
+    await expect(page.getByText('Hours on this shift 3:20')).toBeVisible();
+    await page.getByLabel('Reason').fill('The alarm was set at 21:20');
+    await button('Save correction').click();
+    await expect(page.getByText('Nothing to decide')).toBeVisible();
+  });
+
+  await test.step('declining needs a reason, and the rest are accepted together', async () => {
+    await button('Show everyone').click();
+    await row('Tom Reilly').getByRole('button').click();
+    await expect(page.getByText('Clock-out from 17:00 to 17:45')).toBeVisible();
+    await button('Decline').click();
+    await page.getByLabel('Reason').press('Enter');
+    await expect(page.getByRole('alert')).toHaveText('This is required.');
+    await page.getByLabel('Reason').fill('The building closed at five');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await page.getByLabel('Select all').check();
+    await button('Accept selected').click();
+    await page
+      .getByRole('dialog', { name: 'Accept 2 exceptions?' })
+      .getByRole('button', { name: 'Accept' })
+      .click();
+    await expect(page.getByText('Nothing to decide')).toBeVisible();
+  });
+
+  await test.step('a week shows the gap between two shifts, and all three are approved', async () => {
+    await page.goto(`/console/timesheets?week=${WEEK}&person=${amara.id}`);
+    await expect(page.getByText('0:45 between shifts (09:00–09:45)')).toBeVisible();
+    await page.getByText('Planned 06:00–09:00').click();
+    await expect(page.getByText('640 m from the site')).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.getByLabel('Select all').check();
+    await button('Approve selected').click();
+    await expect(page.getByRole('dialog', { name: 'Approve 3 timesheets?' })).toContainText('16:35');
+    await button('Approve').click();
+    await expect(page.getByRole('button', { name: '3 Approved' })).toBeVisible();
+  });
+
+  expect(await succeed(ioana.get(`/timesheets/${WEEK}`))).toMatchObject({
+    status: 'approved',
+    workedMinutes: 200,
+    shifts: [{ corrections: [{ byName: 'Helen Marsh', reason: 'The alarm was set at 21:20' }] }],
+  });
+});
