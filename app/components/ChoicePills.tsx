@@ -18,7 +18,7 @@ export function Pill({ label, icon, onPress, chosen }: Action & { chosen?: boole
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1 ${paint}`}
     >
-      {glyph && <Icon name={glyph} size={18} color={ink} />}
+      {glyph && <Icon inline name={glyph} size={18} color={ink} />}
       <Text variant="caption" weight="semibold" color={ink} className="shrink">
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { LIMITS } from '@shiftlark/core/limits';
 import { FieldError } from './FieldError';
+import { useKeptInView } from './PageScroll';
 import { Text } from './Text';
 
 const DIGITS = LIMITS.signInCodeDigits;
@@ -17,9 +18,10 @@ interface CodeFieldProps {
 /** One input laid over six boxes, so that paste and autofill work. */
 export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const frame = useKeptInView(focused, error);
   const restingBorder = error ? 'border-bad-ink bg-card' : 'border-outline bg-card';
   return (
-    <View className="gap-1.5">
+    <View ref={frame} className="gap-1.5">
       <Text aria-hidden variant="caption" weight="semibold" color="label">
         {label}
       </Text>

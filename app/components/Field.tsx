@@ -4,6 +4,7 @@ import { countCharacters } from '@shiftlark/core/fields';
 import { useTheme } from '../theme/theme';
 import { typeStyle } from '../theme/type';
 import { FieldError } from './FieldError';
+import { useKeptInView } from './PageScroll';
 import { InSheetContext } from './Sheet';
 import { Text } from './Text';
 
@@ -34,6 +35,7 @@ export function Field({
   const { colors, dark, textScale, views } = useTheme();
   const inSheet = use(InSheetContext);
   const [focused, setFocused] = useState(false);
+  const frame = useKeptInView(focused, error);
   const { fontSize, lineHeight } = typeStyle('body', textScale);
   const count = countCharacters(input.value.trim());
 
@@ -71,7 +73,7 @@ export function Field({
   };
 
   return (
-    <View className="gap-1.5">
+    <View ref={inSheet ? null : frame} className="gap-1.5">
       {!hideLabel && (
         <Text aria-hidden variant="caption" weight="semibold" color="label">
           {label}

@@ -9,7 +9,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <View role="alert" className="max-w-full flex-row items-center gap-1.5">
-      <Icon name="alert-circle" size={18} color="badInk" />
+      <Icon inline name="alert-circle" size={18} color="badInk" />
       <Text variant="caption" weight="medium" color="badInk" className="shrink">
         {message}
       </Text>

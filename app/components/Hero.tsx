@@ -13,7 +13,7 @@ interface HeroProps {
 export function Hero({ picture, title, text }: HeroProps): ReactElement {
   const { largeText } = useTheme();
   return (
-    <View className="items-center gap-1.5">
+    <View className="items-center gap-1.5 px-2">
       <View className="pb-2">{picture}</View>
       <Text role="heading" variant={largeText ? 'header' : 'total'} className="text-center">
         {title}

@@ -13,14 +13,19 @@ interface IconProps {
   size?: number;
   color?: ColorToken;
   solid?: boolean;
+  /** In a line of words, where it grows with them. */
+  inline?: boolean;
 }
 
+const MOST_GROWTH = 1.5;
+
 /** Icons always stand beside a word or inside a labelled control, so screen readers skip them. */
-export function Icon({ name, size = 24, color = 'secondary', solid }: IconProps): ReactElement {
-  const { colors } = useTheme();
+export function Icon({ name, size = 24, color = 'secondary', solid, inline }: IconProps): ReactElement {
+  const { colors, textScale } = useTheme();
+  const side = inline ? Math.round(size * Math.min(textScale, MOST_GROWTH)) : size;
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Ionicons name={solid ? name : `${name}-outline`} size={size} color={colors[color]} />
+    <View aria-hidden className="items-center justify-center" style={{ width: side, height: side }}>
+      <Ionicons name={solid ? name : `${name}-outline`} size={side} color={colors[color]} />
     </View>
   );
 }

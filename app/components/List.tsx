@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { usePullToRefresh } from '../hooks/pull-to-refresh';
 
 const GUTTERS = { padding: 16 };
+/** A new first item must not arrive out of sight when the list has not been scrolled. */
+const STAY_AT_TOP = { autoscrollToTopThreshold: 1 };
 
 function Gap(): ReactElement {
   return <View className="h-2" />;
@@ -15,6 +17,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
     <FlashList
       contentContainerStyle={GUTTERS}
       ItemSeparatorComponent={Gap}
+      maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh()}
       {...props}

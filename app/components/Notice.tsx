@@ -23,7 +23,7 @@ export function Notice({ tone, icon, text, action }: NoticeProps): ReactElement 
   const style = { backgroundColor: colors[`${tone}Tint`] };
   const content = (
     <>
-      <Icon name={icon} size={22} color={ink} />
+      <Icon inline name={icon} size={22} color={ink} />
       <View className="flex-1 gap-0.5">
         <Text variant="caption" weight="medium" color={ink}>
           {text}

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '../hooks/keyboard';
 import { useTheme } from '../theme/theme';
+import { PageScroll } from './PageScroll';
 
 export interface PageBodyProps {
   /** The one filled button, pinned above the tabs or the keyboard. */
@@ -13,6 +14,11 @@ export interface PageBodyProps {
   /** False when the body brings its own list, which also takes over the gutters. */
   scroll?: boolean;
   children: ReactNode;
+}
+
+interface FrameProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  /** Leaves out the bar behind the buttons, so that the backdrop runs to the bottom edge. */
+  floating?: boolean;
 }
 
 export function useInTabs(): boolean {
@@ -25,32 +31,33 @@ export function PageBody({
   secondary,
   scroll = true,
   refreshControl,
+  floating,
   children,
-}: PageBodyProps & Pick<ScrollViewProps, 'refreshControl'>): ReactElement {
+}: PageBodyProps & FrameProps): ReactElement {
   const homeBar = useSafeAreaInsets().bottom;
   const inTabs = useInTabs();
   const keyboardOpen = useKeyboardOpen();
   const unpinned = useTheme().largeText && scroll;
   const pinnedSecondary = unpinned ? null : secondary;
+  const hasButtons = Boolean(footer) || Boolean(pinnedSecondary);
+  const clearance = inTabs || keyboardOpen ? 0 : homeBar;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View className="flex-1" style={{ paddingBottom: inTabs || keyboardOpen ? 0 : homeBar }}>
+      <View className="flex-1" style={{ paddingBottom: hasButtons ? 0 : clearance }}>
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            contentContainerClassName="grow gap-4 p-4"
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-          >
+          <PageScroll refreshControl={refreshControl}>
             {children}
             {unpinned && secondary}
-          </ScrollView>
+          </PageScroll>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {(Boolean(footer) || Boolean(pinnedSecondary)) && (
-          <View className="gap-2 px-4 pb-3 pt-2">
+        {hasButtons && (
+          <View
+            className={`gap-2 px-4 pt-2.5 ${floating ? '' : 'border-t border-divider bg-card'}`}
+            style={{ paddingBottom: clearance + 10 }}
+          >
             {pinnedSecondary}
             {footer}
           </View>

@@ -9,7 +9,7 @@ export function Points({ points }: { points: readonly { icon: IconName; text: st
     <View role="list" className="gap-3">
       {points.map(({ icon, text }) => (
         <View key={text} role="listitem" className="flex-row gap-3">
-          <Icon name={icon} color="brandText" />
+          <Icon inline name={icon} color="brandText" />
           <Text color="label" className="flex-1">
             {text}
           </Text>

@@ -20,9 +20,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, textScale } = useTheme();
+  const headingLevel = variant === 'header' || variant === 'total' ? 1 : 2;
   return (
     <NativeText
       allowFontScaling={false}
+      aria-level={props.role === 'heading' ? headingLevel : undefined}
       style={{
         ...typeStyle(variant, textScale),
         ...(weight && { fontWeight: WEIGHTS[weight] }),

@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 const ICONS = { good: 'checkmark-circle', info: 'information-circle', bad: 'alert-circle' } as const;
 
+/** So that a toast never covers the back button. */
+const BELOW_HEADER = 72;
+
 interface Message {
   tone: keyof typeof ICONS;
   title: string;
@@ -49,5 +52,5 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + 8} />;
+  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />;
 }

@@ -8,14 +8,14 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export function ToneChip({ tone, icon, label }: { tone: Tone; icon: IconName; label: string }): ReactElement {
-  const { colors, largeText } = useTheme();
+  const { colors } = useTheme();
   return (
     <View className="max-w-full flex-row">
       <View
         className="shrink flex-row items-center gap-1 rounded-3xl py-1 pl-2 pr-2.5"
         style={{ backgroundColor: colors[`${tone}Tint`] }}
       >
-        <Icon name={icon} size={largeText ? 24 : 16} color={`${tone}Ink`} />
+        <Icon name={icon} inline size={16} color={`${tone}Ink`} />
         <Text variant="caption" weight="semibold" color={`${tone}Ink`} className="shrink">
           {label}
         </Text>

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useRecoveredCapture } from '../hooks/camera';
 import { CancelledShiftPrompt } from '../screens/worker/clock/CancelledShiftPrompt';
 import { useOpenedNotification } from '../store/hooks';
@@ -19,9 +20,26 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const SCREENS = [...workScreens, ...teamScreens, ...payScreens];
 
+/** Other parameters make another screen, so a notification never swaps the shift under a worker's thumb. */
+const byParams = ({ params }: { params?: object }): string => JSON.stringify(params ?? {});
+
+/** A tab that is out of sight stays mounted, and must not take a keyboard's focus. */
+function TabPage({ children }: { children: ReactNode }): ReactElement {
+  const focus = { inert: !useIsFocused() };
+  return (
+    <View className="flex-1" {...focus}>
+      {children}
+    </View>
+  );
+}
+
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
@@ -44,13 +62,12 @@ export function SignedInNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setReady(true)}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {SCREENS.map(({ name, component }) => (
-          // Other parameters make another screen, so a notification never swaps the shift under a worker's thumb.
+        {SCREENS.map(({ name, component, startsAfresh }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            getId={({ params }) => JSON.stringify(params)}
+            getId={startsAfresh ? undefined : byParams}
           />
         ))}
       </Stack.Navigator>

@@ -16,6 +16,8 @@ export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & Wo
 export interface StackEntry {
   name: keyof Routes;
   component: ComponentType;
+  /** Never brought back from lower in the stack, where an old result could pass for a new one. */
+  startsAfresh?: boolean;
 }
 
 export interface TabEntry {

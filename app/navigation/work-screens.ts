@@ -20,7 +20,7 @@ export const workScreens: StackEntry[] = [
   { name: 'ShiftDetail', component: ShiftDetailScreen },
   { name: 'LiveMap', component: LiveMapScreen },
   { name: 'OwnRoute', component: OwnRouteScreen },
-  { name: 'Clock', component: ClockScreen },
+  { name: 'Clock', component: ClockScreen, startsAfresh: true },
   { name: 'Alerts', component: AlertsScreen },
   { name: 'Unsent', component: UnsentScreen },
 ];

@@ -10,7 +10,7 @@ export function EntryScreen(body: PageBodyProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient colors={[colors.entryFrom, colors.entryTo]} style={{ flex: 1, paddingTop: top }}>
-      <PageBody {...body} />
+      <PageBody {...body} floating />
     </LinearGradient>
   );
 }

@@ -40,7 +40,9 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
   const auth = useAuth();
   const { lookUp } = useAuthActions();
   const { largeText } = useTheme();
-  const logoSize = useKeyboardOpen() || largeText ? 56 : 104;
+  const cramped = useKeyboardOpen() || largeText;
+  const logoSize = cramped ? 56 : 104;
+  const intro = cramped ? undefined : t('signIn.intro');
   const { known, company } = route.params ?? {};
   const [asked, setAsked] = useState<keyof Identity>(company ? 'email' : 'companyCode');
   const form = useForm({ resolver: yupResolver(QUESTIONS[asked].schema), defaultValues: { answer: '' } });
@@ -85,7 +87,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
             )
           }
           title={company?.name ?? t('signIn.welcome')}
-          text={known ? t(`signIn.${asked}.asked`) : t('signIn.intro')}
+          text={known ? t(`signIn.${asked}.asked`) : intro}
         />
         {auth.status === 'signed_out' && auth.expired && !known && (
           <Notice tone="info" icon="information-circle" text={t('signIn.expired')} />

@@ -44,6 +44,12 @@ export const clock = {
     tooShort: 'Pick a reason, or type at least {{min}} characters.',
     tooLong: 'Use at most {{max}} characters.',
     checkAgain: 'Check again',
+    leave: {
+      title: 'Leave without saving?',
+      text: 'Your time and your reason have not been recorded yet.',
+      discard: 'Leave',
+      stay: 'Stay here',
+    },
   },
   result: {
     verified: 'Verified on site',

@@ -5,7 +5,6 @@ export const home = {
     evening: 'Good evening, {{name}}',
   },
   nextShift: 'Next shift',
-  currentShift: 'Current shift',
   openShift: 'Open shift',
   weekHours: 'Hours this week',
   unreadAlerts: 'Unread alerts',

@@ -14,7 +14,7 @@ export const permissions = {
   },
   background: {
     name: 'Background location',
-    title: 'Keep recording in your pocket',
+    title: 'Record with the screen off',
     what: 'Next, allow location all the time, so your route is recorded with the app closed.',
     who: 'Only you and your company’s office see where you were.',
     when: 'It always stops when you clock out.',
@@ -30,7 +30,7 @@ export const permissions = {
     name: 'Notifications',
     title: 'Hear about changes',
     what: 'Get new shifts, changes, messages and reminders.',
-    who: 'See at a glance that you are clocked in.',
+    who: 'See when you are still clocked in.',
     when: 'You can turn alerts off in Profile.',
   },
   notificationsOff: 'Notifications are off, so you may miss a shift change.',

@@ -12,7 +12,7 @@ export const signIn = {
     label: 'Work email',
     placeholder: 'name@example.com',
     invalid: 'Enter an email address, such as name@example.com.',
-    asked: 'Enter your work email and we will send you a code.',
+    asked: 'Enter your work email to get a code.',
   },
   expired: 'Please sign in again. Your unsent work is kept and will be sent afterwards.',
   checkEmail: 'Check your email',

@@ -5,9 +5,9 @@ import { useShift, type ShiftView } from '../../../api/shifts';
 import { Button } from '../../../components/Button';
 import { Unloaded } from '../../../components/QueryState';
 import { useLastDefined } from '../../../hooks/last-defined';
-import { useParams } from '../../../navigation/routes';
+import { useParams, type Routes } from '../../../navigation/routes';
 import { ClockStep } from './ClockStep';
-import { ConfirmOutStep, LocatingStep } from './DiscSteps';
+import { ConfirmStep, LocatingStep } from './DiscSteps';
 import { FailedStep } from './FailedStep';
 import { OverrideStep, useOverrideForm } from './OverrideStep';
 import { PermissionGate } from './PermissionGate';
@@ -23,7 +23,7 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
 
   switch (step.name) {
     case 'confirm':
-      return <ConfirmOutStep shift={shift} onConfirm={locate} />;
+      return <ConfirmStep shift={shift} type={type} onConfirm={locate} />;
     case 'locating':
       return <LocatingStep shift={shift} type={type} />;
     case 'override':
@@ -56,8 +56,7 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
   }
 }
 
-export function ClockScreen(): ReactElement {
-  const { shiftId, type } = useParams<'Clock'>();
+function Flow({ shiftId, type }: Routes['Clock']): ReactElement {
   const query = useShift(shiftId);
   // A shift that is taken away mid-flow must not take the refusal off the screen with it.
   const shift = useLastDefined(query.data);
@@ -70,4 +69,9 @@ export function ClockScreen(): ReactElement {
   }
   const steps = <Steps shift={shift} type={type} />;
   return type === 'in' ? <PermissionGate>{steps}</PermissionGate> : steps;
+}
+
+export function ClockScreen(): ReactElement {
+  const { shiftId, type } = useParams<'Clock'>();
+  return <Flow key={`${shiftId} ${type}`} shiftId={shiftId} type={type} />;
 }

@@ -14,6 +14,8 @@ import { useCountdown } from '../../../hooks/countdown';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useNow } from '../../../store/hooks';
+import { useTheme } from '../../../theme/theme';
+import { CLOCK_ICONS } from './clock-icons';
 import { ClockStep } from './ClockStep';
 
 /** A fix that takes longer than this is a weak one. */
@@ -33,28 +35,43 @@ function PlaceAndTime({ shift }: { shift: Shift }): ReactElement {
   );
 }
 
-export function ConfirmOutStep({ shift, onConfirm }: { shift: Shift; onConfirm: () => void }): ReactElement {
+interface StepProps {
+  shift: Shift;
+  type: ClockEventType;
+}
+
+function UntickedTasks({ shift }: { shift: Shift }): ReactElement | null {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   const unticked = shift.tasks.filter((task) => !task.doneAt);
+  if (unticked.length === 0) return null;
   return (
-    <ClockStep type="out" secondary={<CancelButton />}>
+    <Card flush stripe="warn" className="gap-1 p-3">
+      <Text weight="semibold">{t('clock.tasksLeft', { count: unticked.length })}</Text>
+      <Text variant="caption" color="secondary" numberOfLines={largeText ? 1 : 4}>
+        {unticked.map(({ title }) => `• ${title}`).join('\n')}
+      </Text>
+    </Card>
+  );
+}
+
+export function ConfirmStep({ shift, type, onConfirm }: StepProps & { onConfirm: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ClockStep type={type} secondary={<CancelButton />}>
       <PlaceAndTime shift={shift} />
-      {unticked.length > 0 && (
-        <Card stripe="warn">
-          <View className="gap-1">
-            <Text weight="semibold">{t('clock.tasksLeft', { count: unticked.length })}</Text>
-            <Text variant="caption" color="secondary" numberOfLines={4}>
-              {unticked.map(({ title }) => `• ${title}`).join('\n')}
-            </Text>
-          </View>
-        </Card>
-      )}
-      <ClockDiscButton tone="bad" icon="stop-circle" label={t('clock.action.out')} onPress={onConfirm} />
+      {type === 'out' && <UntickedTasks shift={shift} />}
+      <ClockDiscButton
+        tone={type === 'out' ? 'bad' : 'good'}
+        icon={CLOCK_ICONS[type]}
+        label={t(`clock.action.${type}`)}
+        onPress={onConfirm}
+      />
     </ClockStep>
   );
 }
 
-export function LocatingStep({ shift, type }: { shift: Shift; type: ClockEventType }): ReactElement {
+export function LocatingStep({ shift, type }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { secondsLeft } = useCountdown(FIX_DEADLINE_MS);
   const weak = secondsLeft * SECOND_MS <= FIX_DEADLINE_MS - PATIENCE_MS;

@@ -17,6 +17,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/announcement';
 import { useFormats } from '../../../hooks/formats';
+import { useLeaveGuard } from '../../../hooks/leave-guard';
 import { useTheme } from '../../../theme/theme';
 import { CLOCK_ICONS } from './clock-icons';
 
@@ -62,6 +63,7 @@ export function OverrideStep(props: OverrideStepProps): ReactElement {
   const { field, fieldState, formState } = useController({ control: form.control, name: 'reason' });
   const question = t(`clock.override.question.${type}`);
   const tooLong = fieldState.error?.type === 'max';
+  const guard = useLeaveGuard(field.value.trim() !== '', t('clock.override.leave', { returnObjects: true }));
   useAnnouncement(question);
 
   return (
@@ -108,6 +110,7 @@ export function OverrideStep(props: OverrideStepProps): ReactElement {
         error={tooLong ? t('clock.override.tooLong', LIMITS.reason) : undefined}
         enterKeyHint="done"
       />
+      {guard.sheet}
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SpringingIcon } from '../../../components/ClockDisc';
 import { Fact } from '../../../components/Fact';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { ToneChip } from '../../../components/ToneChip';
 import { useAnnouncement } from '../../../hooks/announcement';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -46,7 +46,12 @@ export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clo
           </Text>
         </View>
       </View>
-      <Receipt eventId={eventId} />
+      <View className="gap-2">
+        <Receipt eventId={eventId} />
+        <View className="items-center">
+          <ToneChip tone="idle" icon="eye-off" label={t('clock.summary.trackingStopped')} />
+        </View>
+      </View>
       <HoursNotices shift={shift} />
       <Card>
         <StintFacts stints={shift.stints} />
@@ -64,7 +69,6 @@ export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clo
           value={reason ? t('status.not_verified') : t('clock.result.verified')}
         />
       </Card>
-      <Notice tone="idle" icon="eye-off" text={t('clock.summary.trackingStopped')} />
     </Screen>
   );
 }

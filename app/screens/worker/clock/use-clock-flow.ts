@@ -3,6 +3,7 @@ import type { ClockEventType, Fix } from '@shiftlark/core/attendance/types';
 import { verifyLocation, type Doubt } from '@shiftlark/core/attendance/verification';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
 import { useClock } from '../../../api/clock';
+import type { ShiftView } from '../../../api/shifts';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { getFix } from '../../../tracking/fix';
@@ -30,12 +31,13 @@ interface ClockFlow {
 }
 
 /** From the tap to the saved event. Leaving the screen before the fix has come writes nothing. */
-export function useClockFlow(shift: WorkerShift, type: ClockEventType): ClockFlow {
+export function useClockFlow(shift: ShiftView, type: ClockEventType): ClockFlow {
   const { device, clock, work } = useSession();
   const navigation = useAppNavigation();
   const writeEvent = useClock();
-  // A stray touch in a pocket must not end a shift.
-  const [step, setStep] = useState<Step>(type === 'out' ? { name: 'confirm' } : { name: 'locating' });
+  // A stray touch must neither end a shift nor reopen one that has ended.
+  const asksFirst = type === 'out' || (type === 'in' && shift.stints.length > 0);
+  const [step, setStep] = useState<Step>(asksFirst ? { name: 'confirm' } : { name: 'locating' });
 
   async function save(fix: Fix | null, reason: string | null): Promise<void> {
     const working = work.duty()?.shift;
@@ -44,7 +46,7 @@ export function useClockFlow(shift: WorkerShift, type: ClockEventType): ClockFlo
     try {
       const eventId = await writeEvent({ shift, type, fix, overrideReason: reason });
       setStep({ name: 'done', clocked: { eventId, atMs, reason, leftShift } });
-      device.system.pulse(reason ? 'warning' : 'success');
+      device.system.pulse('success');
     } catch {
       setStep({ name: 'not_saved' });
     }
@@ -52,8 +54,13 @@ export function useClockFlow(shift: WorkerShift, type: ClockEventType): ClockFlo
 
   const judge = useEffectEvent((fix: Fix | null) => {
     const verdict = verifyLocation(fix, shift.site);
-    if (verdict.verified) void save(fix, null);
-    else setStep({ name: 'override', fix, doubt: verdict.reason, distanceM: verdict.distanceM });
+    if (verdict.verified) {
+      void save(fix, null);
+      return;
+    }
+    setStep({ name: 'override', fix, doubt: verdict.reason, distanceM: verdict.distanceM });
+    // After a long search the phone may be back in a pocket, with nothing written yet.
+    device.system.pulse('warning');
   });
 
   useEffect(() => {

@@ -26,7 +26,7 @@ function Working({ status }: { status: ClockStatus }): ReactElement {
   return (
     <View className="gap-1 rounded-sheet px-4 py-3" style={{ backgroundColor: colors[`${tone}Tint`] }}>
       <View className="flex-row items-center gap-2">
-        <Icon name={icon} size={22} color={ink} />
+        <Icon inline name={icon} size={22} color={ink} />
         <Text weight="semibold" color={ink} className="flex-1">
           {breakSinceMs === null
             ? t('clock.since', { time: time(sinceMs) })

@@ -23,7 +23,7 @@ export function Greeting(): ReactElement {
   return (
     <>
       <CompanyLogo name={workspace.name} uri={useWorkspaceLogo()} size={48} />
-      <View accessible role="heading" className="flex-1 pl-1">
+      <View accessible role="heading" aria-level={1} className="flex-1 pl-1">
         <Text variant="caption" weight="semibold" color="brandText" numberOfLines={largeText ? 2 : 1}>
           {workspace.name}
         </Text>

@@ -17,6 +17,7 @@ import { NotificationsNotice } from '../../shared/permissions/NotificationsNotic
 import { ClockBar } from '../clock/ClockBar';
 import { NoShifts } from '../schedule/NoShifts';
 import { ZoneNote } from '../schedule/ZoneNote';
+import { ShiftNotice } from '../shift/ShiftNotice';
 import { ClockBanner } from './ClockBanner';
 import { Greeting } from './Greeting';
 import { RouteNotice, UnsentNotice } from './HomeNotices';
@@ -68,6 +69,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ClockBanner />
+      {next && <ShiftNotice shift={next} />}
       <UnsentNotice />
       <RouteNotice />
       <QueryState query={query}>

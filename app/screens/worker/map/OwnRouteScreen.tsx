@@ -15,10 +15,11 @@ export function OwnRouteScreen(): ReactElement {
   const { shiftId } = useParams<'OwnRoute'>();
   const shift = useShift(shiftId);
   const route = useOwnRoute(shiftId);
+  const latest = route.data?.at(-1);
 
-  if (shift.data && route.data?.length) {
+  if (shift.data && route.data && latest) {
     return (
-      <MapPage site={shift.data.site} route={route.data}>
+      <MapPage site={shift.data.site} route={route.data} position={{ ...latest, accuracyM: null }}>
         <Text role="heading" variant="header">
           {t('shifts.route.title')}
         </Text>

@@ -7,7 +7,7 @@ import type { ShiftView } from '../../../api/shifts';
 import { List } from '../../../components/List';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats, useToday } from '../../../hooks/formats';
 import { useTheme } from '../../../theme/theme';
 import { NoShifts } from './NoShifts';
 import { ShiftRow } from './ShiftRow';
@@ -32,6 +32,8 @@ export function ShiftsByDay({ query, period, ref, children }: ShiftsByDayProps):
   const list = useRef<FlashListRef<ShiftView>>(null);
   const shifts = query.data ?? [];
   const days = shifts.map(({ start }) => dateOf(start));
+  const today = useToday();
+  const firstToCome = days.findIndex((date) => date >= today);
 
   useImperativeHandle(ref, () => ({
     scrollTo: (date) => void list.current?.scrollToIndex({ index: days.indexOf(date), animated: true }),
@@ -44,6 +46,7 @@ export function ShiftsByDay({ query, period, ref, children }: ShiftsByDayProps):
         key={period}
         ref={list}
         data={shifts}
+        initialScrollIndex={firstToCome > 0 && !largeText ? firstToCome : undefined}
         keyExtractor={({ id }) => id}
         renderItem={({ item: shift, index }) => (
           <View className="gap-2">

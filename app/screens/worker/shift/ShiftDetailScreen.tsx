@@ -1,35 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { useClockStatus } from '../../../api/clock';
-import { useShift, useShiftUpdated, type ShiftView } from '../../../api/shifts';
-import { Notice } from '../../../components/Notice';
+import { useShift, useShiftUpdated } from '../../../api/shifts';
 import { QueryState } from '../../../components/QueryState';
 import { Row, RowGroup } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
-import { useNow } from '../../../store/hooks';
-import { BreakButton, ClockBar, useIsWithdrawn } from '../clock/ClockBar';
+import { BreakButton, ClockBar } from '../clock/ClockBar';
 import { PhotosSection } from '../photos/PhotosSection';
 import { ZoneNote } from '../schedule/ZoneNote';
+import { ShiftNotice } from './ShiftNotice';
 import { Hours, Maps, Notes, Overview, Tasks } from './ShiftSections';
-
-function ShiftNotice({ shift }: { shift: ShiftView }): ReactElement | null {
-  const { t } = useTranslation();
-  const working = useClockStatus(MINUTE_MS)?.shift;
-  const canClockIn = clockInWindow(shift, useNow()) === 'open';
-  if (useIsWithdrawn(shift)) return <Notice tone="bad" icon="ban" text={t('shifts.cancelledNotice')} />;
-  if (!canClockIn || !working || working.id === shift.id) return null;
-  return (
-    <Notice
-      tone="warn"
-      icon="swap-horizontal"
-      text={t('shifts.workingElsewhere', { site: working.site.name })}
-    />
-  );
-}
 
 export function ShiftDetailScreen(): ReactElement {
   const { t } = useTranslation();

@@ -43,7 +43,7 @@ function Note({ icon, title, text }: { icon: IconName; title: string; text: stri
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={18} color="warnInk" />
+        <Icon inline name={icon} size={18} color="warnInk" />
         <Text role="heading" variant="caption" weight="bold" color="warnInk" className="flex-1">
           {title}
         </Text>

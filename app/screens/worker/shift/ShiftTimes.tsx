@@ -7,14 +7,14 @@ import { useFormats } from '../../../hooks/formats';
 import { useTheme } from '../../../theme/theme';
 
 /** A shift's day, hours and status, at the top of its card. */
-export function ShiftTimes({ shift, eyebrow }: { shift: ShiftView; eyebrow?: string }): ReactElement {
+export function ShiftTimes({ shift }: { shift: ShiftView }): ReactElement {
   const { day, dateOf, timeRange } = useFormats();
   const { largeText } = useTheme();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full">
         <Text variant="caption" weight="semibold" color="brandText">
-          {[eyebrow, day(dateOf(shift.start))].filter(Boolean).join(' · ')}
+          {day(dateOf(shift.start))}
         </Text>
         <Text variant={largeText ? 'header' : 'total'} tabular>
           {timeRange(shift.start, shift.end)}

@@ -1,0 +1,65 @@
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useKeyboardOpen } from '../hooks/keyboard';
+
+const MARGIN = 8;
+
+const RevealContext = createContext<((field: View) => void) | null>(null);
+
+/** A ref for a field, which keeps it and its error from hiding behind the keyboard or the pinned button. */
+export function useKeptInView(focused: boolean, error: string | undefined): RefObject<View | null> {
+  const reveal = use(RevealContext);
+  const typing = useKeyboardOpen() && focused;
+  const field = useRef<View>(null);
+  useEffect(() => {
+    if (field.current && (typing || error)) reveal?.(field.current);
+  }, [error, reveal, typing]);
+  return field;
+}
+
+export function PageScroll({
+  refreshControl,
+  children,
+}: Pick<ScrollViewProps, 'refreshControl' | 'children'>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const offset = useRef(0);
+  const [height, setHeight] = useState(Infinity);
+
+  const reveal = useCallback(
+    (field: View) => {
+      if (!content.current) return;
+      field.measureLayout(content.current, (_left, top, _width, fieldHeight) => {
+        const y = Math.min(top, top + fieldHeight + MARGIN - height);
+        if (y > offset.current) scroller.current?.scrollTo({ y });
+      });
+    },
+    [height],
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      contentContainerClassName="grow"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View ref={content} collapsable={false} className="grow gap-4 p-4">
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatMinutes } from '@shiftlark/core/time/format';
+import { button, pinnedNotifications, sees, tap, timesheetOf, words } from '../support/phone';
+import { setPhone } from '../support/scene';
+import { expect, test } from '../support/test';
+
+test('Amara works a whole shift in a basement, her phone restarts, and no minute is lost', async ({
+  company,
+  scene,
+}) => {
+  const amara = await company.hire('Amara Okafor');
+  const shift = await company.addShift([amara], {
+    tasks: [{ title: 'Empty bins' }, { title: 'Mop the hall' }],
+  });
+  const phone = await scene.phone(amara, { position: shift.site });
+  const phoneTime = () => phone.evaluate(() => Date.now());
+  await sees(phone, 'Harbour House');
+
+  await setPhone(phone, { signal: false });
+  const beforeTapMs = await phoneTime();
+  await tap(phone, 'Clock in');
+  await sees(phone, 'Verified on site', 'Queued', 'Saved on this phone', 'Offline');
+  const afterTapMs = await phoneTime();
+  await scene.pass(120);
+
+  await phone.reload();
+  await sees(phone, /^Clocked in since 10:0\d$/, 'Offline', '1 item is waiting to be sent');
+  await tap(phone, 'Start break', 'Done');
+  await scene.pass(30);
+  await tap(phone, 'End break', 'Done', /Harbour House/);
+  await phone.getByRole('checkbox', { name: 'Empty bins' }).click();
+  await sees(phone, '1 of 2 done');
+  await scene.pass(180);
+  await tap(phone, 'Clock out');
+  await sees(phone, '1 task is not ticked');
+  await tap(phone, 'Clock out');
+  await sees(phone, 'Saved on this phone');
+  const shownHours = await words(phone, /^5:0\d$/).innerText();
+
+  await phone.reload();
+  await tap(phone, /5 items are waiting to be sent/);
+  expect((await timesheetOf(amara)).clockEvents).toEqual([]);
+  await setPhone(phone, { signal: true });
+  await sees(phone, 'Everything is sent');
+
+  const { workedMinutes, clockEvents } = await timesheetOf(amara);
+  expect(formatMinutes(workedMinutes)).toBe(shownHours);
+  expect(clockEvents.map(({ type }) => type)).toEqual(['in', 'break_start', 'break_end', 'out']);
+  expect(Date.parse(clockEvents[0]!.deviceAt)).toBeGreaterThanOrEqual(beforeTapMs);
+  expect(Date.parse(clockEvents[0]!.deviceAt)).toBeLessThanOrEqual(afterTapMs);
+});
+
+test('a clock-in that the server refuses is shown, stops the tracking, and stays until Amara discards it', async ({
+  company,
+  scene,
+}) => {
+  const amara = await company.hire('Amara Okafor');
+  const shift = await company.addShift([amara]);
+  const phone = await scene.phone(amara, { position: shift.site });
+  await sees(phone, 'Harbour House');
+
+  await setPhone(phone, { signal: false });
+  await tap(phone, 'Clock in');
+  await sees(phone, 'Saved on this phone');
+  await company.admin.patch(`/employer/shifts/${shift.id}`, { status: 'cancelled' });
+  await setPhone(phone, { signal: true });
+  await sees(phone, 'Not accepted', 'This shift was cancelled.', 'Ask for a correction');
+  await expect.poll(() => pinnedNotifications(phone)).toEqual([]);
+
+  await tap(phone, 'Close', /1 item could not be sent/);
+  await sees(phone, 'Clock-in', 'Failed', 'This shift was cancelled.');
+  await tap(phone, 'Discard');
+  await phone.getByRole('dialog').locator(button(phone, 'Discard')).click();
+  await sees(phone, 'Everything is sent');
+});
