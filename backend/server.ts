@@ -13,6 +13,7 @@ await runCommand(async () => {
   // Lines are written in batches, and dropped past 16 MB if nothing is reading them.
   const log = createLog(
     pino.destination({ sync: false, minLength: 4096, periodicFlush: 250, maxLength: 2 ** 24 }),
+    settings.logLevel,
   );
   const server = await startServer({ settings, log, consoleDir: CONSOLE_DIR });
   log.info({ url: server.url }, 'listening');

@@ -27,7 +27,7 @@ interface ServerOptions {
   consoleDir?: string;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   ctx: Context;
   /** Finishes the requests and jobs in flight first. */
@@ -44,8 +44,9 @@ async function prepareFilesDir(folder: string): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { now = () => new Date(), log = createLog(), runJobs = true, consoleDir } = options;
+  const { now = () => new Date(), runJobs = true, consoleDir } = options;
   const settings = { ...options.settings };
+  const log = options.log ?? createLog(process.stdout, settings.logLevel);
   await prepareFilesDir(settings.filesDir);
   await migrate(settings.databaseUrl);
 

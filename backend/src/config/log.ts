@@ -24,9 +24,10 @@ function describeError(error: unknown): object {
 }
 
 /** JSON lines. Log a failure as `{ err }`. */
-export function createLog(destination?: DestinationStream): Logger {
+export function createLog(destination?: DestinationStream, level = 'info'): Logger {
   return pino(
     {
+      level,
       serializers: { err: describeError },
       hooks: {
         // Given an error and no words, pino would use the error's message.

@@ -20,6 +20,7 @@ export interface Settings {
   corsOrigins: string[];
   /** Past this many requests at work, the next gets a 503. */
   maxRequestsInFlight: number;
+  logLevel: string;
 }
 
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -65,6 +66,9 @@ const environmentSchema = object({
   MAIL_FROM: required('Shiftlark <shifts@example.com>', (from) => /^[^\r\n]*[^\s@<]@[^\s@]+$/.test(from)),
   FILES_DIR: required('/var/lib/shiftlark', () => true),
   HOST: string(),
+  LOG_LEVEL: string()
+    .oneOf(['debug', 'info', 'warn', 'error', 'silent'], '${path} is wrong. It should be one of ${values}')
+    .default('info'),
   DATABASE_POOL_SIZE: count.default(10),
   MAX_REQUESTS_IN_FLIGHT: count.default(1000),
   TRUST_PROXY: required(
@@ -112,6 +116,7 @@ export function readSettings(env: Environment): Settings {
     trustProxy: COUNT.test(values.TRUST_PROXY) ? Number(values.TRUST_PROXY) : splitList(values.TRUST_PROXY),
     corsOrigins: splitList(values.CORS_ORIGINS).map((origin) => new URL(origin).origin),
     maxRequestsInFlight: values.MAX_REQUESTS_IN_FLIGHT,
+    logLevel: values.LOG_LEVEL,
   };
 }
 

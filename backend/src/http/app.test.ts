@@ -125,6 +125,13 @@ test('a phone that asks for tags is not sent the same reply twice', async () => 
   expect((await admin.get('/me', tag)).status).toBe(200);
 });
 
+test('a long reply is compressed for those who accept that', async () => {
+  const gzipped = await stranger.get('/openapi.json', { 'accept-encoding': 'gzip' });
+  const plain = await stranger.get('/openapi.json', { 'accept-encoding': 'identity' });
+  expect([gzipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
+  expect(gzipped.body).toEqual(plain.body);
+});
+
 test('the console opens at any of its pages, and cannot be framed', async () => {
   for (const address of ['/', '/console', '/console/people/42']) {
     const page = await stranger.get(address);

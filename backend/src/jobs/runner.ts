@@ -1,9 +1,11 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context';
 import { createPool } from '../db/pool';
 import type { Job } from './job';
+import { trackLooseEnds } from './loose-ends';
 
 /** Few, so that jobs never take the connections that requests need. */
 const CONCURRENT_JOBS = 3;
@@ -26,11 +28,16 @@ function toTask(ctx: Context, job: Job): Task {
 /** Runs queued and timed jobs until the function that it gives is called. */
 export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
   const pgPool = createPool(ctx.settings.databaseUrl, CONCURRENT_JOBS, ctx.log);
+  const events = new EventEmitter();
+  const tieLooseEnds = trackLooseEnds(ctx, events);
   const options: RunnerOptions = {
+    events,
     pgPool,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     logger: quietLogger,
+    // Unbatched, a job's outcome is written with nobody waiting, and a failed write ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(ctx, job)])),
     // Timed work goes first: a no-show alert must not wait behind a thousand invitations.
     parsedCronItems: parseCronItems(
@@ -46,6 +53,7 @@ export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
   async function keepRunning(): Promise<void> {
     while (!stopping.signal.aborted) {
       try {
+        await tieLooseEnds();
         const runner = await run({ ...options });
         if (await Promise.race([runner.promise, stopped])) await runner.stop();
       } catch (err) {

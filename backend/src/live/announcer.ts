@@ -2,7 +2,7 @@ import type { Alert } from '@shiftlark/core/alerts/types';
 import type { Change, Resource } from '@shiftlark/core/live';
 
 /** Who is told. The parts add up, and someone named twice is told once. */
-export interface Audience {
+interface Audience {
   /** A null, such as a missing supervisor, is skipped. */
   users?: readonly (string | null)[];
   /** A workspace's id: its administrators. */

@@ -8,7 +8,7 @@ import { startRelay } from './relay';
 import { guardSockets } from './socket-access';
 import type { LiveServer, LiveSocket } from './types';
 
-export interface Sockets {
+interface Sockets {
   /** Tells the sockets of every process. */
   send(batch: Batch): void;
   /** Drops this process's sockets in a way that makes them reconnect, to another. */

@@ -2,7 +2,22 @@ import type { Context } from '../context';
 import { queueJobs, type Job } from '../jobs/job';
 import type { Mail } from './mailer';
 
-export const sendMail: Job<Mail> = { name: 'send_mail', run: (ctx, mail) => ctx.mailer.send(mail) };
+const sendMail: Job<Mail> = { name: 'send_mail', run: (ctx, mail) => ctx.mailer.send(mail) };
+
+/** Sending takes seconds, so a mail held for minutes belongs to a killed process. Left alone it would wait 4 hours. */
+const freeStrandedMail: Job = {
+  name: 'free_stranded_mail',
+  cron: '*/5 * * * *',
+  run: (ctx) =>
+    ctx.db.run(
+      `select graphile_worker.force_unlock_workers(array(
+         select locked_by from graphile_worker.jobs
+         where task_identifier = $1 and locked_at < now() - interval '15 minutes'))`,
+      [sendMail.name],
+    ),
+};
+
+export const mailJobs: Job[] = [sendMail, freeStrandedMail];
 
 /** The mail waits in PostgreSQL, and is tried again until the mail server takes it. */
 export function queueMail(ctx: Context, mails: readonly Mail[]): Promise<void> {

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { ErrorBody } from '@shiftlark/core/http';
 import type { Response } from 'express';
 import type { Context } from '../context';
@@ -9,17 +11,26 @@ import { ApiError, unavailable } from '../http/errors';
 import type { Download, Reply } from '../http/route';
 import { REQUEST_ID_HEADER } from './headers';
 
-function sendJson(res: Response, json: string): void {
+const JSON_TYPE = 'application/json; charset=utf-8';
+const MIN_GZIPPED_LENGTH = 1024;
+
+const compress = promisify(gzip);
+
+async function sendJson(res: Response, json: string): Promise<void> {
+  const { req } = res;
   // Only a caller that sends a tag, even an empty one, pays for hashing the reply.
-  const knownTag = res.req.headers['if-none-match'];
-  if (knownTag !== undefined && res.statusCode === 200 && res.req.method === 'GET') {
+  const knownTag = req.headers['if-none-match'];
+  if (knownTag !== undefined && res.statusCode === 200 && req.method === 'GET') {
     const tag = `"${hash('sha256', json, 'base64url').slice(0, 22)}"`;
     res.setHeader('etag', tag);
-    // A proxy that compresses the reply puts W/ before its tag.
+    // A proxy that recodes the reply puts W/ before its tag.
     if (knownTag.endsWith(tag)) return void res.status(304).end();
   }
-  res.setHeader('content-type', 'application/json; charset=utf-8');
-  res.end(json);
+
+  res.setHeader('content-type', JSON_TYPE);
+  if (json.length < MIN_GZIPPED_LENGTH || !req.acceptsEncodings('gzip')) return void res.end(json);
+  const gzipped = await compress(json);
+  res.vary('accept-encoding').setHeader('content-encoding', 'gzip').end(gzipped);
 }
 
 async function sendFile(ctx: Context, res: Response, { type, name, content }: Download): Promise<void> {
@@ -40,8 +51,8 @@ export async function sendReply(ctx: Context, res: Response, reply: Reply): Prom
   res.statusCode = reply.status ?? 200;
   if (reply.headers) res.set(reply.headers);
   if (reply.file) await sendFile(ctx, res, reply.file);
-  else if (reply.json !== undefined) sendJson(res, reply.json);
-  else if (reply.body !== undefined) sendJson(res, JSON.stringify(reply.body));
+  else if (reply.json !== undefined) await sendJson(res, reply.json);
+  else if (reply.body !== undefined) await sendJson(res, JSON.stringify(reply.body));
   else res.end();
 }
 
@@ -66,5 +77,5 @@ export function sendError(ctx: Context, res: Response, error: unknown): void {
   if (status === 401) res.setHeader('www-authenticate', 'Bearer');
   if (extras.retryAfterSeconds) res.setHeader('retry-after', extras.retryAfterSeconds);
   const body: ErrorBody = { error: { code, message, fields: extras.fields, rows: extras.rows } };
-  sendJson(res, JSON.stringify(body));
+  res.setHeader('content-type', JSON_TYPE).end(JSON.stringify(body));
 }

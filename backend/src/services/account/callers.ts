@@ -30,11 +30,16 @@ const USE_WRITE_INTERVAL_MS = SECOND_MS;
 /** A session this long unused may be about to end, so its use is written before the reply. */
 const LONG_UNUSED_MS = 7 * DAY_MS;
 
+// The sub-select hides the batch's size, for which PostgreSQL would plan anew each time. The limits keep it
+// to one look-up a token, where it would rather join whole tables of a few thousand rows.
 const FIND_SESSIONS = prepared(`
   select ${USER_COLUMNS}, w.timezone, s.left_at as "deactivatedAt",
     s.client as via, s.token_hash as "tokenHash", s.last_used_at as "lastUsedAt"
-  from sessions s join users u on u.id = s.user_id join workspaces w on w.id = u.workspace_id
-  where s.token_hash = any($1) and s.last_used_at > $2 and coalesce(s.left_at > $3, u.active)
+  from unnest((select $1::text[])) sought,
+    lateral (select * from sessions where token_hash = sought limit 1) s,
+    lateral (select * from users where id = s.user_id limit 1) u,
+    lateral (select * from workspaces where id = u.workspace_id limit 1) w
+  where s.last_used_at > $2 and coalesce(s.left_at > $3, u.active)
     and (s.client = 'phone' or u.is_admin)`);
 
 const FIND_API_KEY = prepared(`

@@ -5,6 +5,9 @@ import { queueMail } from '../../mail/queue';
 import { lockPeople } from './people';
 import { getWorkspace } from './workspaces';
 
+/** Writing thousands in one go would hold up everyone else's requests. */
+const MAILS_AT_ONCE = 200;
+
 /** Without `userIds`, invites everyone who has neither been invited nor signed in. Gives their number. */
 export function invitePeople(ctx: Context, workspaceId: string, userIds?: string[]): Promise<number> {
   return ctx.transaction(async (tx) => {
@@ -17,10 +20,12 @@ export function invitePeople(ctx: Context, workspaceId: string, userIds?: string
        returning email, first_name as "firstName", language`,
       [workspaceId, userIds, tx.now()],
     );
-    await queueMail(
-      tx,
-      invited.map((person) => invitationMail(person, workspace)),
-    );
+    for (let start = 0; start < invited.length; start += MAILS_AT_ONCE) {
+      const mails = invited
+        .slice(start, start + MAILS_AT_ONCE)
+        .map((person) => invitationMail(person, workspace));
+      await queueMail(tx, mails);
+    }
     tx.live.changed({ adminsOf: workspaceId }, 'person', null);
     return invited.length;
   });
