@@ -6,6 +6,7 @@ import type { MapProps } from '../../../app/device';
 
 const GROUND = { light: '#E9EFEA', dark: '#172130' };
 const PIN = 'M0 0C-3-8-13-15-13-25a13 13 0 1 1 26 0C13-15 3-8 0 0Z';
+const FLOATING_CONTROLS_PX = 64;
 const NOT_PANNED: Pixel = { x: 0, y: 0 };
 
 interface Size {
@@ -28,12 +29,10 @@ function Drawing({
   const scheme = dark ? 'dark' : 'light';
   const colors = FIXED_COLORS[scheme];
   const others: MapFeature[] = position ? [...route, position] : route;
-  // A full-screen map has controls floating over its top and bottom.
-  const clearHeight = interactive ? height * 0.6 : height;
-  const top = (height - clearHeight) * 0.25;
+  const top = interactive ? FLOATING_CONTROLS_PX : 0;
   const { toPixel, pixelsPerM, scale } = frameMap([site, ...others], {
     width,
-    height: clearHeight,
+    height: height - top,
     padding: interactive ? 40 : 20,
   });
   const pin = toPixel(site);
@@ -101,7 +100,7 @@ function Drawing({
           <circle cy={-25} r={5} fill={colors.plate} />
         </g>
       </g>
-      <g transform={`translate(14 ${interactive ? 104 : height - 12})`}>
+      <g transform={`translate(14 ${height - (interactive ? 32 : 12)})`}>
         <path d={`M0-5V0H${cell}V-5`} fill="none" stroke={colors.label} strokeWidth={1.5} />
         <text
           x={5}
