@@ -56,11 +56,14 @@ create table attendance (
   open_since timestamptz,
   open_until timestamptz,
   break_since timestamptz,
+  -- When to look at the route for a presence_gap. Null once that is done.
+  presence_due_at timestamptz,
   primary key (shift_id, user_id)
 );
 create index attendance_by_reach on attendance (user_id, reach_until);
 create index attendance_by_week on attendance (week_start, user_id);
 create index attendance_open on attendance (user_id) where open_until is not null;
+create index attendance_presence_due on attendance (presence_due_at) where presence_due_at is not null;
 
 -- A batch as it arrived: [[id, epoch ms, lat, lng, accuracy], …]. A point that is resent in another batch is
 -- told apart by its id on reading.

@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { Person } from '../../../dev/testing/company';
 import { listenAs } from '../../../dev/testing/live';
 import { startTestServer } from '../../../dev/testing/server';
-import { at, Workplace } from '../../../dev/testing/workplace';
+import { at, WEEK, Workplace } from '../../../dev/testing/workplace';
 import { attendanceJobs } from './attendance';
 
 const server = await startTestServer();
@@ -101,6 +101,22 @@ test('a shift missed while the server was down is announced, but one entered aft
   expect(await work.alerts(work.dana, 'attendance')).toMatchObject([
     { cause: 'no_show', start: shift.start },
   ]);
+});
+
+test("a gap in presence shows in the office's week, until late points fill it", async () => {
+  const { work, shift } = await clockedInForTheEvening();
+  const officeWeek = async () => (await work.office.get(`/employer/timesheets?weekStart=${WEEK}`)).body;
+  server.clock.set(at('19:00'));
+  await work.sync(shift, ['out', '19:00']);
+  await runJobs('19:10');
+  expect(await officeWeek()).toMatchObject({ items: [{ flags: ['presence_gap'], readiness: 'ready' }] });
+
+  const points = [
+    { id: randomUUID(), at: at('18:28'), lat: shift.site.lat, lng: shift.site.lng, accuracyM: 8 },
+  ];
+  await work.amara.post('/route-points', { id: randomUUID(), shiftId: shift.id, points });
+  await runJobs('19:20');
+  expect(await officeWeek()).toMatchObject({ items: [{ flags: [] }] });
 });
 
 test('a route is erased after 90 days', async () => {

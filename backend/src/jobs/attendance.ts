@@ -1,4 +1,5 @@
 import { settleLapsedStints } from '../services/attendance/cutoffs';
+import { checkDuePresence } from '../services/attendance/presence-checks';
 import { eraseExpiredRoutes } from '../services/attendance/route-trimming';
 import { reportAutomaticClockOuts, sweepAbsences } from '../services/attendance/supervisor-alerts';
 import type { Job } from './job';
@@ -13,5 +14,6 @@ export const attendanceJobs: Job[] = [
     },
   },
   { name: 'sweep_absences', cron: '* * * * *', run: sweepAbsences },
+  { name: 'check_presence', cron: '*/5 * * * *', run: checkDuePresence },
   { name: 'erase_expired_routes', cron: '40 * * * *', run: eraseExpiredRoutes },
 ];

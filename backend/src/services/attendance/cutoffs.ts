@@ -6,18 +6,11 @@ import type { Context } from '../../context';
 import { planChange } from './ledger-change';
 import { readLedger } from './ledger-read';
 import { commitChange, lockLedgers } from './ledger-write';
-import { WORKER_JSON, type Worker } from './workers';
+import { ATTENDEES, type Attendee } from './workers';
 
 const STINTS_PER_ROUND = 200;
 
-interface OpenRow {
-  worker: Worker;
-  shiftId: string;
-}
-
-const OPEN_ROWS = `select ${WORKER_JSON} as worker, a.shift_id as "shiftId" from attendance a join users u on u.id = a.user_id`;
-
-async function moveCutoff(tx: Context, { worker, shiftId }: OpenRow, nowMs: number): Promise<void> {
+async function moveCutoff(tx: Context, { worker, shiftId }: Attendee, nowMs: number): Promise<void> {
   const view = await readLedger(tx, { worker, shiftId, fromMs: nowMs });
   const { open } = countWorkedTime(view.ledger, nowMs);
   if (open?.shiftId !== shiftId) return;
@@ -41,8 +34,8 @@ export async function moveOpenCutoffs(tx: Context, shiftIds: readonly string[]):
   if (affected.length === 0) return;
   const userIds = affected.map(({ id }) => id);
   await lockLedgers(tx, userIds);
-  const rows = await tx.db.rows<OpenRow>(
-    `${OPEN_ROWS} where a.shift_id = any($1) and a.user_id = any($2) and a.open_until > $3`,
+  const rows = await tx.db.rows<Attendee>(
+    `${ATTENDEES} where a.shift_id = any($1) and a.user_id = any($2) and a.open_until > $3`,
     [shiftIds, userIds, now],
   );
   await Promise.all(rows.map((row) => moveCutoff(tx, row, now.getTime())));
@@ -51,9 +44,9 @@ export async function moveOpenCutoffs(tx: Context, shiftIds: readonly string[]):
 /** Brings the stored hours and exceptions up to date for each stint that has run into its cutoff. */
 export async function settleLapsedStints(ctx: Context): Promise<void> {
   const now = ctx.now();
-  let rows: OpenRow[];
+  let rows: Attendee[];
   do {
-    rows = await ctx.db.rows<OpenRow>(`${OPEN_ROWS} where a.open_until <= $1 limit $2`, [
+    rows = await ctx.db.rows<Attendee>(`${ATTENDEES} where a.open_until <= $1 limit $2`, [
       now,
       STINTS_PER_ROUND,
     ]);

@@ -1,14 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
 import { shiftFlags } from '@shiftlark/core/attendance/flags';
 import { effectiveMsOf, type LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import { openQuestions, type Question } from '@shiftlark/core/attendance/questions';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
 import { countWorkedTime, timeOnShift, type WorkedTime } from '@shiftlark/core/attendance/worked-time';
 import type { Instant } from '@shiftlark/core/time/types';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { toInstant } from '@shiftlark/core/time/zone';
-import { isDeepStrictEqual } from 'node:util';
 import { derivedId } from './derived-id';
 import type { LedgerView, Standing } from './ledger-read';
 import type { Worker } from './workers';
+
+/** A phone sends its clock events first, and the route after them. */
+const ROUTE_WAIT_MS = 5 * MINUTE_MS;
 
 type TableRow = Record<string, unknown>;
 
@@ -58,7 +62,7 @@ function eventRow(event: ClockEvent): TableRow {
   };
 }
 
-function attendanceRow(userId: string, standing: Standing, time: WorkedTime): TableRow {
+function attendanceRow(userId: string, standing: Standing, time: WorkedTime, nowMs: number): TableRow {
   const { shiftId, events } = standing;
   const { stints, workedMinutes } = timeOnShift(time, shiftId);
   const open = time.open?.shiftId === shiftId ? time.open : undefined;
@@ -82,6 +86,7 @@ function attendanceRow(userId: string, standing: Standing, time: WorkedTime): Ta
     open_since: instantOrNull(open?.startMs),
     open_until: instantOrNull(open?.cutoffMs),
     break_since: instantOrNull(open?.breakStartMs),
+    presence_due_at: stints.length > 0 ? toInstant(nowMs + ROUTE_WAIT_MS) : null,
   };
 }
 
@@ -134,7 +139,7 @@ export function planChange(view: LedgerView, next: NextState, nowMs: number): Le
     own,
     touched,
     eventRows: next.newEvents?.map(eventRow) ?? [],
-    attendanceRows: touched.map((standing) => attendanceRow(worker.id, standing, after)),
+    attendanceRows: touched.map((standing) => attendanceRow(worker.id, standing, after, nowMs)),
     exceptionRows: exceptions.filter(({ id }) => !storedIds.includes(id)),
     settledExceptionIds: storedIds.filter((storedId) => !exceptions.some(({ id }) => id === storedId)),
   };

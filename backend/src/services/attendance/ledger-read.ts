@@ -13,6 +13,7 @@ import type { Worker } from './workers';
 export interface Standing extends ShiftStanding {
   weekStart: LocalDate;
   geofence: Geofence;
+  hasPresenceGap: boolean;
   /** Its undecided exceptions, other than requests. */
   exceptionIds: string[];
 }
@@ -20,7 +21,7 @@ export interface Standing extends ShiftStanding {
 /** A `Standing` for the row `a` of `attendance`. */
 export const STANDING_JSON = `json_build_object(
   'shiftId', a.shift_id, 'weekStart', a.week_start, 'events', a.events, 'geofence', a.geofence,
-  'declinedMinutes', a.declined_minutes,
+  'declinedMinutes', a.declined_minutes, 'hasPresenceGap', 'presence_gap' = any(a.flags),
   'paidMinutes', (
     select (select coalesce(sum(minutes), 0) from pay_lines where shift_id = a.shift_id and user_id = a.user_id)
     from approvals where user_id = a.user_id and week_start = a.week_start),
@@ -31,9 +32,9 @@ export const STANDING_JSON = `json_build_object(
 export interface LedgerKey {
   worker: Worker;
   shiftId: string;
-  /** The earliest moment that matters. The worker's events on the shift are always covered as well. */
-  fromMs: number;
-  /** Given only by readers: a write must see everything that it may affect. */
+  /** The time that the worker's events on the shift cover is always read. This adds all from that moment on. */
+  fromMs?: number;
+  /** An end to that, for readers only: a write must see everything that it may affect. */
   untilMs?: number;
   /** An event that may have been stored already. */
   eventId?: string;
@@ -109,6 +110,7 @@ function toView({ worker, shiftId }: LedgerKey, row: ViewRow): LedgerView {
     weekStart,
     events: [],
     geofence: site,
+    hasPresenceGap: false,
     paidMinutes: row.approvedWeeks?.includes(weekStart) ? 0 : null,
     declinedMinutes: null,
     exceptionIds: [],
@@ -135,8 +137,10 @@ export const readLedger = batched<LedgerKey, LedgerView>(async (ctx, keys) => {
     user_id: worker.id,
     shift_id: shiftId,
     event_id: eventId,
-    since: toInstant(fromMs),
-    until: untilMs === undefined ? 'infinity' : toInstant(untilMs),
+    ...(fromMs !== undefined && {
+      since: toInstant(fromMs),
+      until: untilMs === undefined ? 'infinity' : toInstant(untilMs),
+    }),
   }));
   const rows = await ctx.db.rows<ViewRow>(READ_VIEWS, [JSON.stringify(wanted)]);
   const rowsByIndex = new Map(rows.map((row) => [row.index, row]));

@@ -12,6 +12,7 @@ import { prepared } from '../../db/database';
 import { notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import { readLedger, type LedgerView } from './ledger-read';
+import { reconsiderPresence } from './presence-checks';
 import { byTimeAndId, packPoints, readRoute, type RouteBatch } from './route-batches';
 import type { Worker } from './workers';
 
@@ -60,9 +61,10 @@ export async function recordRoutePoints(
   delivery: Delivery,
 ): Promise<RouteReceipt> {
   for (;;) {
-    const view = await readLedger(ctx, { worker, shiftId, fromMs: delivery.arrivedMs, untilMs: 0 });
+    const view = await readLedger(ctx, { worker, shiftId });
     const points = admitPoints(sent, recordableSpans(view.ledger, shiftId, delivery.arrivedMs), delivery);
     if (points.length === 0 || (await storeBatch(ctx, { view, id, points }))) {
+      await reconsiderPresence(ctx, view);
       return { id, stored: points.length, discarded: sent.length - points.length };
     }
   }
