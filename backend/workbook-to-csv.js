@@ -35,6 +35,15 @@ function checkExtent(part, { maxRows, maxCells }) {
 }
 
 /**
+ * The reader takes a cell that shows #N/A for an empty one, which would leave a shift unassigned without a word.
+ * @param {Buffer} part
+ * @returns {Buffer}
+ */
+function withErrorsAsText(part) {
+  return part.includes(' t="e"') ? Buffer.from(part.toString().replaceAll(' t="e"', ' t="str"')) : part;
+}
+
+/**
  * Gives the workbook again, uncompressed, so that the reader sees only what was measured here. yauzl stops at
  * a part that is longer than it was declared to be.
  * @param {ConversionRequest} request
@@ -52,7 +61,7 @@ async function unpack(request) {
   for (const entry of entries) {
     const part = await buffer(await zip.openReadStreamPromise(entry));
     checkExtent(part, request);
-    parts.set(entry.fileName, part);
+    parts.set(entry.fileName, withErrorsAsText(part));
   }
   return zipSync(Object.fromEntries(parts), { level: 0 });
 }
@@ -77,8 +86,8 @@ async function convert(request) {
   try {
     const workbook = await readWorkbook(await unpack(request));
     // Cells share their strings in a workbook, so its text can be far longer than the file.
-    const cells = workbook.flatMap(({ data }) => data.map((row) => row.join('').length));
-    if (cells.reduce((sum, length) => sum + length, 0) > request.maxBytes) throw new TooLarge();
+    const lengths = workbook.flatMap(({ data }) => data.map((row) => row.join('').length));
+    if (lengths.reduce((sum, length) => sum + length, 0) > request.maxBytes) throw new TooLarge();
     const sheets = workbook.map(({ sheet, data }) => ({
       name: sheet,
       csv: Buffer.from(stringify(data, { cast: { date: dateText, boolean: String }, quoted_string: true })),

@@ -29,6 +29,7 @@ interface Reading {
   delimiter: string;
 }
 
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 async function readingsOf(path: string): Promise<Reading[]> {
@@ -164,7 +165,10 @@ export async function readTable<Name extends string>(
     if (texts.every((text) => text === '') || texts.every((text, index) => text === header[index])) continue;
 
     const stray = cells.slice(layout.headers.length).find((cell) => cell.trim() !== '');
-    if (stray) {
+    const failed = columns.find((_, index) => FORMULA_ERROR.test(texts[index] ?? ''));
+    if (failed) {
+      problems.add(row, failed.name, 'This cell holds a formula’s error in place of a value.');
+    } else if (stray) {
       problems.add(
         row,
         '',

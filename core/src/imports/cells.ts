@@ -2,7 +2,7 @@ import type { LocalTime } from '../time/types';
 
 /** Reads a decimal point or a decimal comma. */
 function parseDecimal(text: string): number | null {
-  const plain = text.replace(/^[−–]/, '-').replace(',', '.');
+  const plain = text.normalize('NFKC').replace(/^[−–]/, '-').replace(',', '.');
   return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : null;
 }
 

@@ -208,6 +208,7 @@ test('a file that cannot be read is refused with its cause', async () => {
     [`${SITES}A,"1 Road,1,1,,\nB,2 Road,1,1,,`, 422, 'Row 2: A cell opens with a quotation mark'],
     [`${SITES}A,1 Road,1,1,,"Ring\nB,2 Road,1,1,,"Knock"`, 422, 'Row 2: A cell opens with a quotation mark'],
     [`${SITES}A,1 Road,53,47,-2,25,150,`, 422, 'under no header'],
+    [`${SITES}A,#N/A,1,1,,`, 422, 'a formula’s error'],
     [sound.subarray(0, 300), 422, 'damaged'],
     [swollen, 413, 'holds too much'],
     [workbook({ Sites: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }), 413, 'holds too much'],

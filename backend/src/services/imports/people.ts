@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { personSchema } from '@shiftlark/core/account/schemas';
 import { ROLES } from '@shiftlark/core/account/types';
 import { oneLine } from '@shiftlark/core/imports/cells';
-import { nameIndex, nameKey } from '@shiftlark/core/imports/names';
+import { headerKey, nameIndex, nameKey } from '@shiftlark/core/imports/names';
 import { quote, type Problems } from '../../tables/problems';
 import { lockPeople } from '../account/people';
 import { inChunks, paced } from '../chunks';
@@ -36,12 +36,15 @@ async function readEntries(
   const entries: ByEmail<PersonEntry> = new Map();
   for await (const { row, cells } of paced(rows)) {
     const known = stored.get(cells.email.toLowerCase());
+    const role = cells.role
+      ? ROLES.find((each) => headerKey(each) === headerKey(cells.role))
+      : (known?.role ?? 'operative');
     const person: KnownPerson = {
       id: known?.id ?? randomUUID(),
       email: cells.email.toLowerCase(),
       firstName: oneLine(cells['first name']),
       lastName: oneLine(cells['last name']),
-      role: ROLES.find((role) => role === cells.role.toLowerCase()) ?? known?.role ?? 'operative',
+      role: role ?? 'operative',
       supervisorId: known?.supervisorId ?? null,
       payrollId: cells['payroll id'] || (known?.payrollId ?? null),
       active: known?.active ?? true,
@@ -49,7 +52,7 @@ async function readEntries(
     // A wrong row is kept all the same, so that the rows which name it as their supervisor are not blamed too.
     problems.check(row, COLUMN_OF_FIELD, personSchema, {
       ...person,
-      role: cells.role.toLowerCase() || person.role,
+      role: role ?? cells.role,
     });
     const entry: PersonEntry = { row, outcome: 'created', person, supervisorName: cells.supervisor };
     keepOnce(entries, person.email || person.id, entry, problems, 'e-mail', (each) => ({

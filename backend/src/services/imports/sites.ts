@@ -61,7 +61,14 @@ export const siteImporter: Importer<'sites', SiteEntry> = {
     return [...entries.values()];
   },
 
-  show: ({ site }) => [site.name, site.address, ...Object.values(valuesOf(site)).map(String)],
+  show: ({ site }) => [
+    site.name,
+    site.address,
+    site.lat.toFixed(6),
+    site.lng.toFixed(6),
+    `${site.radiusM} m`,
+    site.accessNotes,
+  ],
 
   async save(tx, workspaceId, entries) {
     for await (const sites of inChunks(entries.map(({ site }) => site))) {
