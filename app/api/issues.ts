@@ -20,7 +20,7 @@ export function usePendingEdits(): PendingEdits {
   );
 }
 
-/** The issues that this person reported or handles, newest first. */
+/** The issues that this person reported or handles, the unresolved ones first. */
 export function useIssues(): LoadedPages<IssueView> {
   const edits = usePendingEdits();
   const pages = usePages<Issue>({

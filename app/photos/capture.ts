@@ -27,7 +27,7 @@ export type CameraOrigin = {
   [Screen in keyof CameraScreens]: { screen: Screen; params: CameraScreens[Screen] };
 }[keyof CameraScreens];
 
-type Tools = Pick<Session, 'device' | 'folder' | 'clock'>;
+type Tools = Pick<Session, 'device' | 'folder'> & { clock: Pick<Session['clock'], 'now'> };
 
 function savedOrigin({ device, folder }: Tools): StoredRecord<CameraOrigin> {
   return storedRecord(device.storage, `${folder.cache}/camera-origin`);

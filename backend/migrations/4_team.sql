@@ -55,8 +55,7 @@ create table issues (
   device_at timestamptz not null,
   position integer generated always as identity
 );
-create index on issues (workspace_id, position);
-create index on issues (workspace_id, position) where status <> 'resolved';
+create index on issues (workspace_id, (status <> 'resolved'), position);
 create index on issues (shift_id);
 create index on issues (user_id);
 create index on issues (recipient_id);

@@ -28,7 +28,7 @@ export const photos = {
   deleteQuestion: 'Delete this photo?',
   deleteWarning: 'It is deleted for everyone, and you cannot get it back.',
   locked: 'The timesheet for this shift is approved, so its photos cannot be deleted.',
-  cameraDenied: 'Shiftlark is not allowed to use the camera. Allow it in Settings to take photos.',
+  cameraDenied: 'Shiftlark is not allowed to use the camera. Allow it in Settings to add photos.',
   cameraFailed: 'The photo was not taken',
   cameraFailedAdvice: 'Check that the phone has free storage space, then try again.',
   leave: { title: 'Discard this photo?', text: 'It is not saved yet.', discard: 'Discard', stay: 'Keep it' },

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useCamera } from '../../../hooks/camera';
 import { useKeyboardOpen } from '../../../hooks/keyboard';
+import { useLeaveGuard } from '../../../hooks/leave-guard';
 import { useTrySave } from '../../../hooks/saving';
 import type { Shot } from '../../../photos/capture';
 import { useTheme } from '../../../theme/theme';
@@ -35,6 +36,7 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
   const trySave = useTrySave();
   const [draft, setDraft] = useDraft(destination.threadId);
   const [shot, setShot] = useState(recoveredShot);
+  const guard = useLeaveGuard(shot !== undefined, t('photos.leave', { returnObjects: true }));
 
   const length = countCharacters(draft.trim());
   const isEmpty = length === 0 && !shot;
@@ -96,6 +98,7 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
           <Icon name="send" size={22} solid color={canSend ? 'onBrand' : 'idleInk'} />
         </Touchable>
       </View>
+      {guard.sheet}
     </>
   );
 }

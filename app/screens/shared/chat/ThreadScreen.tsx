@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { withData } from '../../../api/hooks';
 import { useMessages } from '../../../api/messages';
 import { useMarkRead, useThreads } from '../../../api/threads';
 import { EmptyState } from '../../../components/EmptyState';
@@ -17,11 +18,14 @@ export function ThreadScreen(): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { threadId, recipient, shot } = useParams<'Thread'>();
-  const thread = useThreads().data?.find(({ id }) => id === threadId);
+  const threads = useThreads().data;
+  const thread = threads?.find(({ id }) => id === threadId);
   const other = thread?.kind === 'direct' ? thread.person : undefined;
   const destination = { threadId, recipient: other ?? recipient };
   const messages = useMessages(destination);
   useMarkRead(thread, messages.newestSeq, useIsFocused());
+  // A thread that nobody has started is known to be empty, even with no signal.
+  const isUnstarted = recipient && threads && !thread;
 
   return (
     <Screen
@@ -36,7 +40,7 @@ export function ThreadScreen(): ReactElement {
       }
     >
       <QueryState
-        query={messages}
+        query={isUnstarted ? withData(messages, messages.data ?? []) : messages}
         empty={<EmptyState icon="chatbubbles" title={t('chat.empty')} text={t('chat.emptyAdvice')} />}
       >
         {(items) => <MessageList messages={items} older={messages} namesSender={thread?.kind === 'team'} />}

@@ -41,10 +41,11 @@ export function PhotoTile({ photo, quiet }: PhotoTileProps): ReactElement {
 }
 
 export function PhotoTiles({ photos, quiet }: { photos: PhotoView[]; quiet?: boolean }): ReactElement {
+  const hasChips = !quiet || photos.some(({ uploadState }) => uploadState !== 'uploaded');
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {photos.map((photo) => (
-        <View key={photo.id} className="w-1/2 p-1.5">
+        <View key={photo.id} className={`p-1.5 ${hasChips ? 'w-1/2' : 'w-1/3'}`}>
           <PhotoTile photo={photo} quiet={quiet} />
         </View>
       ))}

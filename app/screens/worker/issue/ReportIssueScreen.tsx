@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '@shiftlark/core/limits';
 import type { Shift } from '@shiftlark/core/rota/types';
-import { issueFormSchema } from '@shiftlark/core/team/schemas';
+import { issueFormSchema, type IssueForm } from '@shiftlark/core/team/schemas';
 import { useIssueRecipient, useReportIssue } from '../../../api/issues';
 import { directTo } from '../../../api/messages';
 import { useShift } from '../../../api/shifts';
@@ -34,7 +34,7 @@ function ReportForm({ shift }: { shift: Shift }): ReactElement {
   const report = useReportIssue();
   const trySave = useTrySave();
   const [shots, setShots] = useState(() => (recovered.shots ?? []).concat(recovered.shot ?? []));
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<IssueForm>({
     resolver: yupResolver(issueFormSchema),
     defaultValues: { description: '', ...recovered.form },
   });

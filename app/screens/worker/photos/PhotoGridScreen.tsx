@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { ToneChip } from '../../../components/ToneChip';
 import { useParams } from '../../../navigation/routes';
+import { useConnection } from '../../../store/hooks';
 import { PhotoTiles } from '../../shared/photos/PhotoTile';
 import { TakePhotoButton } from './TakePhotoButton';
 
@@ -18,6 +19,7 @@ export function PhotoGridScreen(): ReactElement {
   const { t } = useTranslation();
   const { shiftId } = useParams<'PhotoGrid'>();
   const { photos, room, isComplete } = useShiftAlbum(shiftId);
+  const { online } = useConnection();
 
   return (
     <Screen
@@ -25,7 +27,7 @@ export function PhotoGridScreen(): ReactElement {
       refreshable
       footer={<TakePhotoButton shiftId={shiftId} variant="primary" />}
     >
-      {!isComplete && <Notice tone="idle" icon="cloud-offline" text={t('photos.incomplete')} />}
+      {!isComplete && !online && <Notice tone="idle" icon="cloud-offline" text={t('photos.incomplete')} />}
       <ToneChip
         tone={room === 0 ? 'warn' : 'idle'}
         icon="images"

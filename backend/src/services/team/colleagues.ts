@@ -22,7 +22,7 @@ const NEAREST_FIRST = `case when u.id = $3 then 0 when u.supervisor_id in ($1, $
 export async function listColleagues(
   ctx: Context,
   user: User,
-  { search, cursor, limit }: PageQuery & { search: string },
+  { search = '', cursor, limit }: PageQuery & { search?: string },
 ): Promise<Page<Colleague>> {
   const rows = await ctx.db.rows<Colleague>(
     `select ${COLLEAGUE_COLUMNS} from users u

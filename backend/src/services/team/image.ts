@@ -23,9 +23,8 @@ const HEIC = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
 
 // No image is read twice, so a cache would only hold memory and deleted files.
 sharp.cache(false);
-const fewAtOnce = pLimit(2);
-/** A progressive JPEG, an interlaced PNG or a WebP cannot be streamed, and is held whole while it is decoded. */
-const oneAtOnce = pLimit(1);
+/** Uploads wait on disk for their turn, so a crew's worth of them needs the memory of one. */
+const inTurn = pLimit(1);
 
 function refuseDamaged(): never {
   throw unprocessable('damaged_image', 'The image is cut off or damaged. Take the photo again.');
@@ -56,7 +55,8 @@ async function convert(path: string): Promise<PreparedImage> {
   const { data, info } = await sharp(path, { autoOrient: true, failOn: 'error' })
     .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: LIMITS.photoQuality * 100 })
+    // Optimised coding holds the whole image once more, to save 3% of the file.
+    .jpeg({ quality: LIMITS.photoQuality * 100, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseDamaged);
   const thumbnail = await makeThumbnail(data, THUMBNAIL_QUALITY);
@@ -66,12 +66,9 @@ async function convert(path: string): Promise<PreparedImage> {
 /** Turns an upload into an upright JPEG with no metadata, or refuses it with the cause. */
 export async function prepareImage(path: string): Promise<PreparedImage> {
   await checkFormat(path);
-  const { width, height, isProgressive, format } = await fewAtOnce(() =>
-    sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged),
-  );
+  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged);
   if (width * height > LIMITS.photoPixels) {
     throw tooLarge(`The image is ${width}×${height}. The limit is ${LIMITS.photoPixels / 1e6} megapixels.`);
   }
-  const run = (): Promise<PreparedImage> => fewAtOnce(convert, path);
-  return isProgressive || format === 'webp' ? oneAtOnce(run) : run();
+  return inTurn(convert, path);
 }

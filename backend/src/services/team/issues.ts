@@ -1,7 +1,9 @@
 import type { User } from '@shiftlark/core/account/types';
+import { flag } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
 import { ordinal } from '@shiftlark/core/team/schemas';
 import type { Issue } from '@shiftlark/core/team/types';
+import { object } from 'yup';
 import type { Context } from '../../context';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import { photosById } from './photos';
@@ -40,20 +42,30 @@ export async function issuesById(ctx: Context, ids: string[]): Promise<Map<strin
   return new Map(issues.map((issue) => [issue.id, issue]));
 }
 
-/** The issues that the caller reported or handles or, with `shiftId`, all that its crew reported. */
+const issueCursor = object({ unresolved: flag(), position: ordinal });
+
+/**
+ * The issues that the caller reported or handles or, with `shiftId`, all that its crew reported. The resolved
+ * ones come last, and each group is newest first.
+ */
 export async function listIssues(
   ctx: Context,
   user: User,
   { shiftId, unresolved = false, cursor, limit }: PageQuery & { shiftId?: string; unresolved?: boolean },
 ): Promise<Page<Issue>> {
   if (shiftId) await checkSeesShift(ctx, user, shiftId);
+  const after = readCursor(cursor, issueCursor);
   const rows = await ctx.db.rows<IssueRow>(
     `${ISSUES}
      where i.workspace_id = $2 and (i.shift_id = $4 or ($4 is null and (i.user_id = $1 or ${HANDLES_ISSUE})))
-       and (not $5 or i.status <> 'resolved') and ($6::integer is null or i.position < $6)
-     order by i.position desc limit $7`,
-    [...viewer(user), shiftId, unresolved, readCursor(cursor, ordinal), limit + 1],
+       and (not $5 or i.status <> 'resolved')
+       and ($7::integer is null or (i.status <> 'resolved', i.position) < ($6, $7))
+     order by i.status <> 'resolved' desc, i.position desc limit $8`,
+    [...viewer(user), shiftId, unresolved, after?.unresolved, after?.position, limit + 1],
   );
-  const page = toPage(rows, limit, (last) => last.position);
+  const page = toPage(rows, limit, ({ status, position }) => ({
+    unresolved: status !== 'resolved',
+    position,
+  }));
   return { ...page, items: await withPhotos(ctx, page.items) };
 }
