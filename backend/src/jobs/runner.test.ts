@@ -1,0 +1,59 @@
+import { pino } from 'pino';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../../dev/testing/server';
+import { mailJobs, queueMail } from '../mail/queue';
+import { queueJobs, type Job } from './job';
+import { startJobs } from './runner';
+
+const server = await startTestServer({ log: pino({ enabled: false }) });
+const { ctx, inbox } = server;
+afterAll(() => server.stop());
+
+const queued = (name: string) =>
+  ctx.db.rows('select attempts, locked_by from graphile_worker.jobs where task_identifier = $1', [name]);
+
+test('mail outlives a mail server that is down, and a process that was killed while sending it', async () => {
+  onTestFinished(startJobs(ctx, mailJobs));
+  await inbox.stop();
+  await queueMail(ctx, [{ to: 'amara@example.com', subject: 'Your shift', text: 'It has moved.' }]);
+  await expect
+    .poll(() => ctx.db.run('select from graphile_worker.jobs where last_error is not null'))
+    .toBe(1);
+
+  const strand = `update graphile_worker._private_jobs
+    set locked_by = 'killed', locked_at = now() - interval '16 minutes', run_at = now()
+    where last_error is not null and locked_by is null`;
+  await expect.poll(() => ctx.db.run(strand)).toBe(1);
+  await inbox.resume();
+  for (const job of mailJobs) if (job.cron) await job.run(ctx, {});
+
+  await expect.poll(() => queued('send_mail')).toEqual([]);
+  expect(inbox.messagesTo('amara@example.com')).toHaveLength(1);
+});
+
+test('a job whose connection drops as it is ticked off is ticked off later, and runs once', async () => {
+  let runs = 0;
+  let finish = () => {};
+  const finished = new Promise<void>((resolve) => (finish = resolve));
+  const job: Job = {
+    name: 'count',
+    run() {
+      runs += 1;
+      return finished;
+    },
+  };
+  await queueJobs(ctx, job, [{}]);
+  onTestFinished(startJobs(ctx, [job]));
+  await expect.poll(() => runs).toBe(1);
+
+  await ctx.transaction(async (tx) => {
+    await tx.db.run('select from graphile_worker._private_jobs for update');
+    finish();
+    const dropWaiting = `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event = 'transactionid'`;
+    await expect.poll(() => ctx.db.run(dropWaiting)).toBe(1);
+  });
+
+  await expect.poll(() => queued('count')).toEqual([]);
+  expect(runs).toBe(1);
+});
