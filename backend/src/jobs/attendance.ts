@@ -1,3 +1,4 @@
+import type { Context } from '../context';
 import { settleLapsedStints } from '../services/attendance/cutoffs';
 import { checkDuePresence } from '../services/attendance/presence-checks';
 import { eraseExpiredRoutes } from '../services/attendance/route-trimming';
@@ -8,7 +9,7 @@ export const attendanceJobs: Job[] = [
   {
     name: 'end_lapsed_stints',
     cron: '* * * * *',
-    async run(ctx) {
+    async run(ctx: Context): Promise<void> {
       await settleLapsedStints(ctx);
       await reportAutomaticClockOuts(ctx);
     },

@@ -3,7 +3,6 @@ import type { ShiftStanding } from '@shiftlark/core/attendance/questions';
 import type { Geofence, ShiftTimes } from '@shiftlark/core/attendance/types';
 import type { Instant, LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekStartOf } from '@shiftlark/core/time/zone';
-import type { Context } from '../../context';
 import { batched } from '../../db/batched';
 import { prepared } from '../../db/database';
 import { notFound } from '../../http/errors';
@@ -68,7 +67,7 @@ interface ViewRow
 
 // A shift's hours depend only on the events inside its reach. So a change from some moment on needs the shifts
 // that reach that moment, and those that reach into them, and none of the worker's history before that.
-// Each `limit 1` keeps its lookup on the index, however few rows the table had when the plan was made.
+// Each `limit 1` keeps its lookup from being planned as a join over the whole table.
 const READ_VIEWS = prepared(`
   select k.index, s.starts_at as start, s.ends_at as "end", site.lat, site.lng, site.radius_m as "radiusM",
     s.cancelled_at is not null or mine.removed_at is not null as withdrawn,
@@ -76,8 +75,7 @@ const READ_VIEWS = prepared(`
     array(
       select user_id from shift_assignments where shift_id = k.shift_id and user_id <> k.user_id and removed_at is null
     ) as "colleagueIds",
-    (select max(open_until) from (
-      select open_until from attendance where shift_id = k.shift_id and user_id <> k.user_id offset 0) crew
+    (select max(open_until) from attendance where shift_id = k.shift_id and user_id <> k.user_id
     ) as "colleaguesOpenUntil",
     (select true from clock_events where user_id = k.user_id and id = k.event_id) is not null as "hasEvent",
     (select json_agg(week_start) from approvals

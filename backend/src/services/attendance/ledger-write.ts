@@ -5,6 +5,7 @@ import { prepared } from '../../db/database';
 import type { LedgerChange } from './ledger-change';
 
 // Ledgers are always taken in order of id, here and in `lockLedgers`, so that writers cannot deadlock.
+// The subquery around $5 hides its length from the planner, which would otherwise plan every call afresh.
 const WRITE_CHANGES = prepared(`
   with advanced as (
     insert into ledgers select * from json_populate_recordset(null::ledgers, $1) order by user_id
@@ -21,14 +22,15 @@ const WRITE_CHANGES = prepared(`
       reach_from = excluded.reach_from, reach_until = excluded.reach_until,
       worked_minutes = excluded.worked_minutes, flags = excluded.flags, verified = excluded.verified,
       first_in_at = excluded.first_in_at, last_out_at = excluded.last_out_at,
-      open_since = excluded.open_since, open_until = excluded.open_until, break_since = excluded.break_since
+      open_since = excluded.open_since, open_until = excluded.open_until, break_since = excluded.break_since,
+      presence_due_at = excluded.presence_due_at
   ), raised as (
     insert into exceptions
     select * from json_populate_recordset(null::exceptions, $4) where user_id in (table advanced)
     on conflict (id) do update set decision_id = null
   ), dropped as (
     delete from exceptions
-    where cardinality($5::uuid[]) > 0 and id = any($5) and decision_id is null and user_id in (table advanced)
+    where id = any((select $5::uuid[])::uuid[]) and decision_id is null and user_id in (table advanced)
   )
   select user_id as "userId" from advanced`);
 
