@@ -58,7 +58,7 @@ export function createCourier(
   }
 
   async function send(parcel: Parcel): Promise<Setback | null> {
-    if (options.isOnline()) table.update(parcel.items, { state: 'sending' });
+    if (parcel.request.file && options.isOnline()) table.update(parcel.items, { state: 'sending' });
     const tried = await deliver(api, parcel);
     const outcome = parcel.request.file ? await limitUploadRetries(parcel, tried) : tried;
 

@@ -47,6 +47,7 @@ export interface StoredItem<Payload extends Identified = Identified> {
   failure: Failure | null;
 }
 
+/** Only an upload takes long enough to be shown as `sending`. */
 export type ItemState = 'queued' | 'sending' | 'received' | 'failed';
 
 export interface Queued<Payload extends Identified = Identified> extends StoredItem<Payload> {

@@ -12,10 +12,10 @@ export interface Cache {
   /** Gives the query's data, fetching and saving it unless it is known to be current. */
   fetch<Data>(query: ServerQuery<Data>): Promise<Data>;
   /**
-   * Refetches the queries in use that the changes touch, and leaves the others until they are next shown. With
-   * `written`, it resolves only once every query that those touch has been fetched anew and saved.
+   * Refetches the queries in use that the changes touch, and leaves the others until they are next shown. Every
+   * saved query that `written` touches is fetched and saved anew. Gives the subjects of those that failed.
    */
-  refresh(changes: readonly Subject[] | 'everything', written?: readonly Subject[]): Promise<void>;
+  refresh(changes: readonly Subject[] | 'everything', written?: readonly Subject[]): Promise<Subject[]>;
   /** Resolves once nothing more will be written. Call it after the signal has aborted. */
   close(): Promise<void>;
 }
@@ -93,14 +93,20 @@ export async function openCache(
 
     async refresh(changes, written = []) {
       const stale = markStale(changes === 'everything' ? changes : [...changes, ...written]);
-      await Promise.all(
+      const failed = await Promise.all(
         stale.map(async (query) => {
           const { persist, changedBy = [] } = traitsOf(query);
           const mustSave = persist && touches(written, changedBy);
-          if (mustSave || isWanted(query)) await refetch(query);
-          if (mustSave) await save(query);
+          try {
+            if (mustSave || isWanted(query)) await refetch(query);
+            if (mustSave) await save(query);
+            return [];
+          } catch {
+            return changedBy;
+          }
         }),
       );
+      return failed.flat();
     },
 
     async close() {

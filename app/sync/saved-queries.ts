@@ -62,7 +62,7 @@ export function createSavedQueries(
         const hash = hashKey(query.key);
         if (rows.get(hash)?.data === query.data) return [];
         const text = encodeRecord(query);
-        if (text.length > MAX_ROW_CHARS) throw new Error('The query is too large to save.');
+        if (text.length > MAX_ROW_CHARS) return [];
 
         await storage.set(keyOf(hash), text);
         rows.delete(hash);

@@ -1,10 +1,14 @@
 import { io, type Socket } from 'socket.io-client';
 import type { LiveEvents } from '@shiftlark/core/live';
-import { createBackoff, onAbort } from './flow';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
+import { createBackoff, ignore, onAbort } from './flow';
+
+/** The server pings every 25 s. */
+const SILENCE_MS = MINUTE_MS;
 
 export interface LiveSocket {
-  /** Connects now, unless it is connected or on its way. */
-  connect(): void;
+  /** Connects now, unless it is connected or on its way. Resolves when the attempt has ended, either way. */
+  connect(): Promise<void>;
   isConnected(): boolean;
 }
 
@@ -12,6 +16,7 @@ interface SocketOptions extends LiveEvents {
   url: string;
   token(): Promise<string>;
   signal: AbortSignal;
+  connected(): void;
   /** The connection dropped or was turned away, which may mean no signal or an ended session. */
   lost(): void;
 }
@@ -31,23 +36,36 @@ export function createSocket(options: SocketOptions): LiveSocket {
       ),
   });
   const backoff = createBackoff(connect, signal);
-  let isDown = true;
+  /** Set from the start of an attempt until the connection is gone again. */
+  let attempt: Promise<void> | null = null;
+  let endAttempt = ignore;
+  let heardAtMs = 0;
 
-  function connect(): void {
-    if (!isDown || signal.aborted) return;
-    isDown = false;
-    backoff.cancel();
-    socket.connect();
+  // A suspended app misses its own timeout, and wakes believing in a connection that is long gone.
+  const isConnected = (): boolean => socket.connected && Date.now() - heardAtMs < SILENCE_MS;
+
+  function connect(): Promise<void> {
+    if (signal.aborted) return Promise.resolve();
+    if (socket.connected && !isConnected()) socket.disconnect();
+    return (attempt ??= new Promise((resolve) => {
+      endAttempt = resolve;
+      backoff.cancel();
+      socket.connect();
+    }));
   }
 
   function goDown(): void {
-    isDown = true;
+    endAttempt();
+    attempt = null;
     backoff.schedule();
   }
 
+  socket.io.on('ping', () => (heardAtMs = Date.now()));
   socket.on('connect', () => {
+    heardAtMs = Date.now();
     backoff.reset();
-    options.resync();
+    options.connected();
+    endAttempt();
   });
   socket.on('disconnect', () => {
     goDown();
@@ -63,5 +81,5 @@ export function createSocket(options: SocketOptions): LiveSocket {
   socket.on('resync', options.resync);
   onAbort(signal, () => socket.disconnect());
 
-  return { connect, isConnected: () => socket.connected };
+  return { connect, isConnected };
 }

@@ -1,8 +1,8 @@
 import type { Alert } from '@shiftlark/core/alerts/types';
-import { HOUR_MS, MINUTE_MS } from '@shiftlark/core/time/units';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import type { SessionBase } from '../store/session';
-import { coalesced, createBackoff, ignore, onAbort } from './flow';
-import { prefetches } from './prefetches';
+import { coalesced, createBackoff, ignore, onAbort, waitAtMost } from './flow';
+import { PREFETCHED, prefetches } from './prefetches';
 import { touches, type Subject } from './queries';
 import { createSocket } from './socket';
 
@@ -10,8 +10,9 @@ import { createSocket } from './socket';
 const TRUST_SOCKET_MS = 6 * HOUR_MS;
 /** Trouble that returns sooner than this is the same trouble, and the waits keep growing. */
 const CALM_MS = 2 * MINUTE_MS;
-/** A write's receipt and its announcement come a moment apart, and one refetch serves both. */
+/** A receipt waits this long for the write's announcement, so that one refetch serves both. */
 const GATHER_MS = 150;
+const SOCKET_HEAD_START_MS = SECOND_MS;
 
 const ALERTS: Subject = { resource: 'alert', id: null };
 /** All that a phone in a pocket has a use for. */
@@ -47,6 +48,7 @@ export function createSync(
   let troubleAtMs = -Infinity;
   /** The last resync that the socket has been listening since. */
   let inStep: { atMs: number; whole: boolean } | null = null;
+  let isAwaitingSocket = false;
   let announced: Subject[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
 
@@ -62,20 +64,31 @@ export function createSync(
     const written = received.flatMap((item) => item.changes);
     const heard = announced;
     announced = [];
-    await Promise.all([
+    const [failed, failedAccount] = await Promise.all([
       cache.refresh(heard, written),
-      touches([...heard, ...written], ownAccount) && account.refresh(),
+      touches([...heard, ...written], ownAccount)
+        ? account.refresh().then(
+            () => [],
+            () => ownAccount,
+          )
+        : [],
     ]);
-    if (received.length > 0 && !signal.aborted) await outbox.forget(received);
+    failed.push(...failedAccount);
+    if (failed.length > 0) retryLater();
+    if (touches(heard, PREFETCHED)) void prefetch();
+
+    const absorbed = received.filter((item) => !touches(item.changes, failed));
+    if (absorbed.length > 0 && !signal.aborted) await outbox.forget(absorbed).catch(ignore);
   });
 
   function changed(changes: readonly Subject[]): void {
     announced.push(...changes);
     const absorb = (): void => {
+      clearTimeout(gathering);
       gathering = undefined;
-      absorbChanges().catch(retryLater);
+      void absorbChanges();
     };
-    if (device.lifecycle.isOnScreen()) gathering ??= setTimeout(absorb, GATHER_MS);
+    if (changes.length === 0 && device.lifecycle.isOnScreen()) gathering ??= setTimeout(absorb, GATHER_MS);
     else absorb();
   }
 
@@ -83,25 +96,26 @@ export function createSync(
 
   const resync = coalesced(async () => {
     retry.cancel();
-    socket.connect();
     void outbox.flush();
+    // Whatever is fetched before the socket listens has to be fetched again after, so it gets a head start.
+    isAwaitingSocket = true;
+    await waitAtMost(SOCKET_HEAD_START_MS, socket.connect());
+    isAwaitingSocket = false;
+
     const wasListening = socket.isConnected();
-    const onScreen = device.lifecycle.isOnScreen();
-    try {
-      await Promise.all(
-        onScreen ? [account.refresh(), cache.refresh('everything')] : [cache.refresh(IN_POCKET)],
-      );
-      account.markSynced(clock.now());
-      inStep = wasListening && socket.isConnected() ? { atMs: device.now(), whole: onScreen } : null;
-      if (onScreen) void prefetch();
-      await absorbChanges();
-    } catch {
-      retryLater();
-    }
+    const whole = device.lifecycle.isOnScreen();
+    const isAnswered = !whole || (await account.refresh().then(() => true, ignore));
+    if (!isAnswered || (await cache.refresh(whole ? 'everything' : IN_POCKET)).length > 0)
+      return retryLater();
+
+    account.markSynced(clock.now());
+    inStep = wasListening && socket.isConnected() ? { atMs: device.now(), whole } : null;
+    if (whole) void prefetch();
+    await absorbChanges();
   });
 
   function isInStep(): boolean {
-    if (!inStep) return false;
+    if (!inStep || !socket.isConnected()) return false;
     const isRecent = Math.abs(device.now() - inStep.atMs) < TRUST_SOCKET_MS;
     return !device.lifecycle.isOnScreen() || (inStep.whole && isRecent);
   }
@@ -114,6 +128,9 @@ export function createSync(
     url: device.serverUrl,
     token,
     signal,
+    connected() {
+      if (!isAwaitingSocket) void resync();
+    },
     resync: () => void resync(),
     changed: (change) => changed([change]),
     alert(alert) {
@@ -145,7 +162,7 @@ export function createSync(
     },
 
     nudge() {
-      socket.connect();
+      void socket.connect();
       return outbox.flush();
     },
   };

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { Agent, createServer, request, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
 import { connect, type AddressInfo, type Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { LOOPBACK } from '../settings';
 
 export interface Call {
@@ -53,6 +52,8 @@ const PORTAL_PAGE: Answer = {
   body: '<html><body>Accept our terms to use the Wi-Fi</body></html>',
 };
 
+const bodyOf = async (message: IncomingMessage): Promise<Buffer> => Buffer.concat(await message.toArray());
+
 /** Acts at a moment when the server is working on no call from any of the networks. */
 export async function whenIdle(networks: readonly Network[], act: () => void): Promise<void> {
   const underWay = (): Promise<unknown>[] => networks.flatMap((network) => [...network.underWay]);
@@ -77,7 +78,7 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
       .then(async (reply) => ({
         status: reply.statusCode ?? 502,
         headers: reply.headers,
-        body: await buffer(reply),
+        body: await bodyOf(reply),
       }))
       .finally(() => network.underWay.delete(answer));
     network.underWay.add(answer);
@@ -100,7 +101,7 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
 
   const server = createServer({ keepAliveTimeout: 0 }, (incoming, outgoing) => {
     const { method = 'GET', url: path = '/', headers } = incoming;
-    buffer(incoming)
+    bodyOf(incoming)
       .then((body) => carry({ method, path, headers, body }))
       .then((answer) =>
         answer ? outgoing.writeHead(answer.status, answer.headers).end(answer.body) : outgoing.destroy(),

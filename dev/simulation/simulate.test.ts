@@ -31,8 +31,8 @@ test('an outbox that lets go of an item on sending it, without a receipt, is cau
     seed: 'test',
     sabotage(outbox) {
       outbox.store.subscribe(() => {
-        const sent = outbox.all().filter(({ state }) => state === 'sending');
-        if (sent.length > 0) void outbox.forget(sent);
+        const queued = outbox.all().filter(({ state }) => state === 'queued');
+        if (queued.length > 0) setImmediate(() => void outbox.forget(queued));
       });
     },
   });

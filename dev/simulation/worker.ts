@@ -1,7 +1,6 @@
 import type { ClockEventType, Fix } from '@shiftlark/core/attendance/types';
 import type { Shift } from '@shiftlark/core/rota/types';
 import { SECOND_MS } from '@shiftlark/core/time/units';
-import { NotSavedError } from '../../app/api/errors';
 import type { Outbox } from '../../app/outbox/outbox';
 import { endSessions } from '../../backend/src/services/account/sessions';
 import type { Person } from '../testing/company';
@@ -173,7 +172,7 @@ export class Worker {
 
       hasTried = true;
       isSaved = await this.survives(() => handset.clock(shift, type)).catch((error: unknown) => {
-        if (!(error instanceof NotSavedError)) throw error;
+        if (!(error instanceof Error && error.name === 'NotSavedError')) throw error;
         handset.phone.set({ storageFull: false });
         return false;
       });
