@@ -6,6 +6,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A crontab time in UTC, for a job that runs by itself. One process runs each occurrence. */
   cron?: string;
+  /** Labels a queued run, so that it can be found again. */
+  flagOf?(payload: Payload): string;
   run(ctx: Context, payload: Payload): Promise<unknown>;
 }
 
@@ -18,8 +20,8 @@ export async function queueJobs<Payload>(
   if (payloads.length === 0) return;
   await ctx.db.run(
     `select count(*) from graphile_worker.add_jobs(array(
-       select ($1, payload, null, null, null, null, null, null)::graphile_worker.job_spec
-       from json_array_elements($2) payload))`,
-    [job.name, JSON.stringify(payloads)],
+       select ($1, payload, null, null, null, null, null, array_remove(array[flag], null))::graphile_worker.job_spec
+       from rows from (json_array_elements($2), unnest($3::text[])) as run(payload, flag)))`,
+    [job.name, JSON.stringify(payloads), payloads.map((payload) => job.flagOf?.(payload))],
   );
 }

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../../dev/testing/server';
-import { mailJobs, queueMail } from '../mail/queue';
+import { dropQueuedMail, mailJobs, queueMail } from '../mail/queue';
 import { queueJobs, type Job } from './job';
 import { startJobs } from './runner';
 
@@ -12,10 +12,25 @@ afterAll(() => server.stop());
 const queued = (name: string) =>
   ctx.db.rows('select attempts, locked_by from graphile_worker.jobs where task_identifier = $1', [name]);
 
+const mailTo = (userId: string) => ({
+  userId,
+  to: `${userId}@example.com`,
+  subject: 'Your shift',
+  text: 'It has moved.',
+});
+
+test('one person’s waiting mail can be dropped', async () => {
+  await queueMail(ctx, ['ben', 'dana', 'ben'].map(mailTo));
+  await dropQueuedMail(ctx, { id: 'ben' });
+  expect(await queued('send_mail')).toHaveLength(1);
+  await dropQueuedMail(ctx, { id: 'dana' });
+  expect(await queued('send_mail')).toEqual([]);
+});
+
 test('mail outlives a mail server that is down, and a process that was killed while sending it', async () => {
   onTestFinished(startJobs(ctx, mailJobs));
   await inbox.stop();
-  await queueMail(ctx, [{ to: 'amara@example.com', subject: 'Your shift', text: 'It has moved.' }]);
+  await queueMail(ctx, [mailTo('amara')]);
   await expect
     .poll(() => ctx.db.run('select from graphile_worker.jobs where last_error is not null'))
     .toBe(1);

@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { Alert } from '@shiftlark/core/alerts/types';
 import type { Change, Resource } from '@shiftlark/core/live';
 

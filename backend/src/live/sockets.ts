@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import type { Server as HttpServer } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { Server } from 'socket.io';

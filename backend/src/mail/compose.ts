@@ -7,7 +7,7 @@ import { pt } from './locales/pt';
 import { ro } from './locales/ro';
 import type { Mail } from './mailer';
 
-export type Recipient = Pick<User, 'email' | 'firstName' | 'language'>;
+export type Recipient = Pick<User, 'id' | 'email' | 'firstName' | 'language'>;
 
 type Translate = (key: keyof MailWords, values?: Record<string, string | number>) => string;
 
@@ -34,6 +34,7 @@ export function composeMail(
   const t = i18n.getFixedT(person.language) as unknown as Translate;
   const { subject, paragraphs } = write(t);
   return {
+    userId: person.id,
     to: person.email,
     subject,
     text: [t('greeting', { name: person.firstName }), ...paragraphs].join('\n\n'),

@@ -1,8 +1,10 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../config/settings';
 
 export interface Mail {
+  userId: string;
   to: string;
   subject: string;
   text: string;

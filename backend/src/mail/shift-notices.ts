@@ -38,7 +38,7 @@ function noticesMail({ company, timezone, notices, ...person }: Addressee): Mail
 export async function queueShiftNotices(ctx: Context, notices: readonly ShiftNotice[]): Promise<void> {
   if (notices.length === 0) return;
   const people = await ctx.db.rows<Addressee>(
-    `select u.email, u.first_name as "firstName", u.language, w.name as company, w.timezone,
+    `select u.id, u.email, u.first_name as "firstName", u.language, w.name as company, w.timezone,
        json_agg(notice order by (notice->>'start')::timestamptz) as notices
      from json_array_elements($1) notice
        join users u on u.id = (notice->>'userId')::uuid join workspaces w on w.id = u.workspace_id

@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import type { Instant } from '@shiftlark/core/time/types';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import type { Context } from '../../context';

@@ -17,7 +17,7 @@ export function invitePeople(ctx: Context, workspaceId: string, userIds?: string
       `update users set invited_at = $3
        where workspace_id = $1 and active
          and (id = any($2) or $2 is null and invited_at is null and last_synced_at is null)
-       returning email, first_name as "firstName", language`,
+       returning id, email, first_name as "firstName", language`,
       [workspaceId, userIds, tx.now()],
     );
     for (let start = 0; start < invited.length; start += MAILS_AT_ONCE) {

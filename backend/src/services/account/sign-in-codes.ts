@@ -40,11 +40,7 @@ function releaseSending(ctx: Context, userId: string): Promise<void> {
 }
 
 /** Mails a new code within the request, so that it is never stored in clear. Gives the challenge's id. */
-export async function sendCode(
-  ctx: Context,
-  person: Recipient & { id: string },
-  company: string,
-): Promise<string> {
+export async function sendCode(ctx: Context, person: Recipient, company: string): Promise<string> {
   const challengeId = randomUUID();
   const code = String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0');
 
