@@ -5,7 +5,7 @@ import { headerKey } from '@shiftlark/core/imports/names';
 import type { Column, Mapping, TableLayout } from '@shiftlark/core/imports/types';
 import { LIMITS } from '@shiftlark/core/limits';
 import { ApiError, invalid, unprocessable } from '../http/errors';
-import { readRecords, tooManyRows, type CsvRecord } from './csv';
+import { checkLength, readRecords, tooManyRows, type CsvRecord } from './csv';
 import { quote, wrongRows, type Problems } from './problems';
 import { MOST_TITLE_ROWS, readSheets } from './workbook';
 
@@ -32,6 +32,8 @@ interface Reading {
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
+const isFilled = (cell: string): boolean => cell.trim() !== '';
+
 async function readingsOf(path: string): Promise<Reading[]> {
   const bytes = await readFile(path);
   if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
@@ -50,8 +52,10 @@ async function readingsOf(path: string): Promise<Reading[]> {
 async function topOf({ bytes, delimiter }: Reading): Promise<{ records: CsvRecord[]; fault?: ApiError }> {
   const records: CsvRecord[] = [];
   try {
-    for await (const record of readRecords(bytes, delimiter))
-      if (records.push(record) > MOST_TITLE_ROWS + 1) break;
+    for await (const record of readRecords(bytes, delimiter)) {
+      if (record.cells.some(isFilled)) records.push(record);
+      if (record.row > MOST_TITLE_ROWS + 1) break;
+    }
     return { records };
   } catch (fault) {
     if (fault instanceof ApiError && fault.status !== 413) return { records, fault };
@@ -63,7 +67,7 @@ async function findTable(
   path: string,
   columns: readonly Column[],
   sheet?: string,
-): Promise<{ reading: Reading; layout: TableLayout }> {
+): Promise<{ reading: Reading; header: CsvRecord; layout: TableLayout }> {
   const readings = await readingsOf(path);
   const sheets = readings.flatMap((reading) => reading.sheet ?? []);
   if (sheet && !sheets.includes(sheet))
@@ -80,13 +84,21 @@ async function findTable(
       if (!best || score > best.score) best = { score, reading, header, next: records[index + 1] };
     }
   }
-  if (!best) throw firstFault ?? unprocessable('empty_file', 'This file is empty.');
+  if (!best)
+    throw (
+      firstFault ??
+      unprocessable(
+        'empty_file',
+        `This file is empty, or has no headers in its first ${MOST_TITLE_ROWS} rows.`,
+      )
+    );
 
   const { reading, header, next } = best;
   const headers = labelHeaders(header.cells);
   const mapping = matchHeaders(header.cells, columns);
   return {
     reading,
+    header,
     layout: {
       sheets,
       sheet: reading.sheet,
@@ -150,21 +162,20 @@ export async function readTable<Name extends string>(
   problems: Problems,
   { mapping, sheet }: TableOptions = {},
 ): Promise<TableRow<Name>[]> {
-  const { reading, layout } = await findTable(path, columns, sheet);
+  const { reading, header, layout } = await findTable(path, columns, sheet);
+  checkLength(reading.bytes.subarray(header.endByte));
   const places = locate(columns, layout, { ...layout.mapping, ...mapping });
   const rows: TableRow<Name>[] = [];
-  let header: string[] = [];
+  const headerTexts = places.map((each) => textAt(header.cells, each));
   let count = 0;
 
-  for await (const { row, cells } of readRecords(reading.bytes, reading.delimiter)) {
+  for await (const { row, cells } of readRecords(reading.bytes, reading.delimiter, header)) {
     const texts = places.map((each) => textAt(cells, each));
-    if (row === layout.headerRow) header = texts;
-    if (row <= layout.headerRow) continue;
-    if (++count > LIMITS.importRows) throw tooManyRows();
+    if (cells.some(isFilled) && ++count > LIMITS.importRows) throw tooManyRows();
     // Lists pasted one under another repeat their header.
-    if (texts.every((text) => text === '') || texts.every((text, index) => text === header[index])) continue;
+    if (!texts.some(isFilled) || texts.every((text, index) => text === headerTexts[index])) continue;
 
-    const stray = cells.slice(layout.headers.length).find((cell) => cell.trim() !== '');
+    const stray = cells.slice(layout.headers.length).find(isFilled);
     const failed = columns.find((_, index) => FORMULA_ERROR.test(texts[index] ?? ''));
     if (failed) {
       problems.add(row, failed.name, 'This cell holds a formula’s error in place of a value.');
