@@ -3,7 +3,6 @@ import { shiftKey, titlesOf } from '@shiftlark/core/rota/plan';
 import type { CopyWeekRequest } from '@shiftlark/core/rota/schemas';
 import type { CopiedWeek } from '@shiftlark/core/rota/types';
 import { addDays, daysBetween } from '@shiftlark/core/time/calendar';
-import type { LocalDate } from '@shiftlark/core/time/types';
 import { localDateOf, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { invalid } from '../../http/errors';
@@ -16,24 +15,19 @@ async function draftCopies(
   { workspaceId, timezone }: Workplace,
   { from, to }: CopyWeekRequest,
 ): Promise<{ copies: Map<string, StoredPlan>; total: number }> {
-  const { leaverIds, lastDates } = await tx.db.one<{
-    leaverIds: string[];
-    lastDates: Record<string, LocalDate>;
-  }>(
-    `select array(select id from users where workspace_id = $1 and not active) as "leaverIds",
-       (select coalesce(json_object_agg(id, last_date), '{}') from shift_series
-        where workspace_id = $1 and last_date is not null) as "lastDates"`,
+  const inactive = await tx.db.rows<{ id: string }>(
+    'select id from users where workspace_id = $1 and not active',
     [workspaceId],
   );
-  const leavers = new Set(leaverIds);
+  const leavers = new Set(inactive.map(({ id }) => id));
   const copies = new Map<string, StoredPlan>();
   let total = 0;
   for await (const shift of plansWithin(tx, workspaceId, weekBounds(from, timezone))) {
     if (shift.cancelled) continue;
     total += 1;
+    // A repeating shift comes round by itself or, once it has been ended, should not.
+    if (shift.seriesId) continue;
     const date = addDays(localDateOf(shift.startMs, timezone), daysBetween(from, to));
-    const stillRepeats = shift.seriesId !== null && to > from && date <= (lastDates[shift.seriesId] ?? date);
-    if (stillRepeats) continue;
     const assigneeIds = shift.assigneeIds.filter((id) => !leavers.has(id));
     const duty = { ...shift, assigneeIds, taskTitles: titlesOf(shift.tasks) };
     const times = spanOn(spanOf(shift, timezone), date, timezone);

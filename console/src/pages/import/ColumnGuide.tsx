@@ -12,13 +12,13 @@ import { columnTitle } from './words';
 const COLUMNS: Column<GuidedColumn>[] = [
   {
     header: 'Header',
-    className: 'w-36',
+    className: 'w-32',
     cell: ({ name, required }) => <Lines title={columnTitle(name)} detail={!required && 'Optional'} />,
   },
   { header: 'What goes in it', cell: ({ hint }) => <p className="whitespace-normal">{hint}</p> },
   {
     header: 'Example',
-    className: 'w-44 lg:w-72',
+    className: 'w-48 lg:w-72',
     cell: ({ example }) => <p className="whitespace-normal text-secondary">{example}</p>,
   },
 ];

@@ -34,12 +34,17 @@ export function Preview({ kind, result }: { kind: ImportKind; result: ImportResu
       className: WIDTHS[name],
       wideOnly: !required,
       cell: ({ cells }) => (
-        <p title={cells[index]} className="line-clamp-2 whitespace-normal break-normal">
+        <p title={cells[index]} className="line-clamp-2 text-ellipsis whitespace-normal break-normal">
           {cells[index]}
         </p>
       ),
     })),
-    { header: 'Result', className: 'w-36', cell: ({ outcome }) => <Chip {...OUTCOME_LOOKS[outcome]} /> },
+    {
+      header: 'Result',
+      className: 'w-36',
+      wideOnly: total === result.created,
+      cell: ({ outcome }) => <Chip {...OUTCOME_LOOKS[outcome]} />,
+    },
   ];
   return (
     <>

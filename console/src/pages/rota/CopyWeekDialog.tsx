@@ -45,8 +45,8 @@ export function CopyWeekDialog({ weekStart, onCopied, onClose }: CopyWeekDialogP
         <SelectField control={form.control} name="to" label="Copy to" options={options} />
       </FieldRow>
       <p className="text-secondary">
-        Each shift keeps its time, people, instructions and tasks, and everyone gets one alert. Cancelled
-        shifts, and any that are there already, are left out.
+        Each shift keeps its time, people, instructions and tasks, and everyone gets one alert. Repeating and
+        cancelled shifts, and any that are there already, are left out.
       </p>
     </FormDialog>
   );

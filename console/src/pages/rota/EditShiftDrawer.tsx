@@ -1,7 +1,6 @@
 import type { Scope } from '@shiftlark/core/rota/schemas';
 import type { RotaShift } from '@shiftlark/core/rota/types';
 import { formatDateTimeRange } from '@shiftlark/core/time/format';
-import { banOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { useRotaShift, useUpdateShift } from '../../api/rota';
@@ -29,7 +28,7 @@ function ShiftEditor({ shift, onClose }: { shift: RotaShift; onClose: () => void
   const form = useShiftForm(opened);
   const scope = form.watch('scope');
   const isCancelled = shift.status === 'cancelled';
-  const wasWorked = shift.status === 'in_progress' || shift.status === 'completed';
+  const boardLabel = shift.status === 'missed' ? 'Add missing time' : 'See the work';
 
   /** One shift has no pattern of its own to change, and a series no single date. */
   function chooseScope(chosen: Scope): void {
@@ -64,12 +63,14 @@ function ShiftEditor({ shift, onClose }: { shift: RotaShift; onClose: () => void
             {!isCancelled && (
               <Button
                 label="Cancel shift"
-                icon={banOutline}
+
                 variant="quietDanger"
                 onClick={() => setCancelling(true)}
               />
             )}
-            {wasWorked && <LinkButton to={`/board?shift=${shift.id}`} label="See the work" variant="quiet" />}
+            {!isCancelled && shift.status !== 'scheduled' && (
+              <LinkButton to={`/board?shift=${shift.id}`} label={boardLabel} variant="quiet" />
+            )}
           </>
         }
         onSubmit={save}

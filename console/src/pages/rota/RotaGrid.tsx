@@ -77,7 +77,7 @@ function DayCell(
           aria-label={`Add a shift: ${row.name}, ${formatDate(date, 'day')}`}
           onClick={() => onAdd(row, date)}
           className={clsx(
-            'grid min-h-6 flex-1 scroll-mt-16 place-items-center rounded-md text-outline transition',
+            '-my-1 grid min-h-6 flex-1 scroll-mt-16 place-items-center rounded-md text-outline transition',
             'hover:bg-brand-tint hover:text-brand-text focus-visible:opacity-100 focus-visible:outline-offset-0 group-hover:opacity-100',
             cards.length > 0 ? 'opacity-0' : 'opacity-40',
           )}

@@ -100,42 +100,45 @@ export function RotaPage(): ReactElement {
       title="Rota"
       actions={
         <>
-          <LinkButton to="/import?kind=shifts" label="Import" icon={cloudUploadOutline} />
+          <LinkButton
+            to="/import?kind=shifts"
+            label="Import"
+            icon={cloudUploadOutline}
+            className="max-lg:hidden"
+          />
           <Button label="Copy week" icon={copyOutline} onClick={() => setCopying(true)} />
           <Button label="New shift" icon={addOutline} variant="primary" onClick={() => addShift({})} />
         </>
       }
     >
-      <Tiles>
-        {CONCERNS.map((each) => {
-          const cards = week.data?.filter((card) =>
-            each === 'all' ? card.status !== 'cancelled' : hasConcern(card, each),
-          );
-          return (
-            <Tile
-              key={each}
-              {...CONCERN_LOOKS[each]}
-              value={cards?.length.toLocaleString('en-GB') ?? '–'}
-              selected={each === concern}
-              onClick={() => setConcern(each === concern ? 'all' : each)}
-            />
-          );
-        })}
-      </Tiles>
+      <div className="max-lg:text-xs">
+        <Tiles>
+          {CONCERNS.map((each) => {
+            const cards = week.data?.filter((card) =>
+              each === 'all' ? card.status !== 'cancelled' : hasConcern(card, each),
+            );
+            return (
+              <Tile
+                key={each}
+                {...CONCERN_LOOKS[each]}
+                value={cards?.length.toLocaleString('en-GB') ?? '–'}
+                selected={each === concern}
+                onClick={() => setConcern(each === concern ? 'all' : each)}
+              />
+            );
+          })}
+        </Tiles>
+      </div>
       <Toolbar>
         <WeekPager weekStart={weekStart} onChange={setWeekStart} />
-        <div className="flex flex-wrap items-center gap-3 max-lg:contents">
+        <div className="flex min-w-0 flex-1 basis-[23rem] items-center justify-end gap-3 first:*:shrink-0 last:*:min-w-0">
           <Pills
             label="Rows"
             options={GROUPINGS.map((value) => ({ value, label: `By ${value}` }))}
             value={grouping}
             onChange={setGrouping}
           />
-          <SearchBox
-            label={grouping === 'person' ? 'Search people' : 'Search sites'}
-            value={typed}
-            onChange={setTyped}
-          />
+          <SearchBox label="Search" value={typed} onChange={setTyped} />
         </div>
       </Toolbar>
       {daysBetween(today, weekStart) + DAYS_PER_WEEK - 1 > REPEAT_REACH_DAYS && (

@@ -60,7 +60,7 @@ export function ShiftCard({ card, row, names, zone, onOpen }: ShiftCardProps): R
       title={description}
       onClick={onOpen}
       className={clsx(
-        'block w-full scroll-mt-16 rounded-md border-l-4 px-1 py-1 text-left text-xs transition hover:shadow-md lg:px-1.5',
+        'block w-full scroll-mt-16 rounded-md border-l-4 px-1 py-1 text-left text-xs tracking-tight transition hover:shadow-md lg:px-1.5',
         'focus-visible:outline-offset-0',
         TINTS[tone],
         STRIPES[tone],
@@ -74,16 +74,18 @@ export function ShiftCard({ card, row, names, zone, onOpen }: ShiftCardProps): R
       >
         <span>{localTimeOf(card.start, zone)}–</span>
         <span>{localTimeOf(card.end, zone)}</span>
-        {card.repeats && <Icon icon={repeatOutline} size={14} className="ml-auto" />}
       </span>
-      <span className="line-clamp-2 text-text max-lg:block max-lg:truncate">
+      <span className="line-clamp-2 text-ellipsis break-normal text-text max-lg:text-[11px]">
+        {card.repeats && (
+          <Icon icon={repeatOutline} size={12} className="mr-0.5 align-[-2px] max-lg:hidden" />
+        )}
         {row.kind === 'site' ? crew : site}
       </span>
       <span className="flex gap-x-1 lg:flex-col">
         {marks.map(({ icon, label }) => (
-          <span key={label} className="mt-0.5 flex items-center gap-0.5">
-            <Icon icon={icon} size={12} />
-            <span className="truncate text-[11px] max-lg:hidden">{label}</span>
+          <span key={label} className="mt-0.5 flex gap-0.5">
+            <Icon icon={icon} size={12} className="mt-0.5" />
+            <span className="text-[11px] max-lg:hidden">{label}</span>
           </span>
         ))}
       </span>
