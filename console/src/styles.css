@@ -4,7 +4,8 @@
 
 @layer base {
   html {
-    @apply bg-page;
+    /* What has the focus stays clear of a table's heading and the selection bar. */
+    @apply scroll-pb-28 scroll-pt-16 bg-page;
   }
   html:has(dialog[open]) {
     @apply overflow-hidden;

@@ -59,6 +59,9 @@ test('Helen signs in to an empty workspace and is led through set-up, mostly by 
   await page.getByRole('combobox', { name: 'Supervisor' }).fill('whit');
   await expect(page.getByRole('option', { name: 'Dana Whitfield' })).toBeVisible();
   await keyboard.press('Enter');
+  await expect(page.getByRole('combobox', { name: 'Supervisor' })).toHaveValue('Dana Whitfield');
+  await keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Keep editing' }).press('Enter');
   await page.getByRole('button', { name: 'Save' }).press('Enter');
   await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/already has that e-mail address/);
   await page.getByLabel('E-mail').fill('lukasz@example.com');

@@ -15,13 +15,11 @@ test('Helen brands the app, sets her defaults, and gives the payroll bureau a ke
     .getByLabel('Choose a logo')
     .setInputFiles({ name: 'letter.png', mimeType: 'image/png', buffer: Buffer.from('Dear Sir') });
   await expect(page.getByRole('alert')).toContainText('letter.png cannot be used');
-  await page
-    .getByLabel('Choose a logo')
-    .setInputFiles({
-      name: 'logo.png',
-      mimeType: 'image/png',
-      buffer: await plainPicture().png().toBuffer(),
-    });
+  await page.getByLabel('Choose a logo').setInputFiles({
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await plainPicture().png().toBuffer(),
+  });
   await page.getByLabel('Colour').fill('#FFE600');
   const preview = page.getByRole('img', { name: 'Home screen in the dark theme' });
   await expect(preview.getByText('Open shift')).toHaveCSS('background-color', 'rgb(255, 230, 0)');

@@ -45,3 +45,15 @@ export async function send<Reply = void>(
   const timeout = data instanceof FormData ? 10 * MINUTE_MS : MINUTE_MS;
   return (await http.request<Reply>({ method, url, data, timeout })).data;
 }
+
+/** Sends a list that is too long for one request in several, one after the other. */
+export async function inChunks<Reply>(
+  ids: readonly string[],
+  size: number,
+  sendChunk: (ids: string[]) => Promise<Reply>,
+): Promise<Reply[]> {
+  const replies: Reply[] = [];
+  for (let from = 0; from < ids.length; from += size)
+    replies.push(await sendChunk(ids.slice(from, from + size)));
+  return replies;
+}

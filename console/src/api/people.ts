@@ -1,15 +1,18 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
 import type { PersonPatch } from '@shiftlark/core/account/schemas';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { getAll, send } from './client';
+import { inAlphabeticalOrder, sumOf } from '../format';
+import { getAll, inChunks, send } from './client';
 
+const PEOPLE_PER_INVITATION = 1000;
 const meta = { changes: ['person'] } as const;
 
 /** Everyone, leavers too. */
 export function usePeople(): UseQueryResult<Person[]> {
   return useQuery({
     queryKey: ['people'],
-    queryFn: () => getAll<Person>('/employer/people'),
+    queryFn: async () =>
+      inAlphabeticalOrder(await getAll<Person>('/employer/people'), (person) => person.displayName),
     meta: { shows: ['person'] },
   });
 }
@@ -25,9 +28,13 @@ export function useSavePerson(id?: string): UseMutationResult<Person, Error, Per
   });
 }
 
-export function useInvite(): UseMutationResult<{ invited: number }, Error, string[]> {
+/** Gives the number of people invited. */
+export function useInvite(): UseMutationResult<number, Error, string[]> {
+  const invite = (userIds: string[]): Promise<{ invited: number }> =>
+    send('post', '/employer/invitations', { userIds });
   return useMutation({
-    mutationFn: (userIds) => send<{ invited: number }>('post', '/employer/invitations', { userIds }),
+    mutationFn: async (everyone) =>
+      sumOf(await inChunks(everyone, PEOPLE_PER_INVITATION, invite), (reply) => reply.invited),
     meta,
   });
 }

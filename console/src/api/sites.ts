@@ -1,12 +1,14 @@
 import type { EmployerSite } from '@shiftlark/core/account/employer-types';
 import type { SitePatch } from '@shiftlark/core/account/schemas';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { inAlphabeticalOrder } from '../format';
 import { getAll, send } from './client';
 
 export function useSites(): UseQueryResult<EmployerSite[]> {
   return useQuery({
     queryKey: ['sites'],
-    queryFn: () => getAll<EmployerSite>('/employer/sites'),
+    queryFn: async () =>
+      inAlphabeticalOrder(await getAll<EmployerSite>('/employer/sites'), (site) => site.name),
     meta: { shows: ['site'] },
   });
 }

@@ -3,12 +3,17 @@ import { PEOPLE_PER_APPROVAL, type CorrectionInput } from '@shiftlark/core/atten
 import type { ApprovalResult, Timesheet, TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { get, getAll, send } from './client';
+import { inAlphabeticalOrder } from '../format';
+import { get, getAll, inChunks, send } from './client';
 
 export function useTimesheetRows(weekStart: LocalDate): UseQueryResult<TimesheetRow[]> {
   return useQuery({
     queryKey: ['timesheets', weekStart],
-    queryFn: () => getAll<TimesheetRow>('/employer/timesheets', { weekStart }),
+    queryFn: async () =>
+      inAlphabeticalOrder(
+        await getAll<TimesheetRow>('/employer/timesheets', { weekStart }),
+        (row) => row.displayName,
+      ),
     meta: { shows: ['timesheet', 'attendance', 'exception', 'person'] },
   });
 }
@@ -26,11 +31,9 @@ export function useTimesheet(weekStart: LocalDate, userId: string): UseQueryResu
 export function useApprove(weekStart: LocalDate): UseMutationResult<ApprovalResult, Error, string[]> {
   return useMutation({
     async mutationFn(everyone) {
-      const results: ApprovalResult[] = [];
-      for (let from = 0; from < everyone.length; from += PEOPLE_PER_APPROVAL) {
-        const userIds = everyone.slice(from, from + PEOPLE_PER_APPROVAL);
-        results.push(await send('post', '/employer/timesheets/approve', { weekStart, userIds }));
-      }
+      const results = await inChunks(everyone, PEOPLE_PER_APPROVAL, (userIds) =>
+        send<ApprovalResult>('post', '/employer/timesheets/approve', { weekStart, userIds }),
+      );
       return {
         approved: results.flatMap((result) => result.approved),
         blocked: results.flatMap((result) => result.blocked),

@@ -1,5 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { correctionSchema } from '@shiftlark/core/attendance/schemas';
+import {
+  blankLine,
+  changeOfTimes,
+  correctionFormSchema,
+  likeliestDate,
+  outcomeOf,
+  startingLines,
+  timeLineSchema,
+  type TimeLine,
+} from '@shiftlark/core/attendance/correction-form';
 import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
 import type { ClockEventType, ShiftTimes } from '@shiftlark/core/attendance/types';
 import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
@@ -7,7 +16,6 @@ import { addOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { v4 as newId } from 'uuid';
-import { array } from 'yup';
 import { useZone } from '../api/account';
 import { useCorrect } from '../api/timesheets';
 import { useNow } from '../hooks/use-now';
@@ -16,18 +24,7 @@ import { TextAreaField, TextField } from '../kit/Fields';
 import { FormDrawer } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { toast } from '../kit/Toasts';
-import {
-  blankLine,
-  changeOfTimes,
-  minutesAfter,
-  startingLines,
-  timeLineSchema,
-  type TimeLine,
-} from './correction';
 import { EVENT_NAMES } from './words';
-
-const linesSchema = array(timeLineSchema).required();
-const formSchema = correctionSchema.pick(['reason']).shape({ lines: linesSchema });
 
 interface CorrectionDrawerProps {
   personName: string;
@@ -51,10 +48,11 @@ export function CorrectionDrawer({
     events: timesheet.clockEvents.filter((event) => event.shiftId === shift.id),
   }));
   const form = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: yupResolver(correctionFormSchema),
     defaultValues: { reason: '', lines: startingLines(events, shift, zone, nowMs) },
   });
   const { control } = form;
+  const { touchedFields } = form.formState;
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
@@ -62,9 +60,17 @@ export function CorrectionDrawer({
   const nextType = countOfType('in') > countOfType('out') ? 'out' : 'in';
 
   function outcome(): string {
-    if (!linesSchema.isValidSync(lines)) return '–';
-    const minutes = minutesAfter(changeOfTimes(events, lines, zone), timesheet, shift, nowMs);
+    if (!lines.every((line) => timeLineSchema.isValidSync(line))) return '–';
+    const { minutes, fault } = outcomeOf(changeOfTimes(events, lines, zone), timesheet, shift, nowMs);
+    if (fault) return 'Check the times';
     return minutes === null ? 'Still clocked in' : formatMinutes(minutes);
+  }
+
+  /** Until the date is set by hand it follows the time, so that 01:00 changed to 21:20 does not add a day. */
+  function followTime(index: number): void {
+    const { type, time } = form.getValues(`lines.${index}`);
+    if (!time || touchedFields.lines?.[index]?.date) return;
+    form.setValue(`lines.${index}.date`, likeliestDate(type, time, shift, zone));
   }
 
   async function save(values: { reason: string; lines: TimeLine[] }): Promise<void> {
@@ -110,12 +116,14 @@ export function CorrectionDrawer({
           aria-label={EVENT_NAMES[line.type]}
           className="grid grid-cols-[1fr_1.2fr_auto] gap-3"
         >
-          <TextField
-            control={control}
-            name={`lines.${index}.time`}
-            type="time"
-            label={EVENT_NAMES[line.type]}
-          />
+          <div onChange={() => followTime(index)}>
+            <TextField
+              control={control}
+              name={`lines.${index}.time`}
+              type="time"
+              label={EVENT_NAMES[line.type]}
+            />
+          </div>
           <TextField control={control} name={`lines.${index}.date`} type="date" label="Date" />
           <IconButton
             label={`Remove ${EVENT_NAMES[line.type].toLowerCase()}`}

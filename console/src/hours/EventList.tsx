@@ -1,3 +1,5 @@
+import { isAutomatic } from '@shiftlark/core/attendance/correction-form';
+import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
 import { doubtAboutReading } from '@shiftlark/core/attendance/verification';
 import { formatDateTime } from '@shiftlark/core/time/format';
@@ -9,8 +11,7 @@ import { useZone } from '../api/account';
 import { formatMetres } from '../format';
 import { Chip, type ChipLook } from '../kit/Chip';
 import { statusLook } from '../kit/StatusChip';
-import { isAutomatic } from './correction';
-import { EVENT_NAMES, timeInShift } from './words';
+import { EVENT_NAMES } from './words';
 
 function lookOf(event: ClockEvent): ChipLook {
   if (event.voided) return { ...statusLook('cancelled'), label: 'Does not count' };

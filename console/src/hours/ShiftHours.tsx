@@ -1,3 +1,4 @@
+import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import type { Timesheet, TimesheetShift } from '@shiftlark/core/attendance/timesheet-types';
 import { formatDateTime, formatMinutes } from '@shiftlark/core/time/format';
@@ -13,7 +14,7 @@ import { CorrectionDrawer } from './CorrectionDrawer';
 import { EventList } from './EventList';
 import { PresenceBar } from './PresenceBar';
 import { TimeChanges } from './TimeChanges';
-import { CONCERN_NAMES, formatDifference } from './words';
+import { CONCERN_NAMES } from './words';
 
 function DecisionNote({ decision, shiftStart }: { decision: Decision; shiftStart: Instant }): ReactElement {
   const zone = useZone();

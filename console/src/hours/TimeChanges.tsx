@@ -1,8 +1,9 @@
+import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { EventDraft } from '@shiftlark/core/attendance/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { ReactElement } from 'react';
 import { useZone } from '../api/account';
-import { EVENT_NAMES, timeInShift } from './words';
+import { EVENT_NAMES } from './words';
 
 const SHIFT_ORDER = ['in', 'break_start', 'break_end', 'out'] as const;
 

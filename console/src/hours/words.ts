@@ -1,8 +1,5 @@
 import type { Blocker, ExceptionKind } from '@shiftlark/core/attendance/exception-types';
 import type { ClockEventType, Flag } from '@shiftlark/core/attendance/types';
-import { formatDate, formatMinutes } from '@shiftlark/core/time/format';
-import type { Instant } from '@shiftlark/core/time/types';
-import { localDateOf, localTimeOf } from '@shiftlark/core/time/zone';
 
 export const EVENT_NAMES: Record<ClockEventType, string> = {
   in: 'Clock-in',
@@ -26,15 +23,3 @@ export const CONCERN_NAMES: Record<Flag | ExceptionKind | Blocker, string> = {
   clock_skew: 'Phone clock was wrong',
   presence_gap: 'Over 30 min not seen on site',
 };
-
-/** A time within a shift, with its day when that is not the day the shift starts. */
-export function timeInShift(moment: Instant, shiftStart: Instant, zone: string): string {
-  const date = localDateOf(moment, zone);
-  const time = localTimeOf(moment, zone);
-  return date === localDateOf(shiftStart, zone) ? time : `${time} (${formatDate(date, 'weekday')})`;
-}
-
-/** "+0:30" or "-1:15" */
-export function formatDifference(minutes: number): string {
-  return `${minutes > 0 ? '+' : ''}${formatMinutes(minutes)}`;
-}

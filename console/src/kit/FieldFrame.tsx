@@ -1,4 +1,4 @@
-import { alertCircleOutline } from 'ionicons/icons';
+import { alertCircleOutline, chevronDownOutline } from 'ionicons/icons';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Icon } from './Icon';
@@ -48,4 +48,15 @@ export function FieldFrame({ label, hint, optional, error, children }: FieldFram
 /** Fields side by side. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return <div className="grid auto-cols-fr grid-flow-col gap-4">{children}</div>;
+}
+
+/** Marks an input that opens a list. */
+export function DropArrow(): ReactElement {
+  return (
+    <Icon
+      icon={chevronDownOutline}
+      size={16}
+      className="pointer-events-none absolute right-3 top-3.5 text-secondary"
+    />
+  );
 }

@@ -1,6 +1,6 @@
 import { useId, type ComponentProps, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { DropArrow, FieldFrame, type FieldProps } from './FieldFrame';
 
 type InputProps = Pick<
   ComponentProps<'input'>,
@@ -81,13 +81,16 @@ export function SelectField<Values extends FieldValues, Checked>(
   return (
     <FieldFrame {...words} error={fieldState.error?.message}>
       {(aria) => (
-        <select className="input" {...aria} {...field} value={field.value ?? ''}>
-          {options.map((option) => (
-            <option key={option.value} value={option.value}>
-              {option.label}
-            </option>
-          ))}
-        </select>
+        <div className="relative">
+          <select className="input appearance-none pr-9" {...aria} {...field} value={field.value ?? ''}>
+            {options.map((option) => (
+              <option key={option.value} value={option.value}>
+                {option.label}
+              </option>
+            ))}
+          </select>
+          <DropArrow />
+        </div>
       )}
     </FieldFrame>
   );

@@ -6,16 +6,13 @@ import { Dialog } from './Dialog';
 import { Drawer, type DrawerProps } from './Drawer';
 import { useCloseGuard } from './LeaveGuard';
 import { Notice } from './Notice';
+import { reveal } from './reveal';
 
 interface FormProps<Values extends FieldValues, Checked> {
   form: UseFormReturn<Values, unknown, Checked>;
   /** When this rejects, the server's reasons are shown by their fields and what was typed stays. */
   onSubmit: (values: Checked) => Promise<unknown>;
   children: ReactNode;
-}
-
-function reveal(element: HTMLElement | null): void {
-  element?.scrollIntoView({ block: 'nearest' });
 }
 
 export function Form<Values extends FieldValues, Checked>({

@@ -54,7 +54,7 @@ export function Modal({ labelledBy, placement, onDismiss, children }: ModalProps
         onDismiss();
       }}
       className={clsx(
-        'fixed inset-0 m-0 size-full max-h-none max-w-none overflow-clip bg-transparent text-text backdrop:bg-scrim/50 open:flex',
+        'fixed inset-0 m-0 size-full max-h-none max-w-none overflow-clip bg-transparent text-text backdrop:bg-scrim/40 open:flex',
         placement === 'side' ? 'justify-end' : 'items-center justify-center p-6',
       )}
     >

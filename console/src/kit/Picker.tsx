@@ -1,11 +1,12 @@
 import clsx from 'clsx';
-import { useCombobox } from 'downshift';
-import { checkmarkOutline, chevronDownOutline, closeOutline } from 'ionicons/icons';
-import { useState, type ReactElement } from 'react';
+import { useCombobox, type DownshiftEvent } from 'downshift';
+import { checkmarkOutline, closeOutline } from 'ionicons/icons';
+import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { DropArrow, FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Lines } from './Lines';
+import { reveal } from './reveal';
 import { search } from './search';
 
 const MAX_SHOWN = 50;
@@ -73,9 +74,9 @@ export function PickerField<Values extends FieldValues, Checked>(
       setTyped(currentTarget.value);
       if (!multiple && currentTarget.value === '') onChange(null);
     },
-    onKeyDown: (event) => {
-      // Escape closes the list and leaves the drawer around it open.
-      if (event.key === 'Escape' && isOpen) event.preventDefault();
+    onKeyDown: (event: DownshiftEvent<KeyboardEvent<HTMLInputElement>>) => {
+      // With the list closed, Escape is for the drawer around it.
+      if (event.key === 'Escape' && !isOpen) event.nativeEvent.preventDownshiftDefault = true;
     },
   });
   const menu = getMenuProps({ 'aria-label': 'Matches' });
@@ -86,14 +87,11 @@ export function PickerField<Values extends FieldValues, Checked>(
         <>
           <div className="relative">
             <input className="input pr-9" {...input} {...aria} />
-            <Icon
-              icon={chevronDownOutline}
-              size={16}
-              className="pointer-events-none absolute right-3 top-3.5 text-secondary"
-            />
+            <DropArrow />
             <div
+              ref={isOpen ? reveal : null}
               hidden={!isOpen}
-              className="absolute inset-x-0 top-12 z-30 overflow-hidden rounded-xl border bg-card shadow-xl"
+              className="absolute inset-x-0 top-12 z-30 scroll-mb-4 overflow-hidden rounded-xl border bg-card shadow-xl"
             >
               <ul {...menu} className="max-h-64 overflow-y-auto p-1 empty:p-0">
                 {isOpen &&

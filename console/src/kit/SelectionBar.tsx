@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Selection } from '../hooks/use-selection';
 import { Button } from './Button';
 
-/** Goes below a table, and floats in view while any of its rows are ticked. */
+/** Floats at the foot of the page while rows are ticked. Put it before the table, one key from Select all. */
 export function SelectionBar({
   selection,
   children,
@@ -15,7 +15,7 @@ export function SelectionBar({
     <div
       role="group"
       aria-label="Selected rows"
-      className="sticky bottom-6 z-20 flex flex-wrap items-center gap-2 self-center rounded-2xl border bg-card py-2 pl-5 pr-2 shadow-2xl motion-safe:animate-rise"
+      className="sticky bottom-6 z-20 order-last flex flex-wrap items-center gap-2 self-center rounded-2xl border-2 border-brand-text bg-card py-2 pl-5 pr-2 shadow-2xl motion-safe:animate-rise"
     >
       <span role="status" className="font-semibold tabular-nums">
         {selection.ids.length} selected

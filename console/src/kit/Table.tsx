@@ -119,7 +119,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
                         type="button"
                         aria-haspopup="dialog"
                         onClick={() => onOpen(row)}
-                        className="block max-w-full scroll-mt-16 truncate rounded-lg text-left"
+                        className="block max-w-full truncate rounded-lg text-left"
                       >
                         {column.cell(row)}
                       </button>

@@ -15,7 +15,7 @@ export function Shell(): ReactElement {
       <Sidebar />
       <main id="page" tabIndex={-1} className="min-w-0 flex-1 focus-visible:outline-none">
         {isLost && (
-          <div className="px-6 pt-6">
+          <div className="sticky top-0 z-20 px-6 pt-4">
             <Notice tone="warn" icon={cloudOfflineOutline}>
               <strong>Connection lost.</strong> What you see may be out of date. It will catch up by itself.
             </Notice>

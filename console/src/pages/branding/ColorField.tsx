@@ -11,7 +11,7 @@ const SUGGESTIONS = {
   Orange: '#C2410C',
   Pink: '#BE185D',
   Purple: '#6D28D9',
-  Charcoal: '#1F2937',
+  Slate: '#475569',
 };
 
 export function ColorField<Values extends FieldValues, Checked>({

@@ -6,7 +6,7 @@ import {
   calendarOutline,
   chatbubblesOutline,
   home,
-  locationOutline,
+  businessOutline,
   notificationsOutline,
   personOutline,
   stopCircleOutline,
@@ -16,7 +16,7 @@ import {
 import type { ReactElement } from 'react';
 import { useAccount } from '../../api/account';
 import { CompanyMark } from '../../kit/CompanyMark';
-import { Icon } from '../../kit/Icon';
+import { Icon, type IconSource } from '../../kit/Icon';
 import { StatusChip } from '../../kit/StatusChip';
 
 const TABS = {
@@ -28,8 +28,16 @@ const TABS = {
 };
 const TILES = [
   { icon: timeOutline, figure: '22:30', word: 'Hours this week' },
-  { icon: notificationsOutline, figure: '2', word: 'Unread alerts' },
+  { icon: notificationsOutline, figure: '0', word: 'Unread alerts' },
 ];
+
+function IconCircle({ icon }: { icon: IconSource }): ReactElement {
+  return (
+    <span className="grid size-12 place-items-center rounded-full bg-brand-tint text-brand-text">
+      <Icon icon={icon} size={24} />
+    </span>
+  );
+}
 
 /** A picture of the app's Home, laid out at a phone's real size with the phone's own tokens, then shrunk. */
 export function PhonePreview({ company, scheme }: { company: Branding; scheme: Scheme }): ReactElement {
@@ -43,12 +51,12 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
       <div
         aria-hidden
         style={cssVariables(paletteFor(scheme, company.primaryColor))}
-        className="flex h-[660px] w-[340px] flex-col overflow-hidden rounded-[2.1rem] bg-page text-base text-text [zoom:0.74]"
+        className="flex h-[650px] w-[340px] flex-col overflow-hidden rounded-[2.1rem] bg-page text-base text-text [zoom:0.74]"
       >
         <div className="flex items-center gap-3 bg-gradient-to-b from-card to-page px-4 pb-4 pt-8">
           <CompanyMark company={company} size={52} />
           <div className="min-w-0">
-            <p className="truncate text-sm text-secondary">{company.name}</p>
+            <p className="truncate text-sm font-medium text-brand-text">{company.name}</p>
             <p className="truncate text-xl font-bold">Good morning, {user.firstName}</p>
           </div>
         </div>
@@ -56,22 +64,28 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
           <p className="flex items-center gap-3 rounded-xl bg-idle-tint p-4 font-semibold text-idle-ink">
             <Icon icon={stopCircleOutline} size={24} /> Not clocked in
           </p>
-          <div className="card flex flex-col gap-1 border-l-4 border-brand-fill p-4">
-            <p className="flex items-center justify-between text-sm font-semibold text-secondary">
-              Tomorrow <StatusChip status="scheduled" />
-            </p>
-            <p className="text-3xl font-bold tabular-nums">06:00–09:00</p>
-            <p className="flex items-center gap-1.5">
-              <Icon icon={locationOutline} className="text-brand-text" /> Riverside Offices
-            </p>
+          <div className="card p-4">
+            <div className="flex items-center justify-between border-b pb-3">
+              <div>
+                <p className="text-sm font-semibold text-brand-text">Next shift · Tomorrow</p>
+                <p className="text-2xl font-bold tabular-nums">06:00–09:00</p>
+              </div>
+              <StatusChip status="scheduled" />
+            </div>
+            <div className="flex items-center gap-3 pt-3">
+              <IconCircle icon={businessOutline} />
+              <div>
+                <p className="font-semibold">Riverside Offices</p>
+                <p className="text-sm text-secondary">4 Mill Lane</p>
+              </div>
+            </div>
           </div>
           <div className="grid grid-cols-2 gap-4">
             {TILES.map(({ icon, figure, word }) => (
               <div key={word} className="card p-4">
-                <span className="grid size-12 place-items-center rounded-full bg-brand-tint text-brand-text">
-                  <Icon icon={icon} size={24} />
-                </span>
-                <p className="mt-2 text-2xl font-bold">{figure}</p>
+                <p className="mb-2 flex items-center gap-3 text-2xl font-bold">
+                  <IconCircle icon={icon} /> {figure}
+                </p>
                 <p className="text-sm text-secondary">{word}</p>
               </div>
             ))}

@@ -1,3 +1,4 @@
+import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Exception, Verdict } from '@shiftlark/core/attendance/exception-types';
 import { formatDateTime, formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
 import { checkmarkOutline, closeOutline, createOutline } from 'ionicons/icons';
@@ -10,7 +11,6 @@ import { EventList } from '../../hours/EventList';
 import { PresenceBar } from '../../hours/PresenceBar';
 import { RouteMap } from '../../hours/RouteMap';
 import { TimeChanges } from '../../hours/TimeChanges';
-import { formatDifference } from '../../hours/words';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
 import { Drawer } from '../../kit/Drawer';

@@ -92,6 +92,15 @@ function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all
 
   return (
     <>
+      <SelectionBar selection={selection}>
+        <Button label="Decline selected" icon={closeOutline} onClick={() => decideSelected('declined')} />
+        <Button
+          label="Accept selected"
+          icon={checkmarkOutline}
+          variant="primary"
+          onClick={() => decideSelected('accepted')}
+        />
+      </SelectionBar>
       <Table
         label="Exceptions"
         columns={columns}
@@ -114,15 +123,6 @@ function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all
           These are the oldest {page.items.length}. The next ones appear as you decide these.
         </p>
       )}
-      <SelectionBar selection={selection}>
-        <Button label="Decline selected" icon={closeOutline} onClick={() => decideSelected('declined')} />
-        <Button
-          label="Accept selected"
-          icon={checkmarkOutline}
-          variant="primary"
-          onClick={() => decideSelected('accepted')}
-        />
-      </SelectionBar>
       {opened && (
         <ExceptionDrawer
           key={opened.id}

@@ -22,7 +22,7 @@ export function InviteDialog({
   const only = people.length === 1 ? people[0] : undefined;
 
   async function send(): Promise<void> {
-    const { invited } = await invite.mutateAsync(people.map(({ id }) => id));
+    const invited = await invite.mutateAsync(people.map(({ id }) => id));
     toast(`${countOf(invited, 'invitation')} on the way`);
   }
 

@@ -45,7 +45,12 @@ export function PersonDrawer({ person, onClose }: { person?: Person; onClose: ()
   const { control } = form;
 
   async function submit(values: PersonPatch): Promise<void> {
-    const saved = await save.mutateAsync(values);
+    // A worker may have chosen another language on their phone since this list was fetched.
+    const keepsLanguage = person && values.language === form.formState.defaultValues?.language;
+    const saved = await save.mutateAsync({
+      ...values,
+      language: keepsLanguage ? undefined : values.language,
+    });
     toast(`${saved.displayName} ${person ? 'saved' : 'added'}`);
     onClose();
   }

@@ -13,7 +13,7 @@ import { SiteMap } from '../../kit/SiteMap';
 import { TaskListField } from '../../kit/TaskListField';
 import { toast } from '../../kit/Toasts';
 
-const HOW_TO_COPY = 'In Google Maps, right-click the entrance and click the numbers to copy them.';
+const HOW_TO_COPY = 'In Google Maps, right-click the spot, then click its numbers to copy.';
 
 function locationProblem({ value }: { value: string }): string {
   const cause = /^\s*https?:/i.test(value)

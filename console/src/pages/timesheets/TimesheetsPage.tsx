@@ -51,6 +51,14 @@ function Week({ weekStart, rows }: { weekStart: LocalDate; rows: TimesheetRow[] 
           );
         })}
       </Tiles>
+      <SelectionBar selection={selection}>
+        <Button
+          label="Approve selected"
+          icon={checkmarkOutline}
+          variant="primary"
+          onClick={() => setApproving(new Set(selection.ids))}
+        />
+      </SelectionBar>
       <Table
         label="Timesheets"
         columns={weekColumns(weekStart, shown)}
@@ -71,14 +79,6 @@ function Week({ weekStart, rows }: { weekStart: LocalDate; rows: TimesheetRow[] 
           )
         }
       />
-      <SelectionBar selection={selection}>
-        <Button
-          label="Approve selected"
-          icon={checkmarkOutline}
-          variant="primary"
-          onClick={() => setApproving(new Set(selection.ids))}
-        />
-      </SelectionBar>
       {opened && (
         <WeekDrawer
           weekStart={weekStart}

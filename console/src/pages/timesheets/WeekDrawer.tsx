@@ -1,3 +1,4 @@
+import { formatDifference } from '@shiftlark/core/attendance/format';
 import type {
   Adjustment,
   ShiftGap,
@@ -21,7 +22,7 @@ import { useZone } from '../../api/account';
 import { useTimesheet } from '../../api/timesheets';
 import { formatWeek } from '../../format';
 import { ShiftHours } from '../../hours/ShiftHours';
-import { CONCERN_NAMES, formatDifference } from '../../hours/words';
+import { CONCERN_NAMES } from '../../hours/words';
 import { Button } from '../../kit/Button';
 import { Drawer } from '../../kit/Drawer';
 import { Icon } from '../../kit/Icon';

@@ -1,3 +1,4 @@
+import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Readiness, TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import { formatDate, formatMinutes } from '@shiftlark/core/time/format';
@@ -6,7 +7,7 @@ import { thumbsUpOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { sumOf } from '../../format';
-import { CONCERN_NAMES, formatDifference } from '../../hours/words';
+import { CONCERN_NAMES } from '../../hours/words';
 import { Chip, type ChipLook } from '../../kit/Chip';
 import { PersonLines } from '../../kit/Lines';
 import { statusLook } from '../../kit/StatusChip';
@@ -61,9 +62,9 @@ export function weekColumns(weekStart: LocalDate, rows: readonly TimesheetRow[])
   const days = daysOfWeek(weekStart).map((date, day): Column<TimesheetRow> => {
     const minutesOf = (row: TimesheetRow): number => row.days[day]?.minutes ?? 0;
     return {
-      header: formatDate(date, 'weekday'),
+      header: `${formatDate(date, 'weekday')}\n${formatDate(date, 'dayOfMonth')}`,
       align: 'right',
-      className: 'w-11 px-0 max-xl:text-caption xl:w-16',
+      className: 'w-11 px-0 max-xl:whitespace-pre-line max-xl:text-caption xl:w-16',
       cell: (row) => {
         const gapMinutes = sumOf(row.days[day]?.gaps ?? [], (gap) => gap.minutes);
         return <Hours minutes={minutesOf(row)} note={gapMinutes > 0 && `gap ${formatMinutes(gapMinutes)}`} />;
@@ -78,7 +79,7 @@ export function weekColumns(weekStart: LocalDate, rows: readonly TimesheetRow[])
   return [
     {
       header: 'Person',
-      className: 'max-xl:px-0',
+      className: 'max-xl:pl-1.5 max-xl:pr-0',
       footer: 'Total',
       cell: (row) => <PersonLines name={row.displayName} detail={row.payrollId} />,
     },
