@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Alert } from '@shiftlark/core/alerts/types';
 import type { Change, Resource } from '@shiftlark/core/live';
 
@@ -58,7 +57,7 @@ export function createAnnouncer(send: (batch: Batch) => void): Live & { flush: (
   const changes = new Map<Resource, IdsByRoom>();
   const alerts: (readonly Alert[])[] = [];
   const rechecks: (readonly string[])[] = [];
-  let timer: NodeJS.Timeout | undefined;
+  let timer: NodeJS.Timeout | number | undefined;
 
   function flush(): void {
     if (!timer) return;

@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import type { Server as HttpServer } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { Server } from 'socket.io';
@@ -70,7 +69,7 @@ export async function startSockets(
     io.serverSideEmit('resync');
     void resync();
   });
-  const timer = setInterval(() => void recheckEveryone(), RECHECK_INTERVAL_MS).unref();
+  const timer = setInterval(() => void recheckEveryone(), RECHECK_INTERVAL_MS);
 
   return {
     send(batch) {

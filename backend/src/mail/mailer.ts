@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../config/settings';
@@ -36,7 +35,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   return {
     async send({ to, subject, text }) {
       // nodemailer limits each step, but not their sum.
-      let timer: NodeJS.Timeout | undefined;
+      let timer: NodeJS.Timeout | number | undefined;
       const deadline = new Promise((_resolve, reject) => {
         timer = setTimeout(() => reject(new Error('The mail server is too slow.')), SEND_DEADLINE_MS);
       });

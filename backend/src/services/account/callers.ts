@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import type { Instant } from '@shiftlark/core/time/types';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import type { Context } from '../../context';
@@ -84,7 +83,7 @@ export function createAuthenticator(ctx: Context): Authenticator {
       .run(RECORD_USE, [tokenHashes, ctx.now()])
       .catch((err: unknown) => ctx.log.warn({ err }, 'session use not recorded'));
   }
-  const timer = setInterval(() => void recordUse(), USE_WRITE_INTERVAL_MS).unref();
+  const timer = setInterval(() => void recordUse(), USE_WRITE_INTERVAL_MS);
 
   return {
     async identify(token) {
