@@ -15,7 +15,7 @@ export interface Amendment {
   reviews?: { mark: string; eventIds: string[] };
 }
 
-export interface Amending {
+interface Amending {
   decisionId: string;
   userId: string;
   shift: ShiftTimes & { id: string };

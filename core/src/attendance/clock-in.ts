@@ -18,14 +18,14 @@ export function clockInWindow(shift: ShiftTimes, atMs: number): 'early' | 'open'
 export const stintCutoffMs = (shift: Pick<ShiftTimes, 'end'>, clockInMs: number): number =>
   Math.max(Date.parse(shift.end), clockInMs) + CUTOFF_AFTER_END_MS;
 
-export interface ClockInAttempt {
+interface ClockInAttempt {
   shift: ShiftTimes;
   /** The shift was cancelled, or taken from this worker. */
   withdrawn: boolean;
   atMs: number;
 }
 
-export type RotaObjection = 'shift_cancelled' | 'outside_window';
+type RotaObjection = 'shift_cancelled' | 'outside_window';
 export type ClockInRefusal = RotaObjection | 'already_clocked_in' | 'reason_required';
 
 /** What the rota has against a clock-in. It refuses a live one and turns a late one into a claim. */

@@ -14,7 +14,7 @@ export interface Delivery {
   sentMs: number;
 }
 
-export interface EffectiveTime {
+interface EffectiveTime {
   effectiveMs: number;
   flags: Flag[];
   /** With `clock_changed`: the time of the tap by the offset that the phone knew then. */

@@ -8,7 +8,7 @@ import { positionOf, verifyLocation } from './verification';
 import { countWorkedTime } from './worked-time';
 
 /** How things stand when an event arrives. */
-export interface Circumstances {
+interface Circumstances {
   userId: string;
   shift: ShiftTimes;
   site: Geofence;

@@ -37,7 +37,7 @@ export function ownStatus(
   return crewStatus({ cancelled, endMs: Date.parse(shift.end), started: false, openUntilMs: null }, nowMs);
 }
 
-export type Absence = 'due' | 'late' | 'no_show' | 'missed';
+type Absence = 'due' | 'late' | 'no_show' | 'missed';
 
 /** Where someone stands who has not clocked in to a shift. */
 export function absence(shift: ShiftTimes, nowMs: number): Absence {

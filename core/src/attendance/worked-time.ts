@@ -37,7 +37,7 @@ export interface Finding {
   atMs: number;
 }
 
-export interface ShiftTime {
+interface ShiftTime {
   /** The ended stints, oldest first. Only these count in `workedMinutes`. */
   stints: Stint[];
   findings: Finding[];

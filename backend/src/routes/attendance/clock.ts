@@ -7,7 +7,10 @@ import { route, type RouteRequest } from '../../http/route';
 import { recordClockEvent } from '../../services/attendance/clock-events';
 import { listRoutePoints, recordRoutePoints } from '../../services/attendance/route-points';
 
-function deliveryOf({ receivedAt, deviceTime }: Pick<RouteRequest, 'receivedAt' | 'deviceTime'>): Delivery {
+export function deliveryOf({
+  receivedAt,
+  deviceTime,
+}: Pick<RouteRequest, 'receivedAt' | 'deviceTime'>): Delivery {
   return { arrivedMs: receivedAt.getTime(), sentMs: (deviceTime ?? receivedAt).getTime() };
 }
 

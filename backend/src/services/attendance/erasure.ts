@@ -1,25 +1,26 @@
 import type { ExceptionKind } from '@shiftlark/core/attendance/exception-types';
 import { blocksApproval } from '@shiftlark/core/attendance/week';
+import type { LocalDate } from '@shiftlark/core/time/types';
 import type { Context } from '../../context';
 import { lockLedgers } from './ledger-write';
 
-/** Whether any of a person's time still waits for approval or a decision. The answer holds until `tx` ends. */
-export async function hasUnapprovedHours(tx: Context, userId: string): Promise<boolean> {
-  await lockLedgers(tx, [userId]);
-  const { hasOpenWeek, undecidedKinds } = await tx.db.one<{
-    hasOpenWeek: boolean;
-    undecidedKinds: ExceptionKind[];
-  }>(
+/** A person's weeks that wait for approval, oldest first, and how many exceptions block their pay. */
+export async function readUnapprovedHours(
+  ctx: Context,
+  userId: string,
+): Promise<{ weeks: LocalDate[]; undecided: number }> {
+  const { weeks, undecidedKinds } = await ctx.db.one<{ weeks: LocalDate[]; undecidedKinds: ExceptionKind[] }>(
     `select
-       exists (
+       to_json(array(
          select week_start from attendance where user_id = $1
          union select paid_week from pay_lines
            where user_id = $1 and shift_id in (select shift_id from attendance where user_id = $1)
-         except select week_start from approvals where user_id = $1) as "hasOpenWeek",
+         except select week_start from approvals where user_id = $1
+         order by 1)) as weeks,
        array(select kind from exceptions where user_id = $1 and decision_id is null) as "undecidedKinds"`,
     [userId],
   );
-  return hasOpenWeek || undecidedKinds.some(blocksApproval);
+  return { weeks, undecided: undecidedKinds.filter(blocksApproval).length };
 }
 
 /**

@@ -28,7 +28,7 @@ export const STANDING_JSON = `json_build_object(
     select id from exceptions
     where user_id = a.user_id and shift_id = a.shift_id and decision_id is null and kind <> 'request'))`;
 
-export interface LedgerKey {
+interface LedgerKey {
   worker: Worker;
   shiftId: string;
   /** The time that the worker's events on the shift cover is always read. This adds all from that moment on. */
