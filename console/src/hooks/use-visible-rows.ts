@@ -16,7 +16,11 @@ interface VisibleRows {
 }
 
 /** Which rows of a long list that scrolls with the page are worth drawing. */
-export function useVisibleRows(count: number, rowHeightPx: number): VisibleRows {
+export function useVisibleRows(
+  count: number,
+  rowHeightPx: number,
+  drawAllUpTo = DRAW_ALL_UP_TO,
+): VisibleRows {
   const [topPx, setTopPx] = useState(0);
   const attachBody = useCallback((body: HTMLElement | null) => {
     if (!body) return;
@@ -26,7 +30,7 @@ export function useVisibleRows(count: number, rowHeightPx: number): VisibleRows 
     observer.observe(document.body);
     return () => observer.disconnect();
   }, []);
-  const enabled = count > DRAW_ALL_UP_TO;
+  const enabled = count > drawAllUpTo;
   const virtualizer = useWindowVirtualizer({
     count,
     enabled,

@@ -91,7 +91,7 @@ export function PickerField<Values extends FieldValues, Checked>(
             <div
               ref={isOpen ? reveal : null}
               hidden={!isOpen}
-              className="absolute inset-x-0 top-12 z-30 scroll-mb-4 overflow-hidden rounded-xl border bg-card shadow-xl"
+              className="absolute inset-x-0 top-12 z-30 scroll-mb-4 overflow-hidden rounded-xl border border-outline/50 bg-card shadow-xl"
             >
               <ul {...menu} className="max-h-64 overflow-y-auto p-1 empty:p-0">
                 {isOpen &&

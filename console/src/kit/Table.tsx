@@ -32,6 +32,8 @@ interface TableProps<Row> {
   empty: ReactNode;
   /** For a table that is already on a card or in a drawer. */
   plain?: boolean;
+  /** Past this many rows, only those in view are drawn. Lower it where each row is costly. */
+  drawAllUpTo?: number;
 }
 
 function classesOf<Row>({ align = 'left', wideOnly, className }: Column<Row>): string {
@@ -48,6 +50,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
   const { attachBody, measureRow, from, to, spaceAbovePx, spaceBelowPx } = useVisibleRows(
     plain ? 0 : rows.length,
     ROW_HEIGHT_PX,
+    props.drawAllUpTo,
   );
   const frame = clsx('overflow-clip', plain ? 'rounded-xl border' : 'card max-md:overflow-x-auto');
   if (rows.length === 0) return <div className={frame}>{empty}</div>;

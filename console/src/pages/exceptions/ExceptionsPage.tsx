@@ -82,6 +82,7 @@ function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all
     },
     {
       header: 'Shift',
+      className: 'max-lg:w-40 max-lg:px-0',
       cell: ({ site, shift }) => (
         <Lines title={site.name} detail={formatDateTimeRange(shift.start, shift.end, zone)} />
       ),

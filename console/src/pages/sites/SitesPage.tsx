@@ -72,7 +72,7 @@ export function SitesPage(): ReactElement {
   return (
     <Page
       title="Sites"
-      subtitle="Where your team works, and how near they must be to clock in"
+      subtitle="The places where your team clocks in"
       actions={
         <>
           <LinkButton to="/import?kind=sites" icon={cloudUploadOutline} label="Import" />
