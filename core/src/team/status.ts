@@ -10,7 +10,8 @@ export const STATUS_HORIZON_MS = 12 * HOUR_MS;
 /** A shift that the person has clocked in to. */
 export interface Attended {
   site: { id: string; name: string };
-  verified: boolean;
+  /** Null for a clock-in that the office entered. */
+  verified: boolean | null;
   flags: Flag[];
   /** The stint that no event has ended, if there is one. */
   openSince: Instant | null;

@@ -33,13 +33,13 @@ function Stamp({ message, ink }: { message: MessageView; ink: ColorToken }): Rea
   const formats = useFormats();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-      <Text variant="badge" color={ink} tabular>
+      <Text variant="caption" color={ink} tabular>
         {formats.time(message.sentAt)}
       </Text>
       {message.senderId === userId && (
         <>
           <Icon name={DELIVERY_ICONS[message.delivery]} size={16} color={ink} />
-          <Text variant="badge" color={ink}>
+          <Text variant="caption" color={ink}>
             {t(`chat.delivery.${message.delivery}`)}
           </Text>
         </>

@@ -10,11 +10,13 @@ import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
+import { useTheme } from '../../../theme/theme';
 import { lastLine, threadName } from './thread-words';
 
 export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const { userId, clock } = useSession();
+  const { largeText } = useTheme();
   const navigation = useAppNavigation();
   const { date, dateOf, time } = useFormats();
   const { lastMessageAt: at, unreadCount } = thread;
@@ -35,7 +37,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
         leading={<Avatar name={name} />}
         end={
           at && (
-            <View className="items-end gap-1">
+            <View className={largeText ? 'flex-row items-center gap-3' : 'items-end gap-1'}>
               <Text variant="caption" color="muted" tabular>
                 {dateOf(at) === dateOf(clock.now()) ? time(at) : date(dateOf(at), 'dayMonth')}
               </Text>

@@ -11,7 +11,7 @@ export function AttachedShot({ shot, onRemove }: { shot: Shot; onRemove: () => v
   const { t } = useTranslation();
   return (
     <View className="h-24 w-24 items-end overflow-hidden rounded-field bg-idle-tint">
-      <Image source={shot.uri} alt={t('photos.preview')} style={StyleSheet.absoluteFill} />
+      <Image source={shot.uri} accessibilityLabel={t('photos.preview')} style={StyleSheet.absoluteFill} />
       <Touchable label={t('photos.remove')} onPress={onRemove} className="items-end p-1">
         <View className="rounded-full bg-card p-1">
           <Icon name="close" size={20} color="text" />

@@ -5,17 +5,20 @@ import { WORK_PHOTO_KINDS } from '@shiftlark/core/team/types';
 import type { PhotoView } from '../../../api/photo-overlay';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../theme/theme';
 import { PhotoTile } from './PhotoTile';
 
 /** Two columns, so that each Before stands beside its After. */
 export function BeforeAndAfter({ photos, quiet }: { photos: PhotoView[]; quiet?: boolean }): ReactElement {
   const { t } = useTranslation();
+  // In large text, a chip is wider than half the screen.
+  const stacks = useTheme().largeText && !quiet;
   return (
-    <View className="flex-row gap-3">
+    <View className={stacks ? 'gap-3' : 'flex-row gap-3'}>
       {WORK_PHOTO_KINDS.map((kind) => {
         const column = photos.filter((photo) => photo.kind === kind);
         return (
-          <View key={kind} className="flex-1 gap-2">
+          <View key={kind} className={stacks ? 'gap-2' : 'flex-1 gap-2'}>
             <Text variant="caption" weight="semibold" color="label">
               {t(`photos.kinds.${kind}`)}
             </Text>
@@ -24,7 +27,7 @@ export function BeforeAndAfter({ photos, quiet }: { photos: PhotoView[]; quiet?:
             ))}
             {column.length === 0 && (
               <View
-                className={`items-center justify-center gap-1 rounded-field border border-dashed border-outline py-3 ${photos.length > 0 ? 'aspect-square w-full' : ''}`}
+                className={`items-center justify-center gap-1 rounded-field border border-dashed border-outline py-3 ${photos.length > 0 && !stacks ? 'aspect-square w-full' : ''}`}
               >
                 <Icon name="image" color="outline" />
                 <Text variant="caption" color="secondary" className="text-center">

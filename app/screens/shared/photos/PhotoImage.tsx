@@ -23,7 +23,7 @@ export function PhotoImage({ photo, size }: { photo: PhotoView; size: PhotoSize 
       {source && !failed && (
         <Image
           source={source}
-          alt={photo.caption ?? t(`photos.names.${photo.kind}`)}
+          accessibilityLabel={photo.caption ?? t(`photos.names.${photo.kind}`)}
           contentFit={size === 'file' ? 'contain' : 'cover'}
           recyclingKey={photo.id}
           onError={() => setFailedAttempt(attempt)}

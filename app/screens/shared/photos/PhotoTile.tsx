@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useTrySave } from '../../../hooks/saving';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
+import { useTheme } from '../../../theme/theme';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoTileProps {
@@ -41,11 +42,12 @@ export function PhotoTile({ photo, quiet }: PhotoTileProps): ReactElement {
 }
 
 export function PhotoTiles({ photos, quiet }: { photos: PhotoView[]; quiet?: boolean }): ReactElement {
+  const chipWidth = useTheme().largeText ? 'w-full' : 'w-1/2';
   const hasChips = !quiet || photos.some(({ uploadState }) => uploadState !== 'uploaded');
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {photos.map((photo) => (
-        <View key={photo.id} className={`p-1.5 ${hasChips ? 'w-1/2' : 'w-1/3'}`}>
+        <View key={photo.id} className={`p-1.5 ${hasChips ? chipWidth : 'w-1/3'}`}>
           <PhotoTile photo={photo} quiet={quiet} />
         </View>
       ))}

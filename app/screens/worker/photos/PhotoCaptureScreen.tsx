@@ -74,7 +74,7 @@ export function PhotoCaptureScreen(): ReactElement {
       <View className="min-h-48 grow overflow-hidden rounded-card bg-idle-tint">
         <Image
           source={shot.uri}
-          alt={t('photos.preview')}
+          accessibilityLabel={t('photos.preview')}
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
