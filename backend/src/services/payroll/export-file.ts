@@ -1,0 +1,54 @@
+import { Readable } from 'node:stream';
+import type { PayrollRequest } from '@shiftlark/core/payroll/schemas';
+import { stringify, type Options } from 'csv-stringify/sync';
+import type { Context } from '../../context';
+import { conflict } from '../../http/errors';
+import type { Download } from '../../http/route';
+import { LAYOUTS } from './layouts';
+import type { Layout, PayRun } from './layouts/layout';
+import { readPayLines, readPayRun } from './pay-run';
+
+/** Only this many timesheets are in memory at once, and other requests are served in between. */
+const TIMESHEETS_PER_PART = 250;
+
+async function* writeParts(ctx: Context, layout: Layout, run: PayRun, bom: boolean): AsyncGenerator<string> {
+  const holdsHours = layout.header.map((column) => layout.hourColumns.includes(column));
+  const options: Options = {
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_match: /[;\t\r\n]/,
+    cast: { number: (figure, { index }) => figure.toFixed(holdsHours[index] ? 2 : 0) },
+  };
+  yield stringify([layout.header], { ...options, bom });
+
+  const peoplePerPart = Math.ceil(TIMESHEETS_PER_PART / run.weeks.length);
+  for (let from = 0; from < run.payees.length; from += peoplePerPart) {
+    const payees = run.payees.slice(from, from + peoplePerPart);
+    const lines = await readPayLines(
+      ctx,
+      run,
+      payees.map(({ id }) => id),
+    );
+    yield stringify(
+      payees.flatMap((payee) => layout.rows(payee, lines.get(payee.id) ?? [], run)),
+      options,
+    );
+  }
+}
+
+/** The approved weeks whose Monday lies in the period. They never change, so the parts need no shared snapshot. */
+export async function exportPayroll(
+  ctx: Context,
+  workspaceId: string,
+  request: PayrollRequest & { bom?: boolean },
+): Promise<Download> {
+  const layout = LAYOUTS[request.layout];
+  const run = await readPayRun(ctx, workspaceId, request);
+  const refusal = layout.refusal?.(run);
+  if (refusal) throw conflict(refusal.code, refusal.message);
+  return {
+    type: 'text/csv; charset=utf-8',
+    name: layout.fileName(run),
+    content: Readable.from(writeParts(ctx, layout, run, request.bom ?? false), { objectMode: false }),
+  };
+}
