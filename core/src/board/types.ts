@@ -7,6 +7,7 @@ export interface Overview {
   setUp: { people: boolean; sites: boolean; shifts: boolean; invitations: boolean };
   openIssues: number;
   exceptions: number;
+  deletionRequests: number;
 }
 
 export interface BoardPerson {

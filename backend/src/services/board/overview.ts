@@ -12,7 +12,8 @@ export async function getOverview(ctx: Context, workspaceId: string): Promise<Ov
            'invitations', exists (select from users
              where workspace_id = $1 and (invited_at is not null or (last_synced_at is not null and not is_admin)))
          ) as "setUp",
-         (select count(*) from issues where workspace_id = $1 and status <> 'resolved') as "openIssues"`,
+         (select count(*) from issues where workspace_id = $1 and status <> 'resolved') as "openIssues",
+         (select count(*) from deletion_requests where workspace_id = $1 and completed_at is null) as "deletionRequests"`,
       [workspaceId],
     ),
     countExceptions(ctx, workspaceId),

@@ -1,0 +1,126 @@
+import { amend, correctionFault, type CorrectionFault } from './amendments';
+import { correctionSchema } from './schemas';
+import {
+  CLOCK_EVENT_TYPES,
+  type ClockEvent,
+  type ClockEventType,
+  type EventDraft,
+  type ShiftTimes,
+} from './types';
+import { counts, countWorkedTime, timeOnShift } from './worked-time';
+import { choice, localDate, localTime, uuid } from '../fields';
+import { addDays } from '../time/calendar';
+import type { LocalDate, LocalTime, Moment } from '../time/types';
+import { localDateOf, localTimeOf, localToInstant, localToMs } from '../time/zone';
+import { array, object, type InferType } from 'yup';
+
+/** A line of the correction form: an event as it stands, or a new one. */
+export const timeLineSchema = object({
+  eventId: uuid().nullable(),
+  type: choice(CLOCK_EVENT_TYPES),
+  date: localDate(),
+  time: localTime(),
+});
+export type TimeLine = InferType<typeof timeLineSchema>;
+
+export const correctionFormSchema = correctionSchema
+  .pick(['reason'])
+  .shape({ lines: array(timeLineSchema).required() });
+
+export interface ChangeOfTimes {
+  voids: string[];
+  events: EventDraft[];
+}
+
+/** An automatic clock-out is only shown and never stored, so it cannot be voided: an entered one takes its place. */
+export const isAutomatic = (event: ClockEvent): boolean => event.flags.includes('automatic');
+
+function lineAt(type: ClockEventType, moment: Moment, zone: string): TimeLine {
+  return { eventId: null, type, date: localDateOf(moment, zone), time: localTimeOf(moment, zone) };
+}
+
+export function blankLine(type: ClockEventType, shift: ShiftTimes, zone: string): TimeLine {
+  return { ...lineAt(type, type === 'out' ? shift.end : shift.start, zone), time: '' };
+}
+
+/** The events that count, with an empty line for each that is plainly missing. With no events, the planned times. */
+export function startingLines(
+  events: readonly ClockEvent[],
+  shift: ShiftTimes,
+  zone: string,
+  nowMs: number,
+): TimeLine[] {
+  const lines = events
+    .filter(counts)
+    .map((event): TimeLine => ({ ...lineAt(event.type, event.effectiveAt, zone), eventId: event.id }));
+  const isOver = Date.parse(shift.end) <= nowMs;
+  if (lines.length === 0)
+    return [lineAt('in', shift.start, zone), ...(isOver ? [lineAt('out', shift.end, zone)] : [])];
+
+  const last = (type: ClockEventType): number => lines.findLastIndex((line) => line.type === type);
+  if (last('in') < 0) lines.unshift(blankLine('in', shift, zone));
+  if (isOver && last('out') < last('in')) lines.push(blankLine('out', shift, zone));
+  if (last('break_end') < last('break_start') && last('break_start') < last('out')) {
+    lines.splice(last('break_start') + 1, 0, blankLine('break_end', shift, zone));
+  }
+  return lines;
+}
+
+/** Only what was altered is replaced, so the other events keep their seconds and their evidence. */
+export function changeOfTimes(
+  events: readonly ClockEvent[],
+  lines: readonly TimeLine[],
+  zone: string,
+): ChangeOfTimes {
+  const isSame = (line: TimeLine, event: ClockEvent): boolean => {
+    const { date, time } = lineAt(event.type, event.effectiveAt, zone);
+    return line.eventId === event.id && line.date === date && line.time === time;
+  };
+  return {
+    voids: events
+      .filter((event) => counts(event) && !isAutomatic(event) && !lines.some((line) => isSame(line, event)))
+      .map((event) => event.id),
+    events: lines
+      .filter((line) => !events.some((event) => isSame(line, event)))
+      .map(({ type, date, time }) => ({ type, effectiveAt: localToInstant(date, time, zone) })),
+  };
+}
+
+/** The day that puts a time nearest to where such an event belongs: on a night shift, 06:00 is the next morning. */
+export function likeliestDate(
+  type: ClockEventType,
+  time: LocalTime,
+  shift: ShiftTimes,
+  zone: string,
+): LocalDate {
+  const [startMs, endMs] = [Date.parse(shift.start), Date.parse(shift.end)];
+  const expectedMs = type === 'in' ? startMs : type === 'out' ? endMs : (startMs + endMs) / 2;
+  const distanceMs = (date: LocalDate): number => Math.abs(localToMs(date, time, zone) - expectedMs);
+  return [0, 1, -1]
+    .map((days) => addDays(localDateOf(expectedMs, zone), days))
+    .reduce((nearest, date) => (distanceMs(date) < distanceMs(nearest) ? date : nearest));
+}
+
+/** What the shift would come to, by the same rules as on the server. No minutes if the worker would still be clocked in. */
+export function outcomeOf(
+  change: ChangeOfTimes,
+  week: { userId: string; clockEvents: readonly ClockEvent[] },
+  shift: ShiftTimes & { id: string },
+  nowMs: number,
+): { minutes: number | null; fault: CorrectionFault | null } {
+  let drafted = 0;
+  const newId = (): string => `draft-${++drafted}`;
+  const stored = week.clockEvents.filter((event) => !isAutomatic(event));
+  const amended = amend(
+    stored,
+    { voids: change.voids, adds: change.events },
+    { decisionId: newId(), userId: week.userId, shift, weekApproved: false, nowMs, newId },
+  );
+  const time = countWorkedTime(amended.ledger, nowMs);
+  const { workedMinutes, findings } = timeOnShift(time, shift.id);
+  const endsBeforeItStarts = findings.some(({ flag }) => flag === 'no_clock_in');
+  return {
+    minutes: time.open?.shiftId === shift.id ? null : workedMinutes,
+    fault: correctionFault(stored, amended, nowMs) ?? (endsBeforeItStarts ? 'unpaired_event' : null),
+  };
+}
