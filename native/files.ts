@@ -6,6 +6,7 @@ import type { Files } from '../app/device';
 const UNSAFE_IN_FILE_NAME = /[\\/:*?"<>|#%[\]^]/g;
 
 const fileAt = (name: string): File => new File(Paths.document, name);
+const sharedCopiesOf = (name: string): string => `${name}.shared`;
 
 function withFolder(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -28,7 +29,9 @@ export const files: Files = {
     return folder.list().flatMap((entry) => (entry instanceof File ? [entry.name] : []));
   },
   async remove(name) {
-    [new Directory(Paths.document, name), fileAt(name)].find((entry) => entry.exists)?.delete();
+    for (const path of [name, sharedCopiesOf(name)]) {
+      [new Directory(Paths.document, path), fileAt(path)].find((entry) => entry.exists)?.delete();
+    }
   },
   async upload({ name, url, headers, fields, signal }) {
     const reply = await fileAt(name).upload(url, {
@@ -64,8 +67,8 @@ export const files: Files = {
     }
   },
   async sharePdf(name, fileName) {
-    // The share sheet shows a file's own name. The copy sits beside the original, so sign-out removes both.
-    const copy = withFolder(fileAt(`${name}.shared/${fileName.replace(UNSAFE_IN_FILE_NAME, '-')}`));
+    // The share sheet shows a file's own name. The copy sits beside the original, and is removed with it.
+    const copy = withFolder(fileAt(`${sharedCopiesOf(name)}/${fileName.replace(UNSAFE_IN_FILE_NAME, '-')}`));
     await fileAt(name).copy(copy, { overwrite: true });
     await shareAsync(copy.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

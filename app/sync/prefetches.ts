@@ -2,6 +2,8 @@ import type { Api } from '../api/client';
 import type { Device } from '../device';
 import type { AccountFolders } from '../store/records';
 import type { Cache } from './cache';
+import { payDocumentsQuery, prefetchPay } from './pay-files';
+import type { Subject } from './queries';
 import { prefetchPeople } from './team-queries';
 
 export interface PrefetchTools {
@@ -12,4 +14,7 @@ export interface PrefetchTools {
 }
 
 /** What each sync fetches beyond the schedule and the alerts, so that it is there without signal. */
-export const prefetches: ((tools: PrefetchTools) => Promise<void>)[] = [prefetchPeople];
+export const prefetches: ((tools: PrefetchTools) => Promise<void>)[] = [prefetchPeople, prefetchPay];
+
+/** A change to one of these does not wait for the next sync. */
+export const PREFETCHED: readonly Subject[] = payDocumentsQuery.changedBy;

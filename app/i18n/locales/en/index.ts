@@ -14,6 +14,8 @@ import { notifications } from './notifications';
 import { pay } from './pay';
 import { photos } from './photos';
 import { team } from './team';
+import { deletion } from './deletion';
+import { timesheet } from './timesheet';
 
 export const en = {
   chat,
@@ -32,4 +34,6 @@ export const en = {
   pay,
   status: STATUS_NAMES,
   team,
+  deletion,
+  timesheet,
 };

@@ -9,6 +9,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
+import { DeletionRow } from './DeletionRow';
 import { BatteryRow, RouteRow, UnsentRow } from './HealthRows';
 import { PermissionRows } from './PermissionRows';
 import { AppearanceRow, LanguageRow, PushRow } from './SettingRows';
@@ -58,6 +59,7 @@ export function ProfileScreen(): ReactElement {
       </Section>
       <Section title={t('profile.account')}>
         <RowGroup>
+          <DeletionRow />
           <SignOutRow />
         </RowGroup>
       </Section>

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Presence } from '@shiftlark/core/attendance/presence';
+import { formatMinutes } from '@shiftlark/core/time/format';
+import { Text } from '../../../components/Text';
+
+const PAINT = { onSite: 'bg-good-ink', away: 'bg-warn-ink', unknown: 'bg-outline' } as const;
+const WHEREABOUTS = ['onSite', 'away', 'unknown'] as const;
+
+/** Where a stint's minutes were spent, as the employer sees it too. */
+export function PresenceBar({ presence }: { presence: Presence }): ReactElement | null {
+  const { t } = useTranslation();
+  const parts = WHEREABOUTS.map((where) => ({ where, minutes: presence[`${where}Minutes`] })).filter(
+    ({ minutes }) => minutes > 0,
+  );
+  if (parts.length === 0) return null;
+  return (
+    <View accessible className="gap-1.5">
+      <View className="h-1.5 flex-row gap-0.5 overflow-hidden rounded-full">
+        {parts.map(({ where, minutes }) => (
+          <View key={where} className={`min-w-1 ${PAINT[where]}`} style={{ flex: minutes }} />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-x-3">
+        {parts.map(({ where, minutes }) => (
+          <View key={where} className="flex-row items-center gap-1.5">
+            <View className={`h-2 w-2 rounded-full ${PAINT[where]}`} />
+            <Text variant="caption" color="secondary" tabular>
+              {t(`timesheet.presence.${where}`, { hours: formatMinutes(minutes) })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { timeInShift } from '@shiftlark/core/attendance/format';
+import type { ShiftTimes } from '@shiftlark/core/attendance/types';
+import type { Instant } from '@shiftlark/core/time/types';
+import { useLanguage } from '../../../hooks/formats';
+import { useZone } from '../../../store/hooks';
+
+/** Words the times of a shift, naming the day of any that is not on its first. */
+export function useShiftClock({ start }: ShiftTimes): (moment: Instant) => string {
+  const zone = useZone();
+  const language = useLanguage();
+  return (moment) => timeInShift(moment, start, zone, language);
+}
