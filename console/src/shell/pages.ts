@@ -9,6 +9,7 @@ import {
   pulseOutline,
   settingsOutline,
   timeOutline,
+  walletOutline,
 } from 'ionicons/icons';
 import type { ComponentType } from 'react';
 import type { IconSource } from '../kit/Icon';
@@ -52,6 +53,12 @@ export const PAGE_GROUPS: Record<string, ConsolePage[]> = {
       icon: timeOutline,
       load: async () => (await import('../pages/timesheets/TimesheetsPage')).TimesheetsPage,
     },
+    {
+      path: '/pay-documents',
+      title: 'Pay documents',
+      icon: walletOutline,
+      load: async () => (await import('../pages/pay/PayDocumentsPage')).PayDocumentsPage,
+    },
   ],
   Company: [
     {
@@ -59,6 +66,7 @@ export const PAGE_GROUPS: Record<string, ConsolePage[]> = {
       title: 'People',
       icon: peopleOutline,
       load: async () => (await import('../pages/people/PeoplePage')).PeoplePage,
+      waiting: (overview) => overview.deletionRequests,
     },
     {
       path: '/sites',

@@ -1,6 +1,7 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
 import { addOutline, cloudUploadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
+import { useDeletionRequests } from '../../api/deletion-requests';
 import { usePeople } from '../../api/people';
 import { useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { Button, LinkButton } from '../../kit/Button';
@@ -9,6 +10,7 @@ import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { search } from '../../kit/search';
 import { SearchBox } from '../../kit/SearchBox';
+import { DeletionRequests } from './DeletionRequests';
 import { Invitations } from './Invitations';
 import { PeopleTable } from './PeopleTable';
 import { PersonDrawer } from './PersonDrawer';
@@ -30,6 +32,8 @@ const VIEWS: [View, ...View[]] = [
   { value: 'leavers', label: 'Leavers', holds: (person) => !person.active },
 ];
 
+const DELETIONS = 'deletions';
+
 function People({ people }: { people: Person[] }): ReactElement {
   const [typed, setTyped] = useUrlText('search');
   const [show, setShow] = useUrlText('show');
@@ -45,19 +49,36 @@ function People({ people }: { people: Person[] }): ReactElement {
     label,
     count: matches.filter(holds).length,
   }));
+  const deletions = useDeletionRequests();
+  const requests = search(
+    deletions.data ?? [],
+    typed,
+    (request) => `${request.displayName} ${request.payrollId ?? ''}`,
+  );
+  const pending = requests.filter(({ status }) => status === 'pending');
+  options.push({ value: DELETIONS, label: 'Deletion requests', count: pending.length });
   const opened = people.find(({ id }) => id === drawer.id);
   return (
     <>
       <Invitations people={people} />
       <Toolbar>
-        <Pills label="Show" options={options} value={view.value} onChange={setShow} />
+        <Pills
+          label="Show"
+          options={options}
+          value={show === DELETIONS ? show : view.value}
+          onChange={setShow}
+        />
         <SearchBox label="Search people" value={typed} onChange={setTyped} />
       </Toolbar>
-      <PeopleTable
-        shown={matches.filter(view.holds)}
-        everyone={people}
-        onOpen={({ id }) => drawer.open(id)}
-      />
+      {show === DELETIONS ? (
+        <QueryState query={deletions}>{() => <DeletionRequests requests={requests} />}</QueryState>
+      ) : (
+        <PeopleTable
+          shown={matches.filter(view.holds)}
+          everyone={people}
+          onOpen={({ id }) => drawer.open(id)}
+        />
+      )}
       {(opened || drawer.id === 'new') && (
         <PersonDrawer key={drawer.id} person={opened} onClose={drawer.close} />
       )}

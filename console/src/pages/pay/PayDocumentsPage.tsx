@@ -1,0 +1,115 @@
+import { PAY_KINDS, type PayPeriod } from '@shiftlark/core/pay/types';
+import { cloudUploadOutline, documentsOutline, searchOutline, walletOutline } from 'ionicons/icons';
+import type { ReactElement } from 'react';
+import { usePayDocuments } from '../../api/pay-documents';
+import { useSetUrlParams, useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
+import { Button } from '../../kit/Button';
+import { EmptyState } from '../../kit/EmptyState';
+import { Page, Toolbar } from '../../kit/Page';
+import { Pills } from '../../kit/Pills';
+import { QueryState } from '../../kit/QueryState';
+import { SearchBox } from '../../kit/SearchBox';
+import { BatchDrawer } from './BatchDrawer';
+import { DocumentsTable } from './DocumentsTable';
+import { UploadDrawer } from './UploadDrawer';
+import { formatPeriod, KIND_NAMES } from './words';
+
+const KINDS = [
+  { value: 'all' as const, label: 'All' },
+  ...PAY_KINDS.map((value) => ({ value, label: KIND_NAMES[value].many })),
+];
+
+function PeriodFilter({ periods }: { periods: PayPeriod[] }): ReactElement {
+  const [chosen, choose] = useUrlText('period');
+  return (
+    <select
+      aria-label="Period"
+      className="input min-h-10 w-56 bg-card"
+      value={chosen}
+      onChange={({ target }) => choose(target.value)}
+    >
+      <option value="">All periods</option>
+      {periods.map((period) => {
+        const value = `${period.periodStart}_${period.periodEnd}`;
+        return (
+          <option key={value} value={value}>
+            {formatPeriod(period)}
+          </option>
+        );
+      })}
+    </select>
+  );
+}
+
+function NoDocuments({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  const setParams = useSetUrlParams();
+  return isFiltered ? (
+    <EmptyState
+      icon={searchOutline}
+      title="Nothing matches"
+      action={
+        <Button label="Show all" onClick={() => setParams({ search: null, kind: null, period: null })} />
+      }
+    />
+  ) : (
+    <EmptyState
+      icon={walletOutline}
+      title="No pay documents yet"
+      hint="Upload the PDFs that your payroll software makes, and each person finds theirs in the app."
+    />
+  );
+}
+
+export function PayDocumentsPage(): ReactElement {
+  const [kind, setKind] = useUrlChoice('kind', ['all', ...PAY_KINDS]);
+  const [search, setSearch] = useUrlText('search');
+  const [periodStart, periodEnd] = useUrlText('period')[0].split('_').filter(Boolean);
+  const upload = useUrlDrawer('upload');
+  const query = usePayDocuments({ kind: kind === 'all' ? undefined : kind, search, periodStart, periodEnd });
+
+  return (
+    <Page
+      title="Pay documents"
+      subtitle="Each person sees only their own"
+      actions={
+        <>
+          <Button icon={documentsOutline} label="Upload a pay run" onClick={() => upload.open('run')} />
+          <Button
+            variant="primary"
+            icon={cloudUploadOutline}
+            label="Upload"
+            onClick={() => upload.open('one')}
+          />
+        </>
+      }
+    >
+      <Toolbar>
+        <Pills label="Kind of document" options={KINDS} value={kind} onChange={setKind} />
+        <div className="flex flex-wrap gap-2">
+          <PeriodFilter periods={query.data?.periods ?? []} />
+          <SearchBox label="Search name or payroll ID" value={search} onChange={setSearch} />
+        </div>
+      </Toolbar>
+      <QueryState query={query}>
+        {({ items, periods }) => {
+          const form = { currency: items[0]?.currency ?? '', onClose: upload.close };
+          return (
+            <>
+              <DocumentsTable documents={items} empty={<NoDocuments isFiltered={periods.length > 0} />} />
+              {query.hasNextPage && (
+                <Button
+                  label="Show more"
+                  className="self-center"
+                  busy={query.isFetchingNextPage}
+                  onClick={() => void query.fetchNextPage()}
+                />
+              )}
+              {upload.id === 'one' && <UploadDrawer {...form} />}
+              {upload.id === 'run' && <BatchDrawer {...form} />}
+            </>
+          );
+        }}
+      </QueryState>
+    </Page>
+  );
+}
