@@ -13,7 +13,7 @@ const VARIANTS = {
 };
 const SIZES = { regular: 'min-h-11 gap-2 rounded-xl px-4', small: 'min-h-9 gap-1.5 rounded-lg px-3' };
 
-export interface ButtonLook {
+interface ButtonLook {
   label: string;
   icon?: IconSource;
   variant?: keyof typeof VARIANTS;

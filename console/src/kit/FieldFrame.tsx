@@ -3,7 +3,7 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Icon } from './Icon';
 
-export interface FieldWords {
+interface FieldWords {
   label: string;
   hint?: ReactNode;
   optional?: boolean;

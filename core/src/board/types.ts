@@ -17,7 +17,7 @@ export interface BoardPerson {
   lastSyncedAt: Instant | null;
 }
 
-export interface BoardAttendance {
+interface BoardAttendance {
   weekStart: LocalDate;
   /** Null while none of the events has begun a stint, as with a claim. */
   firstInAt: Instant | null;
