@@ -17,6 +17,7 @@ import { Section } from '../../kit/Section';
 import { CrewMember } from './CrewMember';
 import { IssueCard } from './IssueCard';
 import { PhotoGrid } from './PhotoGrid';
+import { ShiftProofButton } from './ShiftProofButton';
 
 function Crew({ shift, crew }: BoardShift): ReactElement {
   const [personId, setPersonId] = useUrlText('person');
@@ -102,11 +103,14 @@ export function ShiftDrawer({ shiftId, onClose }: { shiftId: string; onClose: ()
       subtitle={shift && formatDateTimeRange(shift.start, shift.end, zone)}
       footer={
         shift && (
-          <LinkButton
-            to={`/rota?week=${weekStartOf(shift.start, zone)}&shift=${shift.id}`}
-            icon={calendarOutline}
-            label="Open in the rota"
-          />
+          <>
+            {shift.status !== 'scheduled' && <ShiftProofButton shiftId={shift.id} />}
+            <LinkButton
+              to={`/rota?week=${weekStartOf(shift.start, zone)}&shift=${shift.id}`}
+              icon={calendarOutline}
+              label="Open in the rota"
+            />
+          </>
         )
       }
       onClose={onClose}

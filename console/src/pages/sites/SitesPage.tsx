@@ -13,6 +13,7 @@ import { search } from '../../kit/search';
 import { SearchBox } from '../../kit/SearchBox';
 import { Table, type Column } from '../../kit/Table';
 import { SiteDrawer } from './SiteDrawer';
+import { SiteProof, SiteProofButton } from './SiteProof';
 
 const COLUMNS: Column<EmployerSite>[] = [
   { header: 'Site', cell: (site) => <Lines title={site.name} detail={site.address} /> },
@@ -27,6 +28,13 @@ const COLUMNS: Column<EmployerSite>[] = [
     cell: ({ taskTitles }) => (taskTitles.length > 0 ? countOf(taskTitles.length, 'task') : '–'),
   },
   { header: 'Radius', className: 'w-24', align: 'right', cell: (site) => formatMetres(site.radiusM) },
+  {
+    header: 'Proof of work',
+    hideHeader: true,
+    className: 'w-44',
+    align: 'right',
+    cell: (site) => <SiteProofButton site={site} />,
+  },
 ];
 
 function Sites({ sites }: { sites: EmployerSite[] }): ReactElement {
@@ -62,6 +70,7 @@ function Sites({ sites }: { sites: EmployerSite[] }): ReactElement {
           )
         }
       />
+      <SiteProof sites={sites} />
       {(opened || drawer.id === 'new') && <SiteDrawer key={drawer.id} site={opened} onClose={drawer.close} />}
     </>
   );

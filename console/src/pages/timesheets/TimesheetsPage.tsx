@@ -20,6 +20,7 @@ import { Tile, Tiles } from '../../kit/Tile';
 import { WeekPager } from '../../kit/WeekPager';
 import { ApproveDialog } from './ApproveDialog';
 import { READINESS_LOOKS, weekColumns } from './columns';
+import { PayrollDownload } from './PayrollDownload';
 import { WeekDrawer } from './WeekDrawer';
 
 function Week({ weekStart, rows }: { weekStart: LocalDate; rows: TimesheetRow[] }): ReactElement {
@@ -105,6 +106,7 @@ export function TimesheetsPage(): ReactElement {
     <Page
       title="Timesheets"
       subtitle="Tick the weeks that are ready, approve them, then download the payroll file"
+      actions={<PayrollDownload weekStart={weekStart} />}
     >
       <Toolbar>
         <WeekPager weekStart={weekStart} onChange={setWeekStart} />
