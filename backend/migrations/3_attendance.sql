@@ -157,6 +157,7 @@ create table pay_lines (
 );
 create index pay_lines_by_week on pay_lines (workspace_id, paid_week, user_id);
 create index pay_lines_by_shift on pay_lines (shift_id, user_id);
+create index pay_lines_adjusting on pay_lines (workspace_id, paid_week, user_id) where decision_id is not null;
 
 create view approved_lines as
 select l.* from pay_lines l join approvals a on a.user_id = l.user_id and a.week_start = l.paid_week;

@@ -1,4 +1,4 @@
-import type { PayrollRequest } from '@shiftlark/core/payroll/schemas';
+import { payrollSchema, type PayrollRequest } from '@shiftlark/core/payroll/schemas';
 import type { PayrollLayout, PayrollSummary } from '@shiftlark/core/payroll/types';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { get } from './client';
@@ -11,6 +11,7 @@ export function usePayrollSummary(request: PayrollRequest): UseQueryResult<Payro
   return useQuery({
     queryKey: ['payroll', request],
     queryFn: () => get<PayrollSummary>('/employer/payroll-export/summary', request),
+    enabled: payrollSchema.isValidSync(request),
     meta: { shows: ['timesheet', 'exception', 'person', 'workspace'] },
   });
 }

@@ -18,14 +18,14 @@ export interface PayLine {
   weekMinutesBefore: number | null;
 }
 
-/** Someone's week that lies in the period and is not approved. */
+/** Someone's unapproved week: one in the period, or an earlier one in which an adjustment waits. */
 export interface LeftOutWeek {
   userId: string;
   displayName: string;
   weekStart: LocalDate;
   minutes: number;
   /** `no_hours` is a shift with nothing recorded: an absence, or a phone that has yet to find a signal. */
-  reason: 'blocked' | 'not_approved' | 'no_hours';
+  reason: 'blocked' | 'not_approved' | 'no_hours' | 'earlier_adjustment';
   blockers: Blocker[];
 }
 

@@ -78,7 +78,13 @@ test('an adjustment is paid in the next week, at the rates of the week in which 
   await succeed(work.correct(shift, [['out', '14:30']], [out]));
   await work.decide('accept', 'after_approval');
   expect(await payrollRows(office, 'standard', NEXT_WEEK)).toEqual([]);
+  const leftOutLater = () =>
+    succeed(office.get('/employer/payroll-export/summary?from=2027-03-15&to=2027-03-21'));
+  expect(await leftOutLater()).toMatchObject({
+    leftOut: [{ weekStart: NEXT_WEEK, reason: 'earlier_adjustment', minutes: -150 }],
+  });
   await work.approve(NEXT_WEEK);
+  expect(await leftOutLater()).toMatchObject({ leftOut: [] });
 
   expect(await payrollRows(office, 'gusto', WEEK)).toEqual(firstFile);
   expect(await payrollRows(office, 'standard', NEXT_WEEK)).toMatchObject([
@@ -133,13 +139,13 @@ test('a file that the payroll system could not match to people is refused', asyn
 
   expect(await refusal('adp')).toEqual([409, expect.stringContaining('company code')]);
   await succeed(office.patch('/employer/settings', { adpCompanyCode: 'B7Q' }));
-  expect(await refusal('adp')).toEqual([409, expect.stringContaining('payroll id for Dana Whitfield.')]);
+  expect(await refusal('adp')).toEqual([409, expect.stringContaining('payroll ID for Dana Whitfield.')]);
   expect(await refusal('gusto')).toEqual([200, undefined]);
 
   const namesake = await work.company.hire('amara okafor');
   await works(namesake, '09:00', '10:00');
   await work.approve(WEEK, [namesake]);
-  expect(await refusal('gusto')).toEqual([409, expect.stringContaining('payroll id for amara okafor.')]);
+  expect(await refusal('gusto')).toEqual([409, expect.stringContaining('payroll ID for amara okafor.')]);
 });
 
 test("a wrong period or layout is refused, and only the company's own office gets the hours", async () => {

@@ -32,6 +32,22 @@ const READ_UNAPPROVED = `
       and mine.removed_at is null and s.cancelled_at is null limit 1)
   order by lower(unaccent(u.display_name)), u.id limit ${MOST_NAMED}`;
 
+/** An adjustment can land in a week off whose payroll has been run already, where nobody would look for it. */
+const READ_EARLIER_ADJUSTMENTS = `
+  select l.user_id as "userId", (select display_name from users where id = l.user_id) as "displayName",
+    l.paid_week as "weekStart", sum(l.minutes) as minutes
+  from pay_lines l where l.workspace_id = $1 and l.paid_week < $2 and l.decision_id is not null
+    and (select true from approvals where user_id = l.user_id and week_start = l.paid_week) is null
+  group by l.user_id, l.paid_week order by "weekStart", "displayName"`;
+
+async function findEarlierAdjustments(ctx: Context, { workspace, from }: PayRun): Promise<LeftOutWeek[]> {
+  const rows = await ctx.db.rows<Omit<LeftOutWeek, 'reason' | 'blockers'>>(READ_EARLIER_ADJUSTMENTS, [
+    workspace.id,
+    from,
+  ]);
+  return rows.map((row) => ({ ...row, reason: 'earlier_adjustment', blockers: [] }));
+}
+
 function explain(row: UnapprovedRow, weekStart: LocalDate, nowMs: number): LeftOutWeek {
   const { userId, displayName, minutes } = row;
   const blockers = weekBlockers(row, nowMs);
@@ -41,11 +57,13 @@ function explain(row: UnapprovedRow, weekStart: LocalDate, nowMs: number): LeftO
 
 async function findLeftOut(
   ctx: Context,
-  { workspace, weeks }: PayRun,
+  run: PayRun,
 ): Promise<Pick<PayrollSummary, 'leftOut' | 'leftOutCount'>> {
   const nowMs = ctx.now().getTime();
-  const leftOut: LeftOutWeek[] = [];
-  let leftOutCount = 0;
+  const { workspace, weeks } = run;
+  const earlier = await findEarlierAdjustments(ctx, run);
+  const leftOut = earlier.slice(0, MOST_NAMED);
+  let leftOutCount = earlier.length;
   for (const week of weeks) {
     const { startMs, endMs } = weekBounds(week, workspace.timezone);
     const begun = [startMs, Math.min(endMs, nowMs)].map(toInstant);

@@ -1,17 +1,14 @@
-import type { PayrollRequest } from '@shiftlark/core/payroll/schemas';
 import type { LeftOutWeek, PayrollRefusal, PayrollSummary } from '@shiftlark/core/payroll/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import { formatDateRange, formatMinutes } from '@shiftlark/core/time/format';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { usePayrollSummary } from '../../api/payroll';
 import { countOf, countOfPeople, formatWeek } from '../../format';
 import { CONCERN_NAMES } from '../../hours/words';
 import { LinkButton } from '../../kit/Button';
 import { Facts } from '../../kit/Facts';
 import { PersonLines } from '../../kit/Lines';
 import { Notice } from '../../kit/Notice';
-import { QueryState } from '../../kit/QueryState';
 import { Section } from '../../kit/Section';
 
 const REMEDIES: Record<PayrollRefusal['code'], { to: string; label: string }> = {
@@ -19,9 +16,14 @@ const REMEDIES: Record<PayrollRefusal['code'], { to: string; label: string }> = 
   no_payroll_id: { to: '/people', label: 'People' },
 };
 
+const CAUSES = {
+  not_approved: 'Ready to approve',
+  no_hours: 'Had a shift, but no hours arrived',
+  earlier_adjustment: 'An adjustment in an earlier week',
+};
+
 function causeOf({ reason, blockers }: LeftOutWeek): string {
-  if (reason === 'blocked') return blockers.map((blocker) => CONCERN_NAMES[blocker]).join(', ');
-  return reason === 'no_hours' ? 'Had a shift, but no hours arrived' : 'Ready to approve';
+  return reason === 'blocked' ? blockers.map((blocker) => CONCERN_NAMES[blocker]).join(', ') : CAUSES[reason];
 }
 
 function LeftOut({ leftOut, leftOutCount }: PayrollSummary): ReactElement {
@@ -55,7 +57,7 @@ function LeftOut({ leftOut, leftOutCount }: PayrollSummary): ReactElement {
   );
 }
 
-function Contents(summary: PayrollSummary): ReactElement {
+export function PayrollContents(summary: PayrollSummary): ReactElement {
   const { weeks, people, minutes, leftOutCount, refusal } = summary;
   const [first] = weeks;
   if (!first)
@@ -88,8 +90,4 @@ function Contents(summary: PayrollSummary): ReactElement {
       )}
     </>
   );
-}
-
-export function PayrollContents({ request }: { request: PayrollRequest }): ReactElement {
-  return <QueryState query={usePayrollSummary(request)}>{(summary) => <Contents {...summary} />}</QueryState>;
 }

@@ -7,7 +7,7 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { downloadOutline } from 'ionicons/icons';
 import { useId, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { downloadPayroll } from '../../api/payroll';
+import { downloadPayroll, usePayrollSummary } from '../../api/payroll';
 import { useSettings } from '../../api/settings';
 import { useUrlDrawer } from '../../hooks/use-url-state';
 import { Button } from '../../kit/Button';
@@ -15,7 +15,8 @@ import { Drawer } from '../../kit/Drawer';
 import { FieldRow } from '../../kit/FieldFrame';
 import { SelectField, TextField } from '../../kit/Fields';
 import { Form } from '../../kit/Form';
-import { toast, toastError } from '../../kit/Toasts';
+import { QueryState } from '../../kit/QueryState';
+import { toast } from '../../kit/Toasts';
 import { PayrollContents } from './PayrollContents';
 
 const LAST_LAYOUT_KEY = 'shiftlark.payroll-layout';
@@ -23,8 +24,8 @@ const LAST_LAYOUT_KEY = 'shiftlark.payroll-layout';
 const LAYOUT_WORDS: Record<PayrollLayout, { label: string; hint: string; splitsOvertime?: true }> = {
   standard: { label: 'Standard', hint: 'A row for each person, with minutes and decimal hours.' },
   detailed: { label: 'Detailed', hint: 'A row for each shift, with its site, for billing clients.' },
-  gusto: { label: 'Gusto', hint: 'The payroll id is the Gusto employee id.', splitsOvertime: true },
-  adp: { label: 'ADP', hint: 'The payroll id is the ADP file number.', splitsOvertime: true },
+  gusto: { label: 'Gusto', hint: 'The payroll ID is the Gusto employee ID.', splitsOvertime: true },
+  adp: { label: 'ADP', hint: 'The payroll ID is the ADP file number.', splitsOvertime: true },
 };
 const OPTIONS = PAYROLL_LAYOUTS.map((value) => ({ value, label: LAYOUT_WORDS[value].label }));
 
@@ -51,7 +52,7 @@ function PayrollDrawer({ weekStart, onClose }: { weekStart: LocalDate; onClose: 
   });
   const { control, formState } = form;
   const [from, to, layout] = useWatch({ control, name: ['from', 'to', 'layout'] });
-  const chosen = { from, to, layout };
+  const summary = usePayrollSummary({ from, to, layout });
   const hint = useHint(layout);
 
   async function submit(request: PayrollRequest): Promise<void> {
@@ -73,10 +74,11 @@ function PayrollDrawer({ weekStart, onClose }: { weekStart: LocalDate; onClose: 
           icon={downloadOutline}
           label="Download"
           busy={formState.isSubmitting}
+          disabled={summary.data?.people === 0 || Boolean(summary.data?.refusal)}
         />
       }
     >
-      <Form id={formId} form={form} onSubmit={(request) => submit(request).catch(toastError)}>
+      <Form id={formId} form={form} onSubmit={submit}>
         <div onChange={() => void form.trigger('to')}>
           <FieldRow>
             <TextField control={control} name="from" label="From" type="date" />
@@ -85,7 +87,9 @@ function PayrollDrawer({ weekStart, onClose }: { weekStart: LocalDate; onClose: 
         </div>
         <SelectField control={control} name="layout" label="Layout" options={OPTIONS} hint={hint} />
       </Form>
-      {payrollSchema.isValidSync(chosen) && <PayrollContents request={chosen} />}
+      {summary.isEnabled && (
+        <QueryState query={summary}>{(contents) => <PayrollContents {...contents} />}</QueryState>
+      )}
     </Drawer>
   );
 }

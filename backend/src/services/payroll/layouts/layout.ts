@@ -35,6 +35,6 @@ export function needPayrollIds(payees: Payee[], why: string): PayrollRefusal | n
   if (lacking.length > MOST_NAMES) names.push(`${lacking.length - MOST_NAMES} more`);
   return {
     code: 'no_payroll_id',
-    message: `${why} Add a payroll id for ${new Intl.ListFormat('en-GB').format(names)}.`,
+    message: `${why} Add a payroll ID for ${new Intl.ListFormat('en-GB').format(names)}.`,
   };
 }
