@@ -79,6 +79,15 @@ function dateText(cell) {
 }
 
 /**
+ * As Excel shows it, to 15 digits: a formula's 1284.4999999999998 is 1284.5.
+ * @param {number} cell
+ * @returns {string}
+ */
+function numberText(cell) {
+  return String(Number(cell.toPrecision(15)));
+}
+
+/**
  * @param {ConversionRequest} request
  * @returns {Promise<Conversion>}
  */
@@ -90,7 +99,12 @@ async function convert(request) {
     if (lengths.reduce((sum, length) => sum + length, 0) > request.maxBytes) throw new TooLarge();
     const sheets = workbook.map(({ sheet, data }) => ({
       name: sheet,
-      csv: Buffer.from(stringify(data, { cast: { date: dateText, boolean: String }, quoted_string: true })),
+      csv: Buffer.from(
+        stringify(data, {
+          cast: { date: dateText, number: numberText, boolean: String },
+          quoted_string: true,
+        }),
+      ),
     }));
     return { sheets };
   } catch (error) {

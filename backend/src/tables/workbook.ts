@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { LIMITS } from '@shiftlark/core/limits';
 import { SECOND_MS } from '@shiftlark/core/time/units';
+import pLimit from 'p-limit';
 import { tooLarge, unavailable, unprocessable } from '../http/errors';
 
 /** How many rows of titles and notes may stand above the header. */
@@ -15,6 +16,9 @@ const WORKBOOK_LIMITS = {
 };
 const HEAP_MB = 256;
 const TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Each conversion is a process with a heap of its own. */
+const inTurn = pLimit(2);
 
 export type ConversionRequest = typeof WORKBOOK_LIMITS & { path: string };
 
@@ -46,7 +50,7 @@ function convert(path: string): Promise<Conversion> {
 
 /** Each sheet of an XLSX file, as comma-separated text. */
 export async function readSheets(path: string): Promise<Sheet[]> {
-  const conversion = await convert(path);
+  const conversion = await inTurn(convert, path);
   if ('sheets' in conversion) return conversion.sheets;
   if (conversion.fault === 'too_large') {
     const rows = LIMITS.importRows.toLocaleString('en');

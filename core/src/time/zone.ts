@@ -50,7 +50,7 @@ export function isKnownZone(zone: string): boolean {
 }
 
 /** 330 gives "+05:30". */
-export function fixedOffsetZone(offsetMinutes: number): string {
+function fixedOffsetZone(offsetMinutes: number): string {
   return (offsetMinutes < 0 ? '-' : '+') + toInstant(Math.abs(offsetMinutes) * MINUTE_MS).slice(11, 16);
 }
 

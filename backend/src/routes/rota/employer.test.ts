@@ -133,7 +133,7 @@ test('a weekly 06:00 shift stays at 06:00 across the clock change, and goes on b
   ]);
   expect(await planned('2027-05-18', '2028-01-01')).toEqual([]);
 
-  server.clock.advance(14 * DAY_MS);
+  server.clock.advance(21 * DAY_MS);
   await Promise.all([topUpSeries(server.ctx), topUpSeries(server.ctx)]);
   expect((await planned('2027-05-18', '2028-01-01')).map(when)).toEqual([
     'Mon 24 May, 06:00–10:00',

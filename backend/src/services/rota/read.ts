@@ -1,6 +1,5 @@
 import type { Page } from '@shiftlark/core/http';
 import type { RotaShift } from '@shiftlark/core/rota/types';
-import type { Bounds } from '@shiftlark/core/time/types';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import { toPage } from '../../http/paging';
@@ -42,20 +41,6 @@ export async function getRotaShift(ctx: Context, workspaceId: string, id: string
   const [shift] = await selectShifts(ctx, 's.id = $2', [workspaceId, id]);
   if (!shift) throw notFound('shift');
   return shift;
-}
-
-/** Every shift that starts within the bounds, the earliest first. */
-export function listRotaShifts(
-  ctx: Context,
-  workspaceId: string,
-  { startMs, endMs }: Bounds,
-  { siteId }: { siteId?: string } = {},
-): Promise<RotaShift[]> {
-  return selectShifts(
-    ctx,
-    's.starts_at >= $2 and s.starts_at < $3 and ($4::uuid is null or s.site_id = $4) order by s.starts_at, s.id',
-    [workspaceId, new Date(startMs), new Date(endMs), siteId],
-  );
 }
 
 export async function pageRotaShifts(

@@ -11,7 +11,7 @@ const COLUMNS: Column<RowError>[] = [
   { header: 'What is wrong', cell: ({ message }) => <p className="whitespace-normal">{message}</p> },
 ];
 
-export function WrongRows({ rows }: { rows: RowError[] }): ReactElement {
+export function WrongRows({ rows, plain }: { rows: RowError[]; plain?: boolean }): ReactElement {
   const count = new Set(rows.map(({ row }) => row)).size;
   return (
     <>
@@ -25,6 +25,7 @@ export function WrongRows({ rows }: { rows: RowError[] }): ReactElement {
         rows={rows}
         rowId={(error) => String(rows.indexOf(error))}
         empty={null}
+        plain={plain}
       />
     </>
   );

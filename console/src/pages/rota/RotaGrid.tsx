@@ -18,6 +18,8 @@ import { useNames, type Names } from './use-names';
 
 /** A large site can have hundreds of shifts in a day. */
 const CARDS_AT_FIRST = 6;
+/** A row holds dozens of cards, so far fewer are drawn at once than in other tables. */
+const ROWS_WITHOUT_WINDOW = 20;
 
 interface GridActions {
   onOpen: (shiftId: string) => void;
@@ -116,7 +118,14 @@ export function RotaGrid({ heading, weekStart, rows, empty, ...actions }: RotaGr
   ];
   return (
     <div onKeyDown={moveByArrowKey}>
-      <Table label="Rota" columns={columns} rows={rows} rowId={({ id }) => id} empty={empty} />
+      <Table
+        label="Rota"
+        columns={columns}
+        rows={rows}
+        rowId={({ id }) => id}
+        empty={empty}
+        drawAllUpTo={ROWS_WITHOUT_WINDOW}
+      />
     </div>
   );
 }
