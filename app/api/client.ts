@@ -41,7 +41,7 @@ export interface Api {
   locate(path: string): Promise<{ uri: string; headers: Record<string, string> }>;
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   device: Device;
   clock: ServerClock;
   connection: StoreApi<{ online: boolean }>;

@@ -1,15 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { LedgerEvent } from '@shiftlark/core/attendance/types';
-import { countWorkedTime, runningMs, timeOnShift } from '@shiftlark/core/attendance/worked-time';
-import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
-import { weekStartOf } from '@shiftlark/core/time/zone';
+import { runningMs } from '@shiftlark/core/attendance/worked-time';
+import { SECOND_MS } from '@shiftlark/core/time/units';
 import { isWaiting } from '../outbox/delivery';
-import type { Failure, ItemState } from '../outbox/types';
-import { useNow, useSession, useZone } from '../store/hooks';
+import type { Failure } from '../outbox/types';
+import { useNow, useSession } from '../store/hooks';
 import { dutyAt, type Work } from '../store/work';
-import { clockEventWrite, toLedgerEvent } from '../sync/work-writes';
-import { useQueued } from './hooks';
 import { useUpcomingShifts, type ShiftView } from './shifts';
 
 export interface ClockStatus {
@@ -38,26 +34,11 @@ export function useClockStatus(everyMs: number = SECOND_MS): ClockStatus | null 
   };
 }
 
-/** This week's minutes with the running stint, counted on the phone so that they are right without signal. */
-export function useWeekMinutes(): number {
-  const { shifts, events } = useStore(useSession().work.store);
-  const zone = useZone();
-  const nowMs = useNow(5 * SECOND_MS);
-  const time = countWorkedTime(events, nowMs);
-
-  return shifts
-    .filter((shift) => (shift.weekStart ?? weekStartOf(shift.start, zone)) === weekStartOf(nowMs, zone))
-    .reduce((sum, { id }) => {
-      const running = time.open?.shiftId === id ? Math.floor(runningMs(time.open, nowMs) / MINUTE_MS) : 0;
-      return sum + timeOnShift(time, id).workedMinutes + running;
-    }, 0);
-}
-
 export function useClock(): Work['clock'] {
   return useSession().work.clock;
 }
 
-export interface ClockDelivery {
+interface ClockDelivery {
   state: 'queued' | 'received' | 'failed';
   failure: Failure | null;
 }
@@ -69,9 +50,4 @@ export function useClockDelivery(id: string): ClockDelivery {
   useEffect(() => refusals.showOnScreen(id), [refusals, id]);
   const state = item?.state ?? 'received';
   return { state: state === 'sending' ? 'queued' : state, failure: item?.failure ?? null };
-}
-
-export function useQueuedClockEvents(): (LedgerEvent & { state: ItemState })[] {
-  const items = useQueued(clockEventWrite);
-  return useMemo(() => items.map((item) => ({ ...toLedgerEvent(item), state: item.state })), [items]);
 }

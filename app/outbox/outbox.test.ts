@@ -196,7 +196,7 @@ test('the route of a refused clock-in is never sent, and goes when the worker di
   expect(app.outbox.all()).toEqual([]);
 });
 
-test('route points gather for a quarter of an hour, and a backlog goes 500 at a time', async () => {
+test('route points gather for twenty minutes, and a backlog goes 500 at a time', async () => {
   const { app, clock, duty, network, records } = await workplace();
   const batchSizes = () =>
     network.delivered
@@ -207,10 +207,10 @@ test('route points gather for a quarter of an hour, and a backlog goes 500 at a 
   for (let count = 0; count < 1100; count++) await app.savePoint(clockIn);
   await app.outbox.flush();
 
-  clock.set(at('09:14'));
+  clock.set(at('09:19'));
   await app.outbox.flush();
   expect(batchSizes()).toEqual([]);
-  clock.set(at('09:15'));
+  clock.set(at('09:20'));
   await app.outbox.flush();
   expect(batchSizes()).toEqual([500, 500, 100]);
   expect(records.routePoints.size).toBe(1100);

@@ -27,7 +27,7 @@ export interface Outbox extends Pick<ItemTable, 'store' | 'get' | 'all' | 'ofKin
   forget(items: readonly Queued[]): Promise<void>;
 }
 
-export interface OutboxOptions extends CourierOptions {
+interface OutboxOptions extends CourierOptions {
   device: Pick<Device, 'now' | 'newId' | 'storage' | 'files'>;
   folder: string;
 }

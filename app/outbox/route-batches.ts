@@ -7,7 +7,7 @@ import type { Queued } from './types';
 import { defineWrite } from './writes';
 
 /** Points are saved every minute, but waking the radio that often would cost battery and data. */
-const GATHER_FOR_MS = 15 * MINUTE_MS;
+const GATHER_FOR_MS = 20 * MINUTE_MS;
 
 export interface SavedPoints {
   id: string;

@@ -29,7 +29,7 @@ export interface Duty {
   shift: WorkerShift;
 }
 
-export interface Clocking {
+interface Clocking {
   shift: WorkerShift;
   type: ClockEventType;
   fix: Fix | null;

@@ -8,7 +8,7 @@ export function ignore(): void {
   return undefined;
 }
 
-export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one at a time, in the order given. */
 export function createTurns(): InTurn {
@@ -58,7 +58,7 @@ export function onAbort(signal: AbortSignal, ...cleanUps: (() => void)[]): void 
   }
 }
 
-export interface Backoff {
+interface Backoff {
   /** Arranges one more try, unless one is already due. */
   schedule(atLeastMs?: number): void;
   isWaiting(): boolean;

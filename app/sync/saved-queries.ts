@@ -8,13 +8,13 @@ const MAX_CHARS = 2_000_000;
 /** Android cannot read back a row of more than about 2 MB. */
 const MAX_ROW_CHARS = 1_500_000;
 
-export interface SavedQuery {
+interface SavedQuery {
   key: readonly unknown[];
   data: unknown;
   updatedAt: number;
 }
 
-export interface SavedQueries {
+interface SavedQueries {
   load(): Promise<SavedQuery[]>;
   /** Makes room by dropping the queries saved longest ago, and gives their hashes. */
   save(query: SavedQuery, isInUse: (hash: string) => boolean): Promise<string[]>;

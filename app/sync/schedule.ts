@@ -51,7 +51,13 @@ export function createScheduleQuery(sources: {
     const to = addDays(sources.thisWeek(), (WEEKS_AHEAD + 1) * DAYS_PER_WEEK - 1);
     const current = sources.current();
     if (!ids?.size || ids.size > MAX_FETCHED_SINGLY || current?.from !== from) {
-      return { from, to, shifts: (await api.getAll<WorkerShift>('/shifts', { from, to })).sort(byStart) };
+      // The weeks ahead seldom change, so on their own they mostly come back as "not modified".
+      const nextWeek = addDays(sources.thisWeek(), DAYS_PER_WEEK);
+      const parts = await Promise.all([
+        api.getAll<WorkerShift>('/shifts', { from, to: addDays(nextWeek, -1) }),
+        api.getAll<WorkerShift>('/shifts', { from: nextWeek, to }),
+      ]);
+      return { from, to, shifts: parts.flat().sort(byStart) };
     }
     const fetched = await Promise.all([...ids].map((id) => fetchIfStillOwn(api, id)));
     const others = current.shifts.filter((shift) => !ids.has(shift.id));

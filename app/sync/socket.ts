@@ -6,10 +6,12 @@ import { createBackoff, ignore, onAbort } from './flow';
 /** The server pings every 25 s. */
 const SILENCE_MS = MINUTE_MS;
 
-export interface LiveSocket {
+interface LiveSocket {
   /** Connects now, unless it is connected or on its way. Resolves when the attempt has ended, either way. */
   connect(): Promise<void>;
   isConnected(): boolean;
+  /** How long ago the server was last heard over it. */
+  silentMs(): number;
 }
 
 interface SocketOptions extends LiveEvents {
@@ -41,8 +43,9 @@ export function createSocket(options: SocketOptions): LiveSocket {
   let endAttempt = ignore;
   let heardAtMs = 0;
 
+  const silentMs = (): number => Date.now() - heardAtMs;
   // A suspended app misses its own timeout, and wakes believing in a connection that is long gone.
-  const isConnected = (): boolean => socket.connected && Date.now() - heardAtMs < SILENCE_MS;
+  const isConnected = (): boolean => socket.connected && silentMs() < SILENCE_MS;
 
   function connect(): Promise<void> {
     if (signal.aborted) return Promise.resolve();
@@ -81,5 +84,5 @@ export function createSocket(options: SocketOptions): LiveSocket {
   socket.on('resync', options.resync);
   onAbort(signal, () => socket.disconnect());
 
-  return { connect, isConnected };
+  return { connect, isConnected, silentMs };
 }

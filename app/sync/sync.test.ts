@@ -189,7 +189,7 @@ test('the saved reads stay bounded however much is browsed, and the schedule is 
   expect([saved(0), saved(119), shiftsOn(handset).length]).toEqual([false, true, 1]);
 });
 
-test('an eight-hour shift on a full rota costs at most 120 requests and 200 KB', async () => {
+test('an eight-hour shift on a full rota, with four drops of signal, costs at most 120 requests and 200 KB', async () => {
   const { company, amara, shift, handset, phone, timesheet } = await beginStory(server);
   const tasks = Array.from({ length: 8 }, (_, floor) => ({ title: `Vacuum and dust floor ${floor + 1}` }));
   const instructions = 'Collect the keys from reception, and set the alarm when you leave.';
@@ -217,6 +217,13 @@ test('an eight-hour shift on a full rota costs at most 120 requests and 200 KB',
   for (let minute = 0; minute <= 480; minute++) {
     await handset.waitUntil(Date.parse(shift.start) + minute * MINUTE_MS);
     await phone.tick();
+    if (minute % 15 === 7) await phone.runCatchUp();
+    if (minute % 120 === 100) {
+      handset.setReach('offline');
+      await expect.poll(() => handset.runtime.connection.getState().online).toBe(false);
+      handset.setReach('online');
+      await expect.poll(() => handset.session.sync.isInStep()).toBe(true);
+    }
     const tap = taps.get(minute as 0);
     const task = minute % 60 === 50 && shiftsOn(handset)[0]!.tasks.find(({ doneAt }) => !doneAt);
     phone.set({ onScreen: Boolean(tap ?? task) });
@@ -229,11 +236,6 @@ test('an eight-hour shift on a full rota costs at most 120 requests and 200 KB',
     workedMinutes: 450,
     stints: [{ presence: { onSiteMinutes: 449 } }],
   });
-  console.log(
-    'BUDGET',
-    handset.network.delivered.length - before.requests,
-    handset.network.bytes() - before.bytes,
-  );
   expect(handset.network.delivered.length - before.requests).toBeLessThanOrEqual(120);
   expect(handset.network.bytes() - before.bytes).toBeLessThanOrEqual(200_000);
 });

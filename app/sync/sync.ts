@@ -52,28 +52,37 @@ export function createSync(
   let announced: Subject[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
 
+  /** The saved data was current for as long as the socket was heard, and its age counts from then. */
+  function fallOutOfStep(): void {
+    const currentAtMs = clock.now() - socket.silentMs();
+    if (inStep && currentAtMs > (account.getState().syncedAtMs ?? 0)) account.markSynced(currentAtMs);
+    inStep = null;
+  }
+
   function retryLater(): void {
     if (Math.abs(device.now() - troubleAtMs) > CALM_MS) retry.reset();
     troubleAtMs = device.now();
-    inStep = null;
+    fallOutOfStep();
     retry.schedule();
   }
+
+  const refreshAccount = (): Promise<boolean> =>
+    account.refresh().then(
+      () => true,
+      () => false,
+    );
+  const probe = (): void => void refreshAccount();
 
   const absorbChanges = coalesced(async () => {
     const received = outbox.all().filter((item) => item.state === 'received');
     const written = received.flatMap((item) => item.changes);
     const heard = announced;
     announced = [];
-    const [failed, failedAccount] = await Promise.all([
+    const [failed, isAccountCurrent] = await Promise.all([
       cache.refresh(heard, written),
-      touches([...heard, ...written], ownAccount)
-        ? account.refresh().then(
-            () => [],
-            () => ownAccount,
-          )
-        : [],
+      !touches([...heard, ...written], ownAccount) || refreshAccount(),
     ]);
-    failed.push(...failedAccount);
+    if (!isAccountCurrent) failed.push(...ownAccount);
     if (failed.length > 0) retryLater();
     if (touches(heard, PREFETCHED)) void prefetch();
 
@@ -104,9 +113,9 @@ export function createSync(
 
     const wasListening = socket.isConnected();
     const whole = device.lifecycle.isOnScreen();
-    const isAnswered = !whole || (await account.refresh().then(() => true, ignore));
-    if (!isAnswered || (await cache.refresh(whole ? 'everything' : IN_POCKET)).length > 0)
-      return retryLater();
+    const isAnswered = !whole || (await refreshAccount());
+    const isFetched = isAnswered && (await cache.refresh(whole ? 'everything' : IN_POCKET)).length === 0;
+    if (!isFetched) return retryLater();
 
     account.markSynced(clock.now());
     inStep = wasListening && socket.isConnected() ? { atMs: device.now(), whole } : null;
@@ -118,10 +127,6 @@ export function createSync(
     if (!inStep || !socket.isConnected()) return false;
     const isRecent = Math.abs(device.now() - inStep.atMs) < TRUST_SOCKET_MS;
     return !device.lifecycle.isOnScreen() || (inStep.whole && isRecent);
-  }
-
-  function probe(): void {
-    account.refresh().catch(ignore);
   }
 
   const socket = createSocket({
@@ -138,7 +143,7 @@ export function createSync(
       changed([ALERTS]);
     },
     lost() {
-      inStep = null;
+      fallOutOfStep();
       probe();
     },
   });

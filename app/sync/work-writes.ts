@@ -24,7 +24,7 @@ export const clockEventWrite = defineWrite<ClockTap>({
   label: ({ shift }) => shift.site.name,
 });
 
-export interface TaskTap extends TaskTick {
+interface TaskTap extends TaskTick {
   deviceAt: Instant;
   title: string;
 }
@@ -37,7 +37,7 @@ export const taskTickWrite = defineWrite<TaskTap>({
 });
 
 /** The event as the server stored it or, until it has, as the phone expects it to. */
-export function toLedgerEvent({ payload, state, reply }: Queued<ClockTap>): LedgerEvent {
+function toLedgerEvent({ payload, state, reply }: Queued<ClockTap>): LedgerEvent {
   if (state === 'received') return reply as LedgerEvent;
   const { id, shiftId, type, shift } = payload;
   const atMs = expectedServerMs(Date.parse(payload.deviceAt), payload.clockOffsetMs);

@@ -8,7 +8,7 @@ const STILL_AFTER_MS = 5 * MINUTE_MS;
 const STILL_WITHIN_M = 25;
 
 /** How often to ask for a fix. Long indoor work needs fewer, which spares the battery. */
-export interface Pace {
+interface Pace {
   intervalMs(): number;
   observe(fix: Fix, site: Geofence): void;
   reset(): void;

@@ -18,7 +18,7 @@ export interface RouteWish {
 }
 
 /** The location task and its notification. Calls must not overlap. */
-export interface RouteServices {
+interface RouteServices {
   /** Gives whether the route is now running. */
   run(wish: RouteWish, access: LocationAccess): Promise<boolean>;
   stop(): Promise<void>;

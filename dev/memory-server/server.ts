@@ -6,7 +6,7 @@ import { StoryClock } from '../testing/clock';
 import { Records } from './records';
 import { createRoutes } from './routes';
 
-export interface MemoryServer {
+interface MemoryServer {
   url: string;
   clock: StoryClock;
   records: Records;

@@ -47,7 +47,7 @@ export interface Tap {
   atMs: number;
 }
 
-export interface Tally {
+interface Tally {
   minutes: number;
   stints: { fromMs: number; toMs: number }[];
 }

@@ -16,7 +16,7 @@ const FIRST_WEEK = '2027-03-22';
 const WORKING_DAYS = [2, 3, 4, 5, 6];
 const CREW_SIZE = 20;
 
-export interface SimulationOptions extends Pick<Setting, 'sabotage'> {
+interface SimulationOptions extends Pick<Setting, 'sabotage'> {
   /** Rounded up to a whole number of working weeks. */
   shifts: number;
   /** Fixes the rota, the taps and each phone's luck. The order in which concurrent calls land is left to chance. */

@@ -16,7 +16,7 @@ const FIX_AGES_S = [200, 130, 65, 1];
 export type Mishap =
   'lose_request' | 'lose_reply' | 'repeat' | 'offline' | 'portal' | 'kill' | 'expiry' | 'full_storage';
 
-export interface Workday {
+interface Workday {
   day: Day;
   shift: Shift;
   habit: Habit;
