@@ -46,8 +46,9 @@ create index shifts_by_series on shifts (series_id, series_date) where series_id
 create table shift_assignments (
   shift_id uuid not null references shifts,
   user_id uuid not null references users,
-  -- A copy of the shift's start, so that a schedule is one range of one index.
+  -- Copies of the shift's times, so that a person's shifts in a period are one range of one index.
   starts_at timestamptz not null,
+  ends_at timestamptz not null,
   removed_at timestamptz,
   changed_at timestamptz not null default now(),
   -- Each change clears these two.

@@ -29,10 +29,12 @@ const SAVE_SHIFTS = `
     updated_at = greatest($2, s.updated_at + interval '1 ms')`;
 
 const SAVE_ASSIGNMENTS = `
-  insert into shift_assignments (shift_id, user_id, starts_at, removed_at, changed_at)
-  select "shiftId", "userId", start, case when removed then $2::timestamptz end, $2
-  from json_to_recordset($1) as assignment("shiftId" uuid, "userId" uuid, start timestamptz, removed boolean)
-  on conflict (shift_id, user_id) do update set starts_at = excluded.starts_at, removed_at = excluded.removed_at`;
+  insert into shift_assignments (shift_id, user_id, starts_at, ends_at, removed_at, changed_at)
+  select "shiftId", "userId", start, "end", case when removed then $2::timestamptz end, $2
+  from json_to_recordset($1)
+    as assignment("shiftId" uuid, "userId" uuid, start timestamptz, "end" timestamptz, removed boolean)
+  on conflict (shift_id, user_id) do update set
+    starts_at = excluded.starts_at, ends_at = excluded.ends_at, removed_at = excluded.removed_at`;
 
 const MARK_UNFETCHED = `
   update shift_assignments a set
@@ -57,7 +59,7 @@ export async function writeEdits(tx: Context, workspaceId: string, edits: ShiftE
     peopleOf({ before, after }).map((userId) => ({
       shiftId: after.id,
       userId,
-      start: toInstant(after.startMs),
+      ...timesOf(after),
       removed: !after.assigneeIds.includes(userId),
     })),
   );

@@ -4,6 +4,7 @@ import type { TeamMemberStatus } from '@shiftlark/core/team/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import { batched } from '../../db/batched';
 import { prepared } from '../../db/database';
+import { isoText } from '../rota/shift-sql';
 
 type Row = { supervisorId: string; userId: string; displayName: string } & (
   | { attended: null }
@@ -12,24 +13,27 @@ type Row = { supervisorId: string; userId: string; displayName: string } & (
 );
 
 // Each half is one short range of an index on the person, so years of past shifts cost nothing. A shift that
-// began more than two days ago is no longer awaited.
+// began more than two days ago is no longer awaited. The sub-select around $1 hides the batch's size, for which
+// PostgreSQL would plan anew each time.
 const SHIFTS_IN_HORIZON = prepared(`
   select u.supervisor_id as "supervisorId", u.id as "userId", u.display_name as "displayName", near.*,
     (select name from sites where id = near."siteId") as "siteName"
-  from users u left join lateral (
+  from unnest((select $1::uuid[])) supervisor(id)
+  cross join lateral (
+    select id, supervisor_id, display_name from users where supervisor_id = supervisor.id and active offset 0) u
+  left join lateral (
     select true as attended, (select site_id from shifts where id = t.shift_id) as "siteId", t.verified,
-      to_json(t.flags) as flags, t.open_since as "openSince", t.open_until as "openUntil",
+      to_json(t.flags) as flags, ${isoText('t.open_since')} as "openSince", ${isoText('t.open_until')} as "openUntil",
       t.break_since as "breakSince", null::timestamptz as start, null::timestamptz as end
     from attendance t
     where t.user_id = u.id and t.reach_until > $2 and (t.open_until is not null or t.flags <> '{}')
     union all
-    select false, s.site_id, null, null, null, null, null, s.starts_at, s.ends_at
+    select false, s.site_id, null, null, null, null, null, a.starts_at, a.ends_at
     from shift_assignments a, lateral (select * from shifts where id = a.shift_id limit 1) s
-    where a.user_id = u.id and a.starts_at > $2 - interval '36 hours' and a.starts_at < $3
-      and a.removed_at is null and s.cancelled_at is null and s.ends_at > $2
+    where a.user_id = u.id and a.starts_at > $2 - interval '36 hours' and a.starts_at < $3 and a.ends_at > $2
+      and a.removed_at is null and s.cancelled_at is null
       and (select first_in_at from attendance where shift_id = a.shift_id and user_id = a.user_id) is null
   ) near on true
-  where u.supervisor_id = any($1) and u.active
   order by lower(u.display_name), u.id`);
 
 function addRow(team: MemberDay[], row: Row): void {
