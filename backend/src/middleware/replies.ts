@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import type { ErrorBody } from '@shiftlark/core/http';
 import type { Response } from 'express';
 import type { Context } from '../context';
@@ -13,23 +13,35 @@ import { REQUEST_ID_HEADER } from './headers';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const MIN_GZIPPED_LENGTH = 1024;
+/**
+ * This level is under half the work of zlib's default, for a twentieth more bytes. Chunks this small come from
+ * Node's pool of buffers, where the default would leave 16 KB a reply for the collector.
+ */
+const GZIP = { level: 3, chunkSize: 2048 };
+/** Up to here, handing a reply to another thread costs this one about as much as compressing it. */
+const MAX_GZIPPED_IN_PLACE = 64 * 1024;
 
 const compress = promisify(gzip);
 
 async function sendJson(res: Response, json: string): Promise<void> {
   const { req } = res;
+  // A long reply is encoded once, for its tag and its compression. A short one leaves in one write with its headers.
+  const content = json.length < MIN_GZIPPED_LENGTH ? json : Buffer.from(json);
   // Only a caller that sends a tag, even an empty one, pays for hashing the reply.
   const knownTag = req.headers['if-none-match'];
   if (knownTag !== undefined && res.statusCode === 200 && req.method === 'GET') {
-    const tag = `"${hash('sha256', json, 'base64url').slice(0, 22)}"`;
+    const tag = `"${hash('sha256', content, 'base64url').slice(0, 22)}"`;
     res.setHeader('etag', tag);
     // A proxy that recodes the reply puts W/ before its tag.
     if (knownTag.endsWith(tag)) return void res.status(304).end();
   }
 
   res.setHeader('content-type', JSON_TYPE);
-  if (json.length < MIN_GZIPPED_LENGTH || !req.acceptsEncodings('gzip')) return void res.end(json);
-  const gzipped = await compress(json);
+  if (typeof content === 'string' || !req.acceptsEncodings('gzip')) return void res.end(content);
+  const gzipped =
+    content.length > MAX_GZIPPED_IN_PLACE
+      ? await compress(content, { level: GZIP.level })
+      : gzipSync(content, GZIP);
   res.vary('accept-encoding').setHeader('content-encoding', 'gzip').end(gzipped);
 }
 
