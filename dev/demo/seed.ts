@@ -16,13 +16,14 @@ import { FIRM, PAST_WEEKS } from './firm';
 import { foundFirm } from './found';
 import { DEMO_COMPANY_CODE } from './logins';
 import { approveEarlierWeeks, askForCorrection, mishaps } from './mishaps';
+import { issuePayslips } from './payslips';
 import { ensureShiftNow } from './shift-now';
 import { addTeamwork } from './teamwork';
 
 async function writeHistory(demo: Demo, shifts: Shift[]): Promise<void> {
   await workShifts(demo, shifts, mishaps(demo, shifts));
   await askForCorrection(demo, shifts);
-  await approveEarlierWeeks(demo);
+  await issuePayslips(demo, await approveEarlierWeeks(demo));
   demo.clock.set(demo.startedMs);
   for (const person of demo.people) {
     await succeed(person.post('/alerts/read', { id: randomUUID(), before: demo.clock.inMinutes(0) }));
@@ -30,8 +31,7 @@ async function writeHistory(demo: Demo, shifts: Shift[]): Promise<void> {
   await addTeamwork(demo, shifts);
 }
 
-async function bringUpToDate(stage: Stage): Promise<void> {
-  const startedMs = Date.now();
+async function bringUpToDate(stage: Stage, startedMs: number): Promise<void> {
   const firstMonday = addDays(weekStartOf(startedMs, FIRM.timezone), -PAST_WEEKS * DAYS_PER_WEEK);
   const existing = await stage.ctx.db.first<{ id: string; lastTapAt: Instant | null }>(
     'select id, (select max(at) from clock_events) as "lastTapAt" from workspaces where code = $1',
@@ -59,7 +59,7 @@ async function bringUpToDate(stage: Stage): Promise<void> {
 }
 
 /** Makes the demo firm, or brings it up to now, by playing its story through a server whose clock it moves. */
-export async function seedDemo(env: Environment): Promise<void> {
+export async function seedDemo(env: Environment, nowMs = Date.now()): Promise<void> {
   const clock = new StoryClock();
   const server = await startServer({
     settings: readSettings(env),
@@ -68,7 +68,7 @@ export async function seedDemo(env: Environment): Promise<void> {
     runJobs: false,
   });
   try {
-    await bringUpToDate({ url: server.url, ctx: server.ctx, clock });
+    await bringUpToDate({ url: server.url, ctx: server.ctx, clock }, nowMs);
   } finally {
     await server.stop();
   }
