@@ -1,10 +1,7 @@
-import type { Language } from '../account/types';
+import { LANGUAGE_TAGS, type Language } from '../account/types';
 import type { Amount } from './types';
 
 const AMOUNT = /^-?\d{1,12}(\.\d{1,12})?$/;
-
-/** Plain "pt" is Brazil's way of writing numbers. */
-const LOCALES: Record<Language, string> = { en: 'en', pl: 'pl', pt: 'pt-PT', ro: 'ro', es: 'es' };
 
 export const isAmount = (text: string): boolean => AMOUNT.test(text);
 
@@ -47,7 +44,7 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
  */
 export function formatMoney(amount: Amount, currency: string, language: Language = 'en'): string {
   const { isNegative, whole, fraction } = partsOf(amount);
-  const stencil = new Intl.NumberFormat(LOCALES[language], {
+  const stencil = new Intl.NumberFormat(LANGUAGE_TAGS[language], {
     style: 'currency',
     currency,
     minimumFractionDigits: fraction.length,

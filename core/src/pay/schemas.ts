@@ -28,13 +28,15 @@ const amount = text({ min: 1, max: 30 }).test({
 /** What the documents of one pay run have in common. */
 export const payRunSchema = object({
   kind: choice(PAY_KINDS),
-  periodStart: localDate(),
-  periodEnd: localDate().test({
-    name: 'period',
-    message: 'The period cannot end before it starts.',
-    skipAbsent: true,
-    test: (end, { parent }) => !end || !(end < parent.periodStart),
-  }),
+  periodStart: localDate().required('Give the period’s first day.'),
+  periodEnd: localDate()
+    .required('Give the period’s last day.')
+    .test({
+      name: 'period',
+      message: 'The period cannot end before it starts.',
+      skipAbsent: true,
+      test: (end, { parent }) => !(end < parent.periodStart),
+    }),
   currency: text({ min: 1, max: 30 })
     .transform((code: unknown) => (typeof code === 'string' ? code.toUpperCase() : code))
     .test({

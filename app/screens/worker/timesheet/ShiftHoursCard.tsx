@@ -24,11 +24,11 @@ import { useShiftClock } from './shift-clock';
 
 /** These explain something, and cast no doubt on the hours. */
 const HARMLESS: Flag[] = ['time_gap', 'clock_skew', 'presence_gap'];
+const castsDoubt = (flag: Flag): boolean => !HARMLESS.includes(flag);
 
 function toneOf({ events, flags, requests }: ShiftHours): Tone {
   if (requests.some(({ decision }) => !decision)) return 'info';
-  if (flags.some((flag) => !HARMLESS.includes(flag)) || events.some(({ claim, voided }) => claim && !voided))
-    return 'warn';
+  if (flags.some(castsDoubt) || events.some(({ claim, voided }) => claim && !voided)) return 'warn';
   return events.length === 0 ? 'idle' : 'good';
 }
 
@@ -77,19 +77,18 @@ function Events({ shift }: { shift: ShiftHours }): ReactElement {
 
 function Remarks({ shift: { flags, exceptions, pendingMinutes } }: { shift: ShiftHours }): ReactElement {
   const { t } = useTranslation();
+  // A wrong clock makes a gap too, though nothing was sent late.
+  const explanations = flags.filter(
+    (flag) => !castsDoubt(flag) && !(flag === 'time_gap' && flags.includes('clock_skew')),
+  );
   const isChecked = exceptions.some(
     ({ kind }) => blocksApproval(kind) && kind !== 'request' && kind !== 'after_approval',
   );
   return (
     <>
-      {flags.map((flag) => {
-        const text = t(`timesheet.flags.${flag}`);
-        return HARMLESS.includes(flag) ? (
-          <Remark key={flag} icon="information-circle" text={text} />
-        ) : (
-          <Remark key={flag} icon="warning" color="warnInk" text={text} />
-        );
-      })}
+      {flags.filter(castsDoubt).map((flag) => (
+        <Remark key={flag} icon="warning" color="warnInk" text={t(`timesheet.flags.${flag}`)} />
+      ))}
       {isChecked && <Remark icon="hourglass" color="infoInk" text={t('timesheet.waitsForEmployer')} />}
       {pendingMinutes !== 0 && (
         <Remark
@@ -98,6 +97,9 @@ function Remarks({ shift: { flags, exceptions, pendingMinutes } }: { shift: Shif
           text={t('timesheet.pendingChange', { difference: formatDifference(pendingMinutes) })}
         />
       )}
+      {explanations.map((flag) => (
+        <Remark key={flag} icon="information-circle" text={t(`timesheet.flags.${flag}`)} />
+      ))}
     </>
   );
 }

@@ -158,6 +158,10 @@ test('once her week is approved Żaneta is erased without trace, and her hours a
     status: 'approved',
     workedMinutes: 480,
   });
+  const payroll = await office.get<string>(
+    `/employer/payroll-export?from=${WEEK}&to=${WEEK}&layout=standard`,
+  );
+  expect(payroll.body).toContain(`${done.payrollId},Deleted,person,,480,8.00`);
   const { items: kept } = await succeed(office.get<IssuedPage>('/employer/pay-documents'));
   expect(kept).toMatchObject([{ id: payslip.id, payrollId: done.payrollId }]);
   expect((await office.get(`/pay-documents/${payslip.id}/file`)).status).toBe(200);
@@ -189,17 +193,19 @@ test('asking twice, or from two phones, makes one request, which only their own 
   });
 });
 
-test('a first name that is also a word is left alone away from that person’s own shifts', async () => {
+test('a name that is also a word or a street is not taken out of the office’s instructions', async () => {
   const company = await server.company();
   const mark = await company.hire('Mark Green');
   const amara = await company.hire('Amara Okafor');
-  const { id } = await company.addShift([amara], {
-    instructions: 'Mark the wet floor. Covering for Mark Green.',
-  });
+  const shifts = [
+    await company.addShift([amara], { instructions: 'Mark the wet floor. Covering for Mark Green.' }),
+    await company.addShift([amara, mark], { instructions: 'Meet Mark on Green Lane.' }),
+  ];
   await succeed(complete(company.admin, await succeed(ask(mark))));
-  expect((await amara.get(`/shifts/${id}`)).body).toMatchObject({
-    instructions: 'Mark the wet floor. Covering for […].',
-  });
+  expect(await Promise.all(shifts.map(({ id }) => succeed(amara.get(`/shifts/${id}`))))).toMatchObject([
+    { instructions: 'Mark the wet floor. Covering for […].' },
+    { instructions: 'Meet […] on Green Lane.', assigneeIds: [amara.id] },
+  ]);
 });
 
 test('the only administrator cannot be erased', async () => {

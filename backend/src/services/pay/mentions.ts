@@ -76,6 +76,9 @@ const PLACES: { table: string; fields: Field[]; anywhere: string; nearby: string
   { table: 'api_keys', fields: [text('name')], anywhere: IN_WORKSPACE, nearby: 'created_by = $2' },
 ];
 
+/** Spares "Baker Street" when the person is a Baker. */
+const STARTS_NO_OTHER_NAME = '(?! [[:upper:]][[:lower:]])';
+
 function wholeWords(phrases: string[]): string {
   const literal = (phrase: string): string =>
     phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&').replace(/\s+/g, '[\\s,]+');
@@ -103,5 +106,6 @@ export async function eraseMentions(tx: Context, person: User): Promise<void> {
        and not exists (select from users where workspace_id = $1 and id <> $2 and name in (first_name, last_name))`,
     [person.workspaceId, person.id, [firstName, lastName]],
   );
-  if (unshared.length > 0) await redact(tx, person, wholeWords(unshared.map(({ name }) => name)), false);
+  if (unshared.length === 0) return;
+  await redact(tx, person, wholeWords(unshared.map(({ name }) => name)) + STARTS_NO_OTHER_NAME, false);
 }

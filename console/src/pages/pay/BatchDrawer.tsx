@@ -32,7 +32,7 @@ const formSchema = payRunSchema.shape({
 });
 
 export function BatchDrawer({ currency, onClose }: { currency: string; onClose: () => void }): ReactElement {
-  const form = useForm({ resolver: yupResolver(formSchema), defaultValues: blankRun(currency) });
+  const form = useForm<Batch>({ resolver: yupResolver(formSchema), defaultValues: blankRun(currency) });
   const sheet = useController({ control: form.control, name: 'sheet' });
   const pdfs = useController({ control: form.control, name: 'files' });
   const [wrongRows, setWrongRows] = useState<RowError[]>();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { usePayDocuments } from '../../api/pay-documents';
 import { useSetUrlParams, useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { Button } from '../../kit/Button';
+import { DropArrow } from '../../kit/FieldFrame';
 import { EmptyState } from '../../kit/EmptyState';
 import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
@@ -22,22 +23,25 @@ const KINDS = [
 function PeriodFilter({ periods }: { periods: PayPeriod[] }): ReactElement {
   const [chosen, choose] = useUrlText('period');
   return (
-    <select
-      aria-label="Period"
-      className="input min-h-10 w-56 bg-card"
-      value={chosen}
-      onChange={({ target }) => choose(target.value)}
-    >
-      <option value="">All periods</option>
-      {periods.map((period) => {
-        const value = `${period.periodStart}_${period.periodEnd}`;
-        return (
-          <option key={value} value={value}>
-            {formatPeriod(period)}
-          </option>
-        );
-      })}
-    </select>
+    <div className="relative w-56">
+      <select
+        aria-label="Period"
+        className="input min-h-10 appearance-none bg-card pr-9"
+        value={chosen}
+        onChange={({ target }) => choose(target.value)}
+      >
+        <option value="">All periods</option>
+        {periods.map((period) => {
+          const value = `${period.periodStart}_${period.periodEnd}`;
+          return (
+            <option key={value} value={value}>
+              {formatPeriod(period)}
+            </option>
+          );
+        })}
+      </select>
+      <DropArrow />
+    </div>
   );
 }
 

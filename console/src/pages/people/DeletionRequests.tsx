@@ -21,7 +21,7 @@ function Standing({ request }: { request: DeletionCase }): ReactElement {
   );
 }
 
-export function DeletionRequests({ requests }: { requests: DeletionCase[] }): ReactElement {
+export function DeletionRequests({ requests }: { requests: readonly DeletionCase[] }): ReactElement {
   const zone = useZone();
   const drawer = useUrlDrawer('request');
   const opened = requests.find(({ id }) => id === drawer.id);
