@@ -5,8 +5,14 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** With `chosen` it is one of a set of choices. Without, it is a small button, such as a quick reply. */
-export function Pill({ label, icon, onPress, chosen }: Action & { chosen?: boolean }): ReactElement {
+interface PillProps extends Action {
+  /** Makes it one of a set of choices. Without it, it is a small button, such as a quick reply. */
+  chosen?: boolean;
+  /** Its parent widens it, so it needs less padding of its own. */
+  stretched?: boolean;
+}
+
+export function Pill({ label, icon, onPress, chosen, stretched }: PillProps): ReactElement {
   const ink = chosen ? 'brandText' : 'label';
   const glyph = chosen ? 'checkmark' : icon;
   const paint = chosen ? 'border-brand-text bg-brand-tint' : 'border-outline/40 bg-card';
@@ -16,7 +22,7 @@ export function Pill({ label, icon, onPress, chosen }: Action & { chosen?: boole
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={onPress}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1 ${paint}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl border py-1 ${stretched ? 'px-2' : 'px-3.5'} ${paint}`}
     >
       {glyph && <Icon inline name={glyph} size={18} color={ink} />}
       <Text variant="caption" weight="semibold" color={ink} className="shrink">
@@ -44,6 +50,7 @@ export function ChoicePills<Value extends string>(props: ChoicePillsProps<Value>
           <Pill
             label={label}
             icon={icon}
+            stretched={props.fill}
             chosen={value === props.value}
             onPress={() => props.onChange(value)}
           />

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, and without it i18next silently knows only "one" and "other".
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
-import { LANGUAGES, type Language } from '@shiftlark/core/account/types';
+import { LANGUAGES, LANGUAGE_TAGS, type Language } from '@shiftlark/core/account/types';
 import { TRANSLATIONS } from './locales';
 
 /** The first of the phone's languages that the app speaks. */
@@ -17,10 +17,11 @@ export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    fallbackLng: 'en',
+    // Words take the plural rules of the tag that they are filed under, so "pt" is sent on to "pt-PT".
+    fallbackLng: Object.fromEntries(LANGUAGES.map((code) => [code, [LANGUAGE_TAGS[code]]])),
     initAsync: false,
     resources: Object.fromEntries(
-      Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
+      LANGUAGES.map((code) => [LANGUAGE_TAGS[code], { translation: TRANSLATIONS[code] }]),
     ),
     // Words only ever land in native text views, where nothing is markup.
     interpolation: { escapeValue: false },

@@ -119,7 +119,7 @@ test('Check 11, location denied: Clock in explains, links to Settings and writes
   });
 
   await tap(phone, 'Clock in');
-  await sees(phone, 'Location is needed to clock in');
+  await sees(phone, 'Clocking in needs your location');
   await tap(phone, 'Open Settings');
   await expect.poll(() => phone.evaluate(() => window.phone.state().opened)).toEqual(['settings']);
   expect((await timesheetOf(amara)).clockEvents).toEqual([]);

@@ -12,8 +12,11 @@ test('Check 2, live shift update: a new shift and its alert reach Amara, and so 
   await phone.getByRole('tab', { name: 'Schedule' }).click();
   await sees(phone, 'No shifts assigned');
 
-  const shift = await company.addShift([amara]);
-  await expect(button(phone, /10:10–18:10.*Scheduled.*Harbour House/)).toBeVisible();
+  const shift = await company.addShift([amara], {
+    start: '2027-06-09T14:00:00+01:00',
+    end: '2027-06-09T18:00:00+01:00',
+  });
+  await expect(button(phone, /14:00–18:00.*Scheduled.*Harbour House/)).toBeVisible();
   await sees(phone, 'Times are in your company’s time zone, Europe/London.');
   await phone.getByRole('tab', { name: 'Home' }).click();
   await tap(phone, 'Unread alerts: 1', /New shift/, 'Navigate');
@@ -31,13 +34,9 @@ test('Check 2, live shift update: a new shift and its alert reach Amara, and so 
   await sees(phone, 'Use the side door.');
 });
 
-test('Check 4, early clock-in: the button says when it opens, and opens then', async ({
-  company,
-  scene,
-  server,
-}) => {
+test('Check 4, early clock-in: the button says when it opens, and opens then', async ({ company, scene }) => {
   const amara = await company.hire('Amara Okafor');
-  await company.addShift([amara], { start: server.clock.inMinutes(30), tasks: [{ title: 'Empty bins' }] });
+  await company.addShift([amara], { start: '2027-06-09T10:30:00+01:00', tasks: [{ title: 'Empty bins' }] });
   const phone = await scene.phone(amara);
 
   await tap(phone, 'Open shift');

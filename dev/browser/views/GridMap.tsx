@@ -89,16 +89,16 @@ function Drawing({
         />
         <polyline points={trail} fill="none" stroke={colors.plate} strokeWidth={7} />
         <polyline data-testid="map-route" points={trail} fill="none" stroke={colors.info} strokeWidth={4} />
+        <g transform={`translate(${pin.x} ${pin.y})`}>
+          <path d={PIN} fill={color} stroke={colors.plate} strokeWidth={2} />
+          <circle cy={-25} r={5} fill={colors.plate} />
+        </g>
         {dot && (
           <g data-testid="map-position" transform={`translate(${dot.x} ${dot.y})`} fill={colors.info}>
             <circle r={(position.accuracyM ?? 0) * pixelsPerM} fillOpacity={0.18} />
             <circle r={8} stroke={colors.plate} strokeWidth={3} />
           </g>
         )}
-        <g transform={`translate(${pin.x} ${pin.y})`}>
-          <path d={PIN} fill={color} stroke={colors.plate} strokeWidth={2} />
-          <circle cy={-25} r={5} fill={colors.plate} />
-        </g>
       </g>
       <g transform={`translate(14 ${height - (interactive ? 32 : 12)})`}>
         <path d={`M0-5V0H${cell}V-5`} fill="none" stroke={colors.label} strokeWidth={1.5} />

@@ -36,7 +36,7 @@ export const permissions = {
   notificationsOff: 'Notifications are off, so you may miss a shift change.',
   blocked: {
     denied: {
-      title: 'Location is needed to clock in',
+      title: 'Clocking in needs your location',
       text: 'Shiftlark uses it to show that you are on site. Allow location in Settings, then come back.',
     },
     approximate: {

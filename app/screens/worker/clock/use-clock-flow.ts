@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import type { ClockEventType, Fix } from '@shiftlark/core/attendance/types';
 import { verifyLocation, type Doubt } from '@shiftlark/core/attendance/verification';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
@@ -37,7 +38,12 @@ export function useClockFlow(shift: ShiftView, type: ClockEventType): ClockFlow 
   const writeEvent = useClock();
   // A stray touch must neither end a shift nor reopen one that has ended.
   const asksFirst = type === 'out' || (type === 'in' && shift.stints.length > 0);
-  const [step, setStep] = useState<Step>(asksFirst ? { name: 'confirm' } : { name: 'locating' });
+  // React draws a store's change at once, where a state's would wait behind the sending and tracking that a save starts.
+  const [store] = useState(() =>
+    createStore<Step>(() => (asksFirst ? { name: 'confirm' } : { name: 'locating' })),
+  );
+  const step = useStore(store);
+  const setStep = (next: Step): void => store.setState(next, true);
 
   async function save(fix: Fix | null, reason: string | null): Promise<void> {
     const working = work.duty()?.shift;

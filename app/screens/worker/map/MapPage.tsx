@@ -37,7 +37,9 @@ export function MapPage({ pill, footer, children, ...map }: MapPageProps): React
           style={{ top: insets.top + 8 }}
         >
           <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
-          {!largeText && <View className="shrink">{pill}</View>}
+          {!largeText && Boolean(pill) && (
+            <View className="shrink rounded-3xl border border-divider bg-card p-1.5">{pill}</View>
+          )}
           <View className="w-12">
             {views.Map && (
               <IconButton
