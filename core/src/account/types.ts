@@ -4,6 +4,15 @@ export type Role = (typeof ROLES)[number];
 export const LANGUAGES = ['en', 'pl', 'pt', 'ro', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** For `Intl`, to which plain "pt" means Brazil's numbers and plurals. */
+export const LANGUAGE_TAGS: Record<Language, string> = {
+  en: 'en',
+  pl: 'pl',
+  pt: 'pt-PT',
+  ro: 'ro',
+  es: 'es',
+};
+
 export interface Branding {
   name: string;
   logoUrl: string | null;

@@ -14,8 +14,11 @@ test('hours pass 24:00, and decimal hours have two places', () => {
 
 test('a date is written in the reader’s language', () => {
   expect(formatDate('2027-01-07', 'dayLong')).toBe('Thursday 7 January');
-  expect(formatDate('2027-01-07', 'dayLong', 'pl')).toBe('czwartek, 7 stycznia');
-  expect(formatDate('2027-01-07', 'dayLong', 'es')).toBe('jueves, 7 de enero');
+  expect(formatDate('2027-01-07', 'dayLong', 'pl')).toBe('Czwartek, 7 stycznia');
+  expect(formatDate('2027-01-07', 'dayLong', 'es')).toBe('Jueves, 7 de enero');
+  expect(formatDate('2027-01-07', 'dayLong', 'pt')).toBe('Quinta-feira, 7 de janeiro');
+  expect(formatDate('2027-01-07', 'day', 'ro')).toBe('joi 7 ian');
+  expect(formatDate('2027-01-07', 'month', 'pl')).toBe('Styczeń 2027');
 });
 
 test('a range repeats only what differs, and a night shift names its end day', () => {

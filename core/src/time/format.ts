@@ -32,10 +32,14 @@ const OWN_PATTERNS: Record<Language, Partial<typeof PATTERNS>> = {
   es: IBERIAN_PATTERNS,
 };
 
+/** These stand alone as headings, so they take a capital even where days and months have none. */
+const HEADINGS: readonly DateStyle[] = ['dayLong', 'month'];
+
 export function formatDate(date: LocalDate, style: DateStyle, language: Language = 'en'): string {
   // Noon exists on every day in the process's own zone, which midnight does not.
   const noon = parseISO(`${date}T12:00`);
-  return format(noon, OWN_PATTERNS[language][style] ?? PATTERNS[style], { locale: LOCALES[language] });
+  const text = format(noon, OWN_PATTERNS[language][style] ?? PATTERNS[style], { locale: LOCALES[language] });
+  return HEADINGS.includes(style) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** "4 – 10 Jan 2027", naming the month and the year twice only where they differ. */

@@ -79,5 +79,7 @@ export const notifications = {
     not_an_image: 'The file is not a photo.',
     damaged_image: 'The photo is damaged. Take it again.',
     upload_failed: 'The photo could not be uploaded.',
+    in_the_future: 'A time was in the future.',
   },
+  otherFailure: 'This was not accepted. Show the office this reason: {{message}}',
 } as const;

@@ -3,7 +3,7 @@ import type { MailWords } from './en';
 export const pl: MailWords = {
   greeting: 'Dzień dobry, {{name}}!',
   codeSubject: '{{code}} to Twój kod logowania do Shiftlark',
-  codeIntro: 'Wpisz ten kod, aby zalogować się do firmy {{company}}:',
+  codeIntro: 'Wpisz ten kod, aby zalogować się na konto w firmie {{company}}:',
   codeAdvice:
     'Kod jest jednorazowy i ważny przez {{minutes}} min. Nikomu go nie podawaj. Jeśli to nie Twoja prośba, zignoruj tę wiadomość.',
   invitationSubject: 'Firma {{company}} zaprasza Cię do Shiftlark',

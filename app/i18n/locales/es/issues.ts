@@ -1,0 +1,43 @@
+import type { Translation } from '../../translation';
+
+export const issues: Translation<'es'>['issues'] = {
+  report: 'Nueva incidencia',
+  send: 'Enviar incidencia',
+  category: '¿De qué se trata?',
+  categoryMissing: 'Elige de qué se trata.',
+  categories: { damage: 'Daños', access: 'Acceso', supplies: 'Material', safety: 'Seguridad', other: 'Otro' },
+  description: 'Descripción',
+  descriptionLength: 'Escribe entre {{min}} y {{max}} caracteres.',
+  starters: {
+    damage: { first: 'Ya estaba roto cuando llegué.', second: 'Hay una fuga de agua.' },
+    access: { first: 'La puerta está cerrada.', second: 'La llave o el código no funciona.' },
+    supplies: { first: 'Se ha acabado el material.', second: 'Una máquina no funciona.' },
+    safety: { first: 'No es seguro trabajar aquí.', second: 'Alguien se ha hecho daño.' },
+    other: { first: 'Necesito más tiempo.', second: 'Llámame, por favor.' },
+  },
+  photos: 'Fotos (opcional)',
+  addPhoto: 'Añadir foto',
+  photoLimit: 'Una incidencia puede tener hasta {{limit}} fotos.',
+  goesTo: 'Esta incidencia le llega a {{name}}.',
+  goesToSupervisor: 'Esta incidencia le llega a tu responsable.',
+  saved: 'Incidencia guardada',
+  savedAdvice: 'Se enviará en cuanto tengas conexión.',
+  photosAwaited_one: '{{count}} foto está en camino o se ha eliminado.',
+  photosAwaited_many: '{{count}} de fotos están en camino o se han eliminado.',
+  photosAwaited_other: '{{count}} fotos están en camino o se han eliminado.',
+  steps: { acknowledged: 'Confirmar', resolved: 'Resolver' },
+  stepNotes: {
+    acknowledged: '{{name}} ha confirmado la incidencia de {{site}}.',
+    resolved: '{{name}} ha resuelto la incidencia de {{site}}.',
+  },
+  byline: '{{name}} · {{when}}',
+  openThread: 'Abrir chat',
+  empty: 'No hay incidencias',
+  emptyAdvice: 'Aquí verás las incidencias de tu equipo.',
+  leave: {
+    title: '¿Descartar la incidencia?',
+    text: 'Aún no se ha enviado.',
+    discard: 'Descartar',
+    stay: 'Seguir escribiendo',
+  },
+};

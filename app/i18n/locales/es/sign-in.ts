@@ -1,0 +1,41 @@
+import type { Translation } from '../../translation';
+
+export const signIn: Translation<'es'>['signIn'] = {
+  welcome: 'Entra en Shiftlark',
+  intro: 'Usa los datos que te dio tu empresa.',
+  method: 'Cómo iniciar sesión',
+  companyCode: {
+    label: 'Código de empresa',
+    placeholder: 'Letras o números',
+    invalid: 'Escribe de {{min}} a {{max}} letras o números.',
+    asked: 'Trabajas para más de una empresa. Escribe el código de la que quieras.',
+  },
+  email: {
+    label: 'Correo',
+    placeholder: 'nombre@example.com',
+    invalid: 'Escribe una dirección de correo, como nombre@example.com.',
+    asked: 'Escribe el correo que usas en el trabajo para recibir un código.',
+  },
+  expired: 'Vuelve a iniciar sesión. Tus envíos pendientes están guardados y saldrán después.',
+  checkEmail: 'Revisa tu correo',
+  sentTo: 'Hemos enviado un código de 6 cifras a',
+  change: 'Cambiar',
+  code: 'Código de 6 cifras',
+  codeIncomplete: 'Escribe las 6 cifras.',
+  submit: 'Iniciar sesión',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar código en {{seconds}} s',
+  resent: 'Hemos enviado otro código',
+  loadingCompany: 'Preparando tus turnos',
+  waitSeconds: 'Espera {{seconds}} s y vuelve a intentarlo.',
+  waitMinutes: 'Demasiados intentos. Espera {{minutes}} min y vuelve a intentarlo.',
+  errors: {
+    unknown_company_code: 'Código de empresa desconocido',
+    no_account: 'No hay ninguna cuenta con este correo',
+    code_expired: 'El código ha caducado',
+    wrong_code: 'El código no es correcto. Revisa el correo y vuelve a intentarlo.',
+    unreachable: 'Necesitas conexión para iniciar sesión. Compruébala y vuelve a intentarlo.',
+    mail_unavailable: 'No hemos podido enviar el correo. Vuelve a intentarlo en un momento.',
+    unexpected: 'Algo ha fallado. Vuelve a intentarlo en un momento.',
+  },
+};

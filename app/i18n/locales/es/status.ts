@@ -1,0 +1,28 @@
+import type { Translation } from '../../translation';
+
+export const status: Translation<'es'>['status'] = {
+  in_progress: 'En curso',
+  clocked_in: 'Trabajando',
+  verified: 'Verificado',
+  completed: 'Terminado',
+  uploaded: 'Subida',
+  approved: 'Aprobada',
+  resolved: 'Resuelta',
+  on_break: 'En pausa',
+  not_verified: 'Sin verificar',
+  flagged: 'Por revisar',
+  open_issue: 'Abierta',
+  offline: 'Sin conexión',
+  missed: 'Ausencia',
+  declined: 'Rechazado',
+  failed: 'Error',
+  scheduled: 'Previsto',
+  uploading: 'Subiendo',
+  submitted: 'Enviada',
+  acknowledged: 'Confirmada',
+  pending: 'Pendiente',
+  queued: 'En cola',
+  cancelled: 'Cancelado',
+  not_clocked_in: 'Sin fichar',
+  open_week: 'Abierta',
+};

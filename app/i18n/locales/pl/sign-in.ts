@@ -1,0 +1,41 @@
+import type { Translation } from '../../translation';
+
+export const signIn: Translation<'pl'>['signIn'] = {
+  welcome: 'Witaj w Shiftlark',
+  intro: 'Użyj danych od pracodawcy.',
+  method: 'Sposób logowania',
+  companyCode: {
+    label: 'Kod firmy',
+    placeholder: 'Litery lub cyfry',
+    invalid: 'Wpisz od {{min}} do {{max}} liter lub cyfr.',
+    asked: 'Pracujesz w kilku firmach. Wpisz kod tej, o którą Ci chodzi.',
+  },
+  email: {
+    label: 'E-mail',
+    placeholder: 'imie@example.com',
+    invalid: 'Wpisz adres e-mail, np. imie@example.com.',
+    asked: 'Wpisz e-mail podany w pracy, aby dostać kod.',
+  },
+  expired: 'Zaloguj się ponownie. Niewysłane wpisy są zachowane i wyślemy je po zalogowaniu.',
+  checkEmail: 'Sprawdź pocztę',
+  sentTo: 'Wysłaliśmy 6-cyfrowy kod na adres',
+  change: 'Zmień',
+  code: '6-cyfrowy kod',
+  codeIncomplete: 'Wpisz wszystkie 6 cyfr.',
+  submit: 'Zaloguj się',
+  resend: 'Wyślij nowy kod',
+  resendIn: 'Nowy kod za {{seconds}} s',
+  resent: 'Wysłaliśmy nowy kod',
+  loadingCompany: 'Przygotowujemy Twój grafik',
+  waitSeconds: 'Poczekaj {{seconds}} s i spróbuj ponownie.',
+  waitMinutes: 'Za dużo prób. Poczekaj {{minutes}} min i spróbuj ponownie.',
+  errors: {
+    unknown_company_code: 'Nieznany kod firmy',
+    no_account: 'Brak konta z tym adresem e-mail',
+    code_expired: 'Kod wygasł',
+    wrong_code: 'Ten kod jest błędny. Sprawdź e-mail i spróbuj ponownie.',
+    unreachable: 'Do logowania potrzebny jest internet. Sprawdź go i spróbuj ponownie.',
+    mail_unavailable: 'Nie udało się wysłać e-maila. Spróbuj za chwilę.',
+    unexpected: 'Coś poszło nie tak. Spróbuj za chwilę.',
+  },
+};

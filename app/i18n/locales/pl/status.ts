@@ -1,0 +1,28 @@
+import type { Translation } from '../../translation';
+
+export const status: Translation<'pl'>['status'] = {
+  in_progress: 'W toku',
+  clocked_in: 'W pracy',
+  verified: 'Potwierdzono',
+  completed: 'Zakończona',
+  uploaded: 'Wysłano',
+  approved: 'Zatwierdzono',
+  resolved: 'Rozwiązane',
+  on_break: 'Na przerwie',
+  not_verified: 'Nie potwierdzono',
+  flagged: 'Do sprawdzenia',
+  open_issue: 'Otwarte',
+  offline: 'Brak internetu',
+  missed: 'Nieobecność',
+  declined: 'Odrzucono',
+  failed: 'Błąd',
+  scheduled: 'W planie',
+  uploading: 'Wysyłanie',
+  submitted: 'Przesłano',
+  acknowledged: 'Przyjęte',
+  pending: 'Oczekuje',
+  queued: 'W kolejce',
+  cancelled: 'Odwołana',
+  not_clocked_in: 'Poza pracą',
+  open_week: 'Otwarty',
+};

@@ -1,0 +1,41 @@
+import type { Translation } from '../../translation';
+
+export const signIn: Translation<'pt'>['signIn'] = {
+  welcome: 'Entre no Shiftlark',
+  intro: 'Use os dados que a empresa lhe deu.',
+  method: 'Como iniciar sessão',
+  companyCode: {
+    label: 'Código da empresa',
+    placeholder: 'Letras ou números',
+    invalid: 'Escreva {{min}} a {{max}} letras ou números.',
+    asked: 'Trabalha para mais de uma empresa. Escreva o código da que pretende.',
+  },
+  email: {
+    label: 'E-mail',
+    placeholder: 'nome@example.com',
+    invalid: 'Escreva um endereço de e-mail, como nome@example.com.',
+    asked: 'Escreva o e-mail que usa no trabalho para receber um código.',
+  },
+  expired: 'Inicie sessão de novo. O que ficou por enviar está guardado e segue depois.',
+  checkEmail: 'Veja o seu e-mail',
+  sentTo: 'Enviámos um código de 6 dígitos para',
+  change: 'Alterar',
+  code: 'Código de 6 dígitos',
+  codeIncomplete: 'Escreva os 6 dígitos.',
+  submit: 'Iniciar sessão',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar daqui a {{seconds}} s',
+  resent: 'Enviámos um novo código',
+  loadingCompany: 'A preparar os seus turnos',
+  waitSeconds: 'Aguarde {{seconds}} s e tente de novo.',
+  waitMinutes: 'Demasiadas tentativas. Aguarde {{minutes}} min e tente de novo.',
+  errors: {
+    unknown_company_code: 'Código da empresa desconhecido',
+    no_account: 'Não há conta com este e-mail',
+    code_expired: 'O código expirou',
+    wrong_code: 'O código não está certo. Veja o e-mail e tente de novo.',
+    unreachable: 'Precisa de ligação para iniciar sessão. Verifique-a e tente de novo.',
+    mail_unavailable: 'Não conseguimos enviar o e-mail. Tente de novo daqui a pouco.',
+    unexpected: 'Algo correu mal. Tente de novo daqui a pouco.',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Translation } from '../../translation';
+
+export const status: Translation<'pt'>['status'] = {
+  in_progress: 'Em curso',
+  clocked_in: 'Em serviço',
+  verified: 'Verificado',
+  completed: 'Concluído',
+  uploaded: 'Enviada',
+  approved: 'Aprovada',
+  resolved: 'Resolvida',
+  on_break: 'Em pausa',
+  not_verified: 'Não verificado',
+  flagged: 'A rever',
+  open_issue: 'Aberta',
+  offline: 'Sem ligação',
+  missed: 'Falta',
+  declined: 'Recusado',
+  failed: 'Falhou',
+  scheduled: 'Marcado',
+  uploading: 'A enviar',
+  submitted: 'Entregue',
+  acknowledged: 'Confirmada',
+  pending: 'Pendente',
+  queued: 'Em espera',
+  cancelled: 'Cancelado',
+  not_clocked_in: 'Fora de serviço',
+  open_week: 'Aberta',
+};

@@ -1,0 +1,41 @@
+import type { Translation } from '../../translation';
+
+export const signIn: Translation<'ro'>['signIn'] = {
+  welcome: 'Bun venit la Shiftlark',
+  intro: 'Folosește datele de la angajator.',
+  method: 'Cum te conectezi',
+  companyCode: {
+    label: 'Codul firmei',
+    placeholder: 'Litere sau cifre',
+    invalid: 'Scrie între {{min}} și {{max}} litere sau cifre.',
+    asked: 'Lucrezi la mai multe firme. Scrie codul celei dorite.',
+  },
+  email: {
+    label: 'E-mail',
+    placeholder: 'nume@example.com',
+    invalid: 'Scrie o adresă de e-mail, de exemplu nume@example.com.',
+    asked: 'Scrie e-mailul folosit la serviciu ca să primești un cod.',
+  },
+  expired: 'Conectează-te din nou. Ce nu s-a trimis este păstrat și se trimite după aceea.',
+  checkEmail: 'Verifică-ți e-mailul',
+  sentTo: 'Am trimis un cod de 6 cifre la',
+  change: 'Schimbă',
+  code: 'Cod de 6 cifre',
+  codeIncomplete: 'Scrie toate cele 6 cifre.',
+  submit: 'Conectează-te',
+  resend: 'Retrimite codul',
+  resendIn: 'Retrimite codul în {{seconds}} s',
+  resent: 'Am trimis un cod nou',
+  loadingCompany: 'Îți pregătim turele',
+  waitSeconds: 'Așteaptă {{seconds}} s, apoi încearcă din nou.',
+  waitMinutes: 'Prea multe încercări. Așteaptă {{minutes}} min, apoi încearcă din nou.',
+  errors: {
+    unknown_company_code: 'Cod de firmă necunoscut',
+    no_account: 'Niciun cont cu acest e-mail',
+    code_expired: 'Codul a expirat',
+    wrong_code: 'Codul nu este corect. Verifică e-mailul și încearcă din nou.',
+    unreachable: 'Ai nevoie de internet ca să te conectezi. Verifică-l și încearcă din nou.',
+    mail_unavailable: 'Nu am putut trimite e-mailul. Încearcă din nou în câteva clipe.',
+    unexpected: 'Ceva nu a mers. Încearcă din nou în câteva clipe.',
+  },
+};

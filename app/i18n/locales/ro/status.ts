@@ -1,0 +1,28 @@
+import type { Translation } from '../../translation';
+
+export const status: Translation<'ro'>['status'] = {
+  in_progress: 'În curs',
+  clocked_in: 'La lucru',
+  verified: 'Confirmat',
+  completed: 'Încheiată',
+  uploaded: 'Trimisă',
+  approved: 'Aprobat',
+  resolved: 'Rezolvată',
+  on_break: 'În pauză',
+  not_verified: 'Neconfirmat',
+  flagged: 'De verificat',
+  open_issue: 'Deschisă',
+  offline: 'Fără internet',
+  missed: 'Absență',
+  declined: 'Respins',
+  failed: 'Eroare',
+  scheduled: 'Planificată',
+  uploading: 'Se trimite',
+  submitted: 'Trimis',
+  acknowledged: 'Preluată',
+  pending: 'În așteptare',
+  queued: 'De trimis',
+  cancelled: 'Anulată',
+  not_clocked_in: 'Fără pontare',
+  open_week: 'Deschis',
+};
