@@ -57,8 +57,8 @@ export interface Reply {
   status?: number;
   headers?: Record<string, string>;
   body?: unknown;
-  /** In place of `body`: JSON that is already text. */
-  json?: string;
+  /** In place of `body`: JSON that is already text, whole or in pieces. */
+  json?: string | string[];
   file?: Download;
 }
 

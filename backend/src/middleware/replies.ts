@@ -23,10 +23,18 @@ const MAX_GZIPPED_IN_PLACE = 64 * 1024;
 
 const compress = promisify(gzip);
 
-async function sendJson(res: Response, json: string): Promise<void> {
+/** A long reply is encoded once, for its tag and its compression. A short one leaves in one write with its headers. */
+function encode(json: string | string[]): string | Buffer {
+  if (typeof json === 'string') return json.length < MIN_GZIPPED_LENGTH ? json : Buffer.from(json);
+  const bytes = Buffer.allocUnsafe(json.reduce((size, piece) => size + Buffer.byteLength(piece), 0));
+  let offset = 0;
+  for (const piece of json) offset += bytes.write(piece, offset);
+  return bytes;
+}
+
+async function sendJson(res: Response, json: string | string[]): Promise<void> {
   const { req } = res;
-  // A long reply is encoded once, for its tag and its compression. A short one leaves in one write with its headers.
-  const content = json.length < MIN_GZIPPED_LENGTH ? json : Buffer.from(json);
+  const content = encode(json);
   // Only a caller that sends a tag, even an empty one, pays for hashing the reply.
   const knownTag = req.headers['if-none-match'];
   if (knownTag !== undefined && res.statusCode === 200 && req.method === 'GET') {
@@ -37,7 +45,7 @@ async function sendJson(res: Response, json: string): Promise<void> {
   }
 
   res.setHeader('content-type', JSON_TYPE);
-  if (typeof content === 'string' || !req.acceptsEncodings('gzip')) return void res.end(content);
+  if (content.length < MIN_GZIPPED_LENGTH || !req.acceptsEncodings('gzip')) return void res.end(content);
   const gzipped =
     content.length > MAX_GZIPPED_IN_PLACE
       ? await compress(content, { level: GZIP.level })
@@ -46,7 +54,7 @@ async function sendJson(res: Response, json: string): Promise<void> {
 }
 
 async function sendFile(ctx: Context, res: Response, { type, name, content }: Download): Promise<void> {
-  const isWhole = typeof content === 'string' || Buffer.isBuffer(content);
+  const isWhole = content.length < MIN_GZIPPED_LENGTH || Buffer.isBuffer(content);
   const { stream, size } = isWhole
     ? { stream: Readable.from([content]), size: Buffer.byteLength(content) }
     : content instanceof Readable

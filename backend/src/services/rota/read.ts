@@ -9,8 +9,8 @@ import {
   CREW_STATE_COLUMNS,
   isoText,
   pageRange,
-  shiftJson,
-  withStatus,
+  shiftPieces,
+  shiftTexts,
   type RangeQuery,
   type ShiftRow,
 } from './shift-sql';
@@ -29,12 +29,12 @@ async function selectShifts(
   values: [workspaceId: string, ...unknown[]],
 ): Promise<RotaShift[]> {
   const rows = await ctx.db.rows<ShiftRow>(
-    `select ${shiftJson(EMPLOYER_COLUMNS)} as json, ${CREW_STATE_COLUMNS}
+    `select ${shiftTexts(EMPLOYER_COLUMNS)}, ${CREW_STATE_COLUMNS}
      from shifts s ${CREW_STATE_JOIN} where s.workspace_id = $1 and ${rest}`,
     values,
   );
   const nowMs = ctx.now().getTime();
-  return rows.map((row) => JSON.parse(withStatus(row, nowMs)) as RotaShift);
+  return rows.map((row) => JSON.parse(shiftPieces(row, nowMs).join('')) as RotaShift);
 }
 
 export async function getRotaShift(ctx: Context, workspaceId: string, id: string): Promise<RotaShift> {

@@ -9,8 +9,8 @@ import { CREW_STATE_JOIN } from '../attendance/crew-state';
 import {
   CREW_STATE_COLUMNS,
   pageRange,
-  shiftJson,
-  withStatus,
+  shiftPieces,
+  shiftTexts,
   type RangeQuery,
   type ShiftRow,
 } from './shift-sql';
@@ -23,7 +23,7 @@ interface ScheduleRow extends ShiftRow {
 
 /** From `shifts s`, the assignment `a` and the caller's attendance `own`. */
 const SCHEDULE_COLUMNS = `
-  ${shiftJson(`own.week_start as "weekStart", coalesce(own.events, '[]') as "clockEvents"`)} as json,
+  ${shiftTexts(`own.week_start as "weekStart", coalesce(own.events, '[]') as "clockEvents"`)},
   ${CREW_STATE_COLUMNS},
   case when a.shift_id is not null and a.fetched_at is null
     then json_build_object('shiftId', s.id, 'changedAt', a.changed_at) end as unfetched`;
@@ -87,12 +87,12 @@ async function assertOversees(ctx: Context, user: Caller, userId: string): Promi
   if (!person) throw notFound('person');
 }
 
-/** A `Page<WorkerShift>` as JSON text: the caller's shifts or, with `userId`, those of someone on their team. */
+/** A `Page<WorkerShift>` in pieces of JSON: the caller's shifts or, with `userId`, those of someone on their team. */
 export async function readSchedule(
   ctx: Context,
   user: Caller,
   query: RangeQuery & { userId?: string },
-): Promise<string> {
+): Promise<string[]> {
   const { userId = user.id, limit } = query;
   if (userId !== user.id) await assertOversees(ctx, user, userId);
   const rows = await loadSchedule(ctx, {
@@ -101,15 +101,15 @@ export async function readSchedule(
     callerId: user.id,
     limit,
   });
-  const { items, nextCursor } = toPage(rows, limit, ({ json }) => {
-    const { start, id } = JSON.parse(json) as WorkerShift;
+  const { items, nextCursor } = toPage(rows, limit, ({ facts }) => {
+    const { start, id } = JSON.parse(facts) as WorkerShift;
     return { start, id };
   });
   if (userId === user.id) await markFetched(ctx, user, items);
 
   const nowMs = ctx.now().getTime();
-  const shifts = items.filter(({ visible }) => visible).map((row) => withStatus(row, nowMs));
-  return `{"items":[${shifts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const shifts = items.filter(({ visible }) => visible).flatMap((row) => [',', ...shiftPieces(row, nowMs)]);
+  return ['{"items":[', ...shifts.slice(1), `],"nextCursor":${JSON.stringify(nextCursor)}}`];
 }
 
 const SELECT_SHIFT = prepared(`
@@ -128,5 +128,5 @@ export async function readWorkerShift(ctx: Context, user: Caller, id: string): P
   const row = await ctx.db.first<ScheduleRow>(SELECT_SHIFT, [id, user.workspaceId, user.id, user.isAdmin]);
   if (row) await markFetched(ctx, user, [row]);
   if (!row?.visible) throw notFound('shift');
-  return withStatus(row, ctx.now().getTime());
+  return shiftPieces(row, ctx.now().getTime()).join('');
 }

@@ -24,23 +24,38 @@ export const CREW_STATE_COLUMNS = `
   s.cancelled_at is not null as cancelled, ${epochMs('s.ends_at')} as "endMs",
   crew.started, ${epochMs('crew.open_until')} as "openUntilMs"`;
 
-/** A `Shift` less its status, as JSON text, so that a schedule passes through the server unparsed. */
-export function shiftJson(moreColumns: string): string {
-  return `(select row_to_json(shift)::text from (
-    select s.id, s.workspace_id as "workspaceId", s.site_id as "siteId", ${ASSIGNEE_IDS} as "assigneeIds",
-      ${isoText('s.starts_at')} as start, ${isoText('s.ends_at')} as end, s.instructions,
-      ${isoText('s.updated_at')} as "updatedAt", s.tasks,
-      (select row_to_json(site) from (select ${SITE_COLUMNS} from sites s) site where site.id = s.site_id) as site,
-      ${moreColumns}
-  ) shift)`;
-}
-
+/**
+ * A `Shift` less its status, as JSON text, so that a schedule passes through the server unparsed. What people
+ * typed is kept apart from the ids and times, because one accent makes V8 hold and copy a whole text at twice
+ * the size.
+ */
 export interface ShiftRow extends CrewState {
-  json: string;
+  facts: string;
+  tasks: string;
+  words: string;
 }
 
-export function withStatus(row: ShiftRow, nowMs: number): string {
-  return `{"status":"${crewStatus(row, nowMs)}",${row.json.slice(1)}`;
+/** The texts of a `ShiftRow`, from `shifts s`. */
+export function shiftTexts(moreFacts: string): string {
+  return `
+    (select row_to_json(facts)::text from (
+      select s.id, s.workspace_id as "workspaceId", s.site_id as "siteId", ${ASSIGNEE_IDS} as "assigneeIds",
+        ${isoText('s.starts_at')} as start, ${isoText('s.ends_at')} as end, ${isoText('s.updated_at')} as "updatedAt",
+        ${moreFacts}
+    ) facts) as facts,
+    s.tasks::text,
+    (select row_to_json(words)::text from (
+      select s.instructions, site from (select ${SITE_COLUMNS} from sites s) site where site.id = s.site_id
+    ) words) as words`;
+}
+
+/** Joined, they are the shift's JSON. */
+export function shiftPieces(row: ShiftRow, nowMs: number): string[] {
+  return [
+    `${row.facts.slice(0, -1)},"status":"${crewStatus(row, nowMs)}","tasks":`,
+    row.tasks,
+    `,${row.words.slice(1)}`,
+  ];
 }
 
 export interface RangeQuery extends PageQuery {
