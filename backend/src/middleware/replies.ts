@@ -54,7 +54,7 @@ async function sendJson(res: Response, json: string | string[]): Promise<void> {
 }
 
 async function sendFile(ctx: Context, res: Response, { type, name, content }: Download): Promise<void> {
-  const isWhole = content.length < MIN_GZIPPED_LENGTH || Buffer.isBuffer(content);
+  const isWhole = typeof content === 'string' || Buffer.isBuffer(content);
   const { stream, size } = isWhole
     ? { stream: Readable.from([content]), size: Buffer.byteLength(content) }
     : content instanceof Readable
