@@ -21,10 +21,10 @@ async function listen(port: number, keep: (mail: Mail) => void): Promise<SMTPSer
     disableReverseLookup: true,
     closeTimeout: 1,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '', messageId }) => {
         const code = /\b\d{6}\b/.exec(subject)?.[0] ?? null;
         for (const { address } of envelope.rcptTo) {
-          keep({ to: address, subject, text, code, receivedAt: new Date().toISOString() });
+          keep({ to: address, subject, text, messageId, code, receivedAt: new Date().toISOString() });
         }
         done();
       }, done);

@@ -23,3 +23,14 @@ export function trackLooseEnds(ctx: Context, events: WorkerEvents): () => Promis
     runnerIds = [];
   };
 }
+
+/**
+ * Resolves when a fetch has failed and a later one has found the queue empty. The failed one may have locked a job
+ * and lost only its reply, so it is time to start afresh. Only the latest call's promise resolves.
+ */
+export function fetchingAgain(events: WorkerEvents): Promise<unknown> {
+  events.removeAllListeners('worker:getJob:error').removeAllListeners('worker:getJob:empty');
+  return new Promise((resolve) =>
+    events.once('worker:getJob:error', () => events.once('worker:getJob:empty', resolve)),
+  );
+}

@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../../dev/testing/server';
 import { dropQueuedMail, mailJobs, queueMail } from '../mail/queue';
+import { buryLostProcesses } from './heartbeat';
 import { queueJobs, type Job } from './job';
 import { startJobs } from './runner';
 
@@ -35,15 +36,23 @@ test('mail outlives a mail server that is down, and a process that was killed wh
     .poll(() => ctx.db.run('select from graphile_worker.jobs where last_error is not null'))
     .toBe(1);
 
+  const { messageId } = await ctx.db.one<{ messageId: string }>(
+    `select payload ->> 'messageId' as "messageId" from graphile_worker._private_jobs`,
+  );
   const strand = `update graphile_worker._private_jobs
-    set locked_by = 'killed', locked_at = now() - interval '16 minutes', run_at = now()
+    set locked_by = 'killed', locked_at = now() - interval '1 minute', run_at = now()
     where last_error is not null and locked_by is null`;
   await expect.poll(() => ctx.db.run(strand)).toBe(1);
   await inbox.resume();
-  for (const job of mailJobs) if (job.cron) await job.run(ctx, {});
+  await ctx.db.run(`insert into processes values (gen_random_uuid(), 'killed', now() + interval '1 hour')`);
+  expect(await buryLostProcesses(ctx.db)).toBe(0);
+  expect(await queued('send_mail')).toMatchObject([{ locked_by: 'killed' }]);
+
+  await ctx.db.run(`update processes set seen_at = now() - interval '1 minute' where runner_id = 'killed'`);
+  await buryLostProcesses(ctx.db);
 
   await expect.poll(() => queued('send_mail')).toEqual([]);
-  expect(inbox.messagesTo('amara@example.com')).toHaveLength(1);
+  expect(inbox.messagesTo('amara@example.com')).toMatchObject([{ messageId }]);
 });
 
 test('a job whose connection drops as it is ticked off is ticked off later, and runs once', async () => {

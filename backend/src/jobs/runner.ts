@@ -3,9 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context';
-import { createPool } from '../db/pool';
+import { createPool, pooledDatabase } from '../db/pool';
+import { startHeartbeat } from './heartbeat';
 import type { Job } from './job';
-import { trackLooseEnds } from './loose-ends';
+import { fetchingAgain, trackLooseEnds } from './loose-ends';
 
 /** Few, so that jobs never take the connections that requests need. */
 const CONCURRENT_JOBS = 3;
@@ -26,10 +27,11 @@ function toTask(ctx: Context, job: Job): Task {
 }
 
 /** Runs queued and timed jobs until the function that it gives is called. */
-export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
+export function startJobs(ctx: Context, jobs: Job[], onProcessLost?: () => void): () => Promise<void> {
   const pgPool = createPool(ctx.settings.databaseUrl, CONCURRENT_JOBS, ctx.log);
   const events = new EventEmitter();
   const tieLooseEnds = trackLooseEnds(ctx, events);
+  const stopHeartbeat = startHeartbeat(pooledDatabase(pgPool), ctx.log, events, onProcessLost);
   const options: RunnerOptions = {
     events,
     pgPool,
@@ -54,8 +56,13 @@ export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
     while (!stopping.signal.aborted) {
       try {
         await tieLooseEnds();
+        const needsFreshStart = fetchingAgain(events);
         const runner = await run({ ...options });
-        if (await Promise.race([runner.promise, stopped])) await runner.stop();
+        if (await Promise.race([runner.promise, stopped, needsFreshStart])) {
+          // `stop` fails on a runner that is already stopping, and need not wait for its jobs.
+          await Promise.allSettled([runner.stop(), runner.promise]);
+        }
+        await tieLooseEnds();
       } catch (err) {
         ctx.log.warn({ err }, 'job runner interrupted');
       }
@@ -67,6 +74,7 @@ export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
   return async () => {
     stopping.abort();
     await running;
+    await stopHeartbeat();
     await pgPool.end();
   };
 }

@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
@@ -25,6 +26,7 @@ export async function startRelay(
   // One connection listens. The other sends.
   const pool = createPool(settings.databaseUrl, 2, log);
   const lent = new Set<pg.PoolClient>();
+  let listener: pg.PoolClient | undefined;
   let isHearing = false;
   let state: 'well' | 'recovering' | 'stopped' = 'well';
 
@@ -53,6 +55,15 @@ export async function startRelay(
     if (lent.has(client)) client.release(true);
   }
 
+  /** If a connection drops during its LISTEN, the adapter replaces it twice, which would leave none to send on. */
+  function replaceListener(client: pg.PoolClient): void {
+    if (listener && lent.has(listener)) {
+      reclaim(listener.removeAllListeners('end'));
+      recover();
+    }
+    listener = client;
+  }
+
   pool.on('acquire', (client) => lent.add(client));
   pool.on('release', (error, client) => {
     lent.delete(client);
@@ -61,6 +72,10 @@ export async function startRelay(
   });
   pool.on('connect', (client) => {
     client.on('notification', () => (isHearing = true));
+    (client as EventEmitter).on(
+      'newListener',
+      (event) => event === 'notification' && replaceListener(client),
+    );
     client.on('error', recover);
     // A moment later, so that a failed query has released its own client first.
     client.on('end', () => setImmediate(reclaim, client));

@@ -11,6 +11,8 @@ import type { LiveServer, LiveSocket } from './types';
 interface Sockets {
   /** Tells the sockets of every process. */
   send(batch: Batch): void;
+  /** Announcements may have been lost, so the sockets of every process are told to fetch again. */
+  resyncEveryone: () => void;
   /** Drops this process's sockets in a way that makes them reconnect, to another. */
   dropAll(): void;
   stop(): Promise<void>;
@@ -63,12 +65,14 @@ export async function startSockets(
     io.local.emit('resync');
   }
 
-  io.on('batch', deliver);
-  io.on('resync', () => void resync());
-  const stopRelay = await startRelay(ctx, io, () => {
+  function resyncEveryone(): void {
     io.serverSideEmit('resync');
     void resync();
-  });
+  }
+
+  io.on('batch', deliver);
+  io.on('resync', () => void resync());
+  const stopRelay = await startRelay(ctx, io, resyncEveryone);
   const timer = setInterval(() => void recheckEveryone(), RECHECK_INTERVAL_MS);
 
   return {
@@ -76,6 +80,7 @@ export async function startSockets(
       io.serverSideEmit('batch', batch);
       deliver(batch);
     },
+    resyncEveryone,
     dropAll: () => void io.engine.close(),
     stop() {
       clearInterval(timer);

@@ -7,6 +7,7 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  messageId?: string;
 }
 
 export interface Mailer {
@@ -33,13 +34,19 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   });
 
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, messageId }) {
       // nodemailer limits each step, but not their sum.
       let timer: NodeJS.Timeout | number | undefined;
       const deadline = new Promise((_resolve, reject) => {
         timer = setTimeout(() => reject(new Error('The mail server is too slow.')), SEND_DEADLINE_MS);
       });
-      const sending = transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
+      const sending = transport.sendMail({
+        from: mailFrom,
+        to: { name: '', address: to },
+        subject,
+        text,
+        messageId,
+      });
       await Promise.race([sending, deadline]).finally(() => clearTimeout(timer));
     },
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { queueJobs, type Job } from '../jobs/job';
 import type { Mail } from './mailer';
@@ -8,24 +9,19 @@ const sendMail: Job<Mail> = {
   run: (ctx, mail) => ctx.mailer.send(mail),
 };
 
-/** Sending takes seconds, so a mail held for minutes belongs to a killed process. Left alone it would wait 4 hours. */
-const freeStrandedMail: Job = {
-  name: 'free_stranded_mail',
-  cron: '*/5 * * * *',
-  run: (ctx) =>
-    ctx.db.run(
-      `select graphile_worker.force_unlock_workers(array(
-         select locked_by from graphile_worker.jobs
-         where task_identifier = $1 and locked_at < now() - interval '15 minutes'))`,
-      [sendMail.name],
-    ),
-};
+export const mailJobs: Job[] = [sendMail];
 
-export const mailJobs: Job[] = [sendMail, freeStrandedMail];
-
-/** The mail waits in PostgreSQL, and is tried again until the mail server takes it. */
+/**
+ * The mail waits in PostgreSQL, and is tried again until the mail server takes it. A process that dies just then
+ * cannot know that it did, so every try has the same Message-ID, by which a mailbox can drop the copy.
+ */
 export function queueMail(ctx: Context, mails: readonly Mail[]): Promise<void> {
-  return queueJobs(ctx, sendMail, mails);
+  const { hostname } = new URL(ctx.settings.publicUrl);
+  return queueJobs(
+    ctx,
+    sendMail,
+    mails.map((mail) => ({ ...mail, messageId: `<${randomUUID()}@${hostname}>` })),
+  );
 }
 
 /** Removes a person's waiting and failed mail, which holds their name and address. */
