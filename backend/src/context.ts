@@ -4,6 +4,7 @@ import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import { pooledDatabase, runTransaction } from './db/pool';
 import type { FileStore } from './files/file-store';
+import type { ReplyShapes } from './http/openapi';
 import type { Live } from './live/announcer';
 import type { Mailer } from './mail/mailer';
 
@@ -16,6 +17,8 @@ export interface Context {
   mailer: Mailer;
   files: FileStore;
   live: Live;
+  /** For the OpenAPI document. Only a built server has them. */
+  replyShapes?: ReplyShapes;
   /**
    * Runs `work` with a context whose statements commit together, and whose announcements wait for that
    * commit. Inside a transaction it joins the open one.

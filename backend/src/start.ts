@@ -18,7 +18,7 @@ import { migrate } from './migrate';
 import { routes } from './routes';
 import { createAuthenticator } from './services/account/callers';
 
-interface ServerOptions {
+interface ServerOptions extends Pick<Context, 'replyShapes'> {
   settings: Settings;
   now?: () => Date;
   log?: Logger;
@@ -44,7 +44,7 @@ async function prepareFilesDir(folder: string): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { now = () => new Date(), runJobs = true, consoleDir } = options;
+  const { now = () => new Date(), runJobs = true, consoleDir, replyShapes } = options;
   const settings = { ...options.settings };
   const log = options.log ?? createLog(process.stdout, settings.logLevel);
   await prepareFilesDir(settings.filesDir);
@@ -53,7 +53,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(settings.databaseUrl, settings.databasePoolSize, log);
   const live = createAnnouncer((batch) => sockets.send(batch));
   const files = createFileStore(settings.filesDir);
-  const ctx = createContext(pool, { now, log, settings, live, files, mailer: createMailer(settings) });
+  const ctx = createContext(pool, {
+    now,
+    log,
+    settings,
+    live,
+    files,
+    mailer: createMailer(settings),
+    replyShapes,
+  });
   const authenticator = createAuthenticator(ctx);
   const listener = createListener(createApp(ctx, authenticator, routes, consoleDir));
   const sockets = await startSockets(ctx, listener, authenticator);
@@ -70,7 +78,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
   // Port 0 means any free one, in the public address too.
   settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
-  const stopJobs = runJobs ? startJobs(ctx, jobs) : undefined;
+  const stopJobs = runJobs ? startJobs(ctx, jobs, sockets.resyncEveryone) : undefined;
 
   async function stop(): Promise<void> {
     const drained = drain(listener);

@@ -2,6 +2,13 @@ import { fileFieldsOf } from '../middleware/uploads';
 import { toJsonSchema, type JsonSchema } from './json-schema';
 import type { CallerKind, InputSchema, Route } from './route';
 
+/** What the routes give. The build reads it from their handlers' types. */
+export interface ReplyShapes {
+  named: Record<string, JsonSchema>;
+  /** `route` is a regular expression for a method and a path. */
+  replies: { route: string; schema: JsonSchema }[];
+}
+
 const SESSION = { session: [] };
 
 const ACCESS: Record<CallerKind, { description: string; security: object[] }> = {
@@ -83,24 +90,27 @@ function requestBodyOf({ body, upload }: Route): object | undefined {
   };
 }
 
-function operationOf(route: Route): object {
+function operationOf(route: Route, shapes?: ReplyShapes): object {
+  const name = `${route.method} ${route.path}`;
+  const schema = shapes?.replies.find((reply) => new RegExp(reply.route).test(name))?.schema;
   return {
+    operationId: name.replaceAll(':', 'by-').replace(/\W+(\w)/g, (_, letter: string) => letter.toUpperCase()),
     summary: route.summary,
     tags: [route.path.startsWith('/employer/') ? 'Employer' : 'Worker'],
     ...ACCESS[route.caller],
     parameters: [...parametersOf('path', route.params), ...parametersOf('query', route.query)],
     requestBody: requestBodyOf(route),
     responses: {
-      '2XX': { description: 'Done.', content: { [route.produces ?? 'application/json']: {} } },
+      '2XX': { description: 'Done.', content: { [route.produces ?? 'application/json']: { schema } } },
       default: { $ref: '#/components/responses/Error' },
     },
   };
 }
 
-export function toOpenApi(routes: Route[], publicUrl: string): object {
+export function toOpenApi(routes: Route[], publicUrl: string, shapes?: ReplyShapes): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
-    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = operationOf(route);
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = operationOf(route, shapes);
   }
   return {
     openapi: '3.1.0',
@@ -112,6 +122,6 @@ export function toOpenApi(routes: Route[], publicUrl: string): object {
     },
     servers: [{ url: publicUrl }],
     paths,
-    components: COMPONENTS,
+    components: { ...COMPONENTS, schemas: shapes?.named },
   };
 }

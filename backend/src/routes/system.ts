@@ -19,7 +19,9 @@ export function systemRoutes(allRoutes: () => Route[]): Route[] {
       path: '/openapi.json',
       caller: 'anyone',
       summary: 'Get this document',
-      handle: ({ settings }) => ({ body: toOpenApi(allRoutes(), settings.publicUrl) }),
+      handle: ({ settings, replyShapes }) => ({
+        body: toOpenApi(allRoutes(), settings.publicUrl, replyShapes),
+      }),
     }),
   ];
 }

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
-import { createRequire } from 'node:module';
+import { dirname, extname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { LIMITS } from '@shiftlark/core/limits';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import pLimit from 'p-limit';
@@ -20,6 +21,11 @@ const TIMEOUT_MS = 30 * SECOND_MS;
 /** Each conversion is a process with a heap of its own. */
 const inTurn = pLimit(2);
 
+/** The converter lies beside this file, among the sources and in the build alike. */
+const HERE = fileURLToPath(import.meta.url);
+const CONVERTER = join(dirname(HERE), `workbook-to-csv${extname(HERE)}`);
+const LOADER = CONVERTER.endsWith('.ts') ? ['--import=tsx'] : [];
+
 export type ConversionRequest = typeof WORKBOOK_LIMITS & { path: string };
 
 interface Sheet {
@@ -30,9 +36,10 @@ interface Sheet {
 export type Conversion = { sheets: Sheet[] } | { fault: 'too_large' | 'damaged' };
 
 function convert(path: string): Promise<Conversion> {
-  const child = fork(createRequire(import.meta.url).resolve('@shiftlark/backend/workbook-to-csv.js'), {
-    execArgv: [`--max-old-space-size=${HEAP_MB}`],
-    env: { TZ: 'UTC' },
+  const child = fork(CONVERTER, {
+    cwd: dirname(CONVERTER),
+    execArgv: [...LOADER, `--max-old-space-size=${HEAP_MB}`],
+    env: { TZ: 'UTC', NODE_ENV: 'production' },
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     serialization: 'advanced',
     timeout: TIMEOUT_MS,

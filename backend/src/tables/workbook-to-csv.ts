@@ -1,27 +1,19 @@
-// @ts-check
-// A program of its own, started by src/tables/workbook.ts: the workbook reader holds its thread until it has
-// finished, and a damaged file can make it use any amount of memory. It is JavaScript so that Node can run it
-// as it stands, beside the sources or the bundle.
+// A program of its own, started by workbook.ts: the workbook reader holds its thread until it has finished, and
+// a damaged file can make it use any amount of memory.
 
 import { buffer } from 'node:stream/consumers';
 import { stringify } from 'csv-stringify/sync';
 import { zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
 import yauzl from 'yauzl';
-
-/** @import { Conversion, ConversionRequest } from './src/tables/workbook' */
+import type { Conversion, ConversionRequest } from './workbook';
 
 const FILLED_CELL = /<(?:\w+:)?c r="([A-Z]+)(\d+)"[^<>/]*>/g;
 const FIRST_REAL_YEAR = 1910;
 
 class TooLarge extends Error {}
 
-/**
- * The reader fills every cell up to the farthest one, so a sheet is measured before it is read.
- * @param {Buffer} part
- * @param {ConversionRequest} limits
- */
-function checkExtent(part, { maxRows, maxCells }) {
+/** The reader fills every cell up to the farthest one, so a sheet is measured before it is read. */
+function checkExtent(part: Buffer, { maxRows, maxCells }: ConversionRequest): void {
   let [rows, lastRow, width] = [0, 0, 0];
   for (const [, letters = '', row] of part.toString('latin1').matchAll(FILLED_CELL)) {
     if (Number(row) !== lastRow) rows += 1;
@@ -34,22 +26,16 @@ function checkExtent(part, { maxRows, maxCells }) {
   }
 }
 
-/**
- * The reader takes a cell that shows #N/A for an empty one, which would leave a shift unassigned without a word.
- * @param {Buffer} part
- * @returns {Buffer}
- */
-function withErrorsAsText(part) {
+/** The reader takes a cell that shows #N/A for an empty one, which would leave a shift unassigned without a word. */
+function withErrorsAsText(part: Buffer): Buffer {
   return part.includes(' t="e"') ? Buffer.from(part.toString().replaceAll(' t="e"', ' t="str"')) : part;
 }
 
 /**
  * Gives the workbook again, uncompressed, so that the reader sees only what was measured here. yauzl stops at
  * a part that is longer than it was declared to be.
- * @param {ConversionRequest} request
- * @returns {Promise<Uint8Array>}
  */
-async function unpack(request) {
+async function unpack(request: ConversionRequest): Promise<Uint8Array> {
   const zip = await yauzl.openPromise(request.path, { autoClose: false });
   if (zip.entryCount > request.maxParts) throw new TooLarge();
   const entries = [];
@@ -66,34 +52,25 @@ async function unpack(request) {
   return zipSync(Object.fromEntries(parts), { level: 0 });
 }
 
-/**
- * A date cell has no zone, and arrives as UTC. A time cell is a fraction of a day at the calendar's start.
- * @param {Date} cell
- * @returns {string}
- */
-function dateText(cell) {
+/** A date cell has no zone, and arrives as UTC. A time cell is a fraction of a day at the calendar's start. */
+function dateText(cell: Date): string {
   const text = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString();
   const [date, time] = [text.slice(0, 10), text.slice(11, 19)];
   if (cell.getUTCFullYear() < FIRST_REAL_YEAR) return time;
   return time === '00:00:00' ? date : `${date} ${time}`;
 }
 
-/**
- * As Excel shows it, to 15 digits: a formula's 1284.4999999999998 is 1284.5.
- * @param {number} cell
- * @returns {string}
- */
-function numberText(cell) {
+/** As Excel shows it, to 15 digits: a formula's 1284.4999999999998 is 1284.5. */
+function numberText(cell: number): string {
   return String(Number(cell.toPrecision(15)));
 }
 
-/**
- * @param {ConversionRequest} request
- * @returns {Promise<Conversion>}
- */
-async function convert(request) {
+async function convert(request: ConversionRequest): Promise<Conversion> {
   try {
-    const workbook = await readWorkbook(await unpack(request));
+    const unpacked = await unpack(request);
+    // Loading the reader takes longer than a refusal does.
+    const { default: readWorkbook } = await import('read-excel-file/universal');
+    const workbook = await readWorkbook(unpacked);
     // Cells share their strings in a workbook, so its text can be far longer than the file.
     const lengths = workbook.flatMap(({ data }) => data.map((row) => row.join('').length));
     if (lengths.reduce((sum, length) => sum + length, 0) > request.maxBytes) throw new TooLarge();
@@ -112,6 +89,4 @@ async function convert(request) {
   }
 }
 
-process.once('message', async (/** @type {ConversionRequest} */ request) =>
-  process.send?.(await convert(request)),
-);
+process.once('message', async (request: ConversionRequest) => process.send?.(await convert(request)));
