@@ -85,6 +85,26 @@ test('signing out, leaving and stepping down take hold of sockets on another pro
   expect(omars.changes).not.toContainEqual({ resource: 'site', id: site.id });
 });
 
+test('sign-in limits are shared by the processes, and a forwarded address counts only from a trusted proxy', async () => {
+  const { code: companyCode, admin } = await first.company();
+  const direct = await startAnother({ TRUST_PROXY: '0' });
+  onTestFinished(direct.stop);
+  const lookUp = async ({ url }: { url: string }, body: object, address = '192.0.2.1') =>
+    (await new Client(url).post('/auth/lookup', body, { 'x-forwarded-for': address })).status;
+
+  expect(await lookUp(first, { email: admin.email })).toBe(200);
+  expect(await lookUp(second, { email: admin.email })).toBe(429);
+
+  for (let round = 0; round < 150; round += 1) {
+    await Promise.all([first, second].map((server) => lookUp(server, { companyCode: 'NOSUCH' })));
+  }
+  for (const server of [first, second]) {
+    expect(await lookUp(server, { companyCode })).toBe(429);
+    expect(await lookUp(server, { companyCode }, '192.0.2.2')).toBe(200);
+  }
+  expect(await lookUp(direct, { companyCode })).toBe(200);
+});
+
 test('a full server refuses at once, and a stopping one finishes what it has begun', async () => {
   const company = await first.company();
   const small = await startAnother({ MAX_REQUESTS_IN_FLIGHT: '1' });

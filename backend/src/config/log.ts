@@ -1,14 +1,24 @@
 import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { ConnectionError } from '../db/errors';
 
-/**
- * Says what failed and where, and leaves out the message: PostgreSQL, mail servers and parsers all quote
- * the values that they were given, which may be someone's words or whereabouts.
- */
+/** Connections, sign-in, deadlocks, rights and missing tables, resources, shutdowns and disks. */
+const STATES_OF_THE_SERVER = /^(08|25|28|3D|40|42|53|55|57|58)/;
+/** nodemailer's codes for a server that could not be reached, trusted or signed in to. */
+const MAIL_SETUP_CODES = /^E(SOCKET|DNS|TIMEDOUT|TLS|AUTH|NOAUTH)$/;
+
+/** Any other message may quote the value that it choked on, which may be someone's words or whereabouts. */
+function isAboutInfrastructure(error: Error): boolean {
+  const code = 'code' in error ? String(error.code) : '';
+  if (error instanceof pg.DatabaseError) return STATES_OF_THE_SERVER.test(code);
+  return error instanceof ConnectionError || 'syscall' in error || MAIL_SETUP_CODES.test(code);
+}
+
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,
+    ...(isAboutInfrastructure(error) && { message: error.message }),
     ...('code' in error && { code: error.code }),
     ...('syscall' in error && { syscall: error.syscall }),
     ...('responseCode' in error && { responseCode: error.responseCode }),

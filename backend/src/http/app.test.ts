@@ -106,6 +106,22 @@ test('the log follows a request by its id, and holds nothing that anyone sent', 
   expect(logged.join()).not.toMatch(new RegExp(`Okafor|51\\.50123|${admin.token}`));
 });
 
+test('a fault of the disk, the database or the mail server is logged in its own words', async () => {
+  await server.inbox.stop();
+  onTestFinished(() => server.inbox.resume());
+  const { files, db, mailer } = server.ctx;
+  const faults = {
+    'no such file': () => files.read('missing'),
+    'does not exist': () => db.run('select from missing'),
+    'connect ECONNREFUSED': () =>
+      mailer.send({ userId: admin.id, to: admin.email, subject: 'Hi', text: 'Hi' }),
+  };
+  for (const [words, fail] of Object.entries(faults)) {
+    await fail().catch((err: unknown) => log.error({ err }));
+    expect(logged.at(-1)).toContain(words);
+  }
+});
+
 test('only the listed sites may call from a page, and never with the cookie', async () => {
   const from = async (origin: string) =>
     (await stranger.send('options', '/me', undefined, { origin })).headers;

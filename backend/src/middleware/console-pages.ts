@@ -32,6 +32,6 @@ export function consolePages(folder: string, publicUrl: () => string): Router {
       }),
       (_req, _res, next) => next(notFound('file')),
     )
-    .use(express.static(root))
+    .use(express.static(root, { redirect: false }))
     .get('/{*page}', (_req, res) => res.sendFile('index.html', { root }));
 }

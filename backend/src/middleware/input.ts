@@ -4,7 +4,7 @@ import { DEVICE_TIME_HEADER } from '@shiftlark/core/http';
 import { LIMITS } from '@shiftlark/core/limits';
 import express, { type Request, type Response } from 'express';
 import { ValidationError } from 'yup';
-import { invalid, tooLarge } from '../http/errors';
+import { invalid, tooLarge, type ApiError } from '../http/errors';
 import type { InputSchema } from '../http/route';
 
 const MAX_REPORTED_FIELDS = 50;
@@ -26,6 +26,8 @@ export function validate(schema: InputSchema, value: unknown, part: string): unk
   } catch (error) {
     // yup trips over some values before it can judge them, such as one with a `constructor` or `toString` key.
     if (!(error instanceof ValidationError)) throw invalid({ [part]: 'This could not be read.' });
+    const excess = error.inner.find(({ type }) => type === 'too_large');
+    if (excess) throw tooLarge(excess.message);
     const fields: Record<string, string> = {};
     for (const fault of error.inner.slice(0, MAX_REPORTED_FIELDS))
       fields[fault.path || part] ??= messageOf(fault);
@@ -33,12 +35,17 @@ export function validate(schema: InputSchema, value: unknown, part: string): unk
   }
 }
 
+const tooMuchJson = (): ApiError =>
+  tooLarge(`A request may hold at most ${LIMITS.jsonBytes / 1024} KB of JSON.`);
+
 export async function readJson(req: Request, res: Response): Promise<unknown> {
+  // The parser reads a body to its end before it refuses it.
+  if (Number(req.headers['content-length']) > LIMITS.jsonBytes) throw tooMuchJson();
   try {
     await parseJson(req, res);
   } catch (error) {
     throw error instanceof Error && 'status' in error && error.status === 413
-      ? tooLarge(`A request may hold at most ${LIMITS.jsonBytes / 1024} KB of JSON.`)
+      ? tooMuchJson()
       : invalid({ body: 'This is not valid JSON.' });
   }
   // `is` gives null where there is no body, and false for a body of another type.

@@ -68,7 +68,8 @@ const routePoints = mixed((sent): sent is RoutePointInput[] => Array.isArray(sen
     skipAbsent: true,
     test(points, { createError, path }) {
       const max = LIMITS.routePointsPerBatch;
-      if (points.length > max) return createError({ message: `Give at most ${max}.` });
+      if (points.length > max)
+        return createError({ type: 'too_large', message: `A batch may hold at most ${max} points.` });
       for (const [index, point] of points.entries()) {
         const field = wrongFieldOf(point);
         if (field)

@@ -305,13 +305,13 @@ describe('route points', () => {
     const wrongs = {
       'points[1].lat': [good, { ...good, lat: '53' }],
       'points[0].id': [null],
-      points: Array(501).fill(good),
     };
     for (const [field, points] of Object.entries(wrongs)) {
       const reply = await send(amara, shift, points);
       expect(reply.status).toBe(400);
       expect(reply.body).toHaveProperty(['error', 'fields', field]);
     }
+    expect((await send(amara, shift, Array(501).fill(good))).status).toBe(413);
     expect(await storedTimes(work, shift)).toEqual([]);
   });
 });

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { succeed } from '../../../../dev/testing/client';
 import { listenAs } from '../../../../dev/testing/live';
-import { plainPicture, sendPhoto } from '../../../../dev/testing/photos';
+import { claimingSize, plainPicture, sendPhoto } from '../../../../dev/testing/photos';
 import { startTestServer } from '../../../../dev/testing/server';
 
 const server = await startTestServer();
@@ -87,10 +87,6 @@ test('twenty thumbnails of the busiest picture weigh under 600 KB', async () => 
 test('a file that is no photo is refused with its cause, and leaves nothing behind', async () => {
   const { amara, shiftId, album, filesOnDisk } = await crewOnShift();
   const half = (whole: Buffer) => whole.subarray(0, whole.length / 2);
-  const overFiftyMegapixels = await plainPicture().jpeg().toBuffer();
-  const sizeAt = overFiftyMegapixels.indexOf(Buffer.from([0xff, 0xc0])) + 5;
-  overFiftyMegapixels.writeUInt16BE(7100, sizeAt);
-  overFiftyMegapixels.writeUInt16BE(7100, sizeAt + 2);
 
   const cases: [Buffer, number, string][] = [
     [Buffer.alloc(0), 422, 'empty_file'],
@@ -100,7 +96,8 @@ test('a file that is no photo is refused with its cause, and leaves nothing behi
     [half(await noise(200).jpeg().toBuffer()), 422, 'damaged_image'],
     [half(await noise(200).jpeg({ progressive: true }).toBuffer()), 422, 'damaged_image'],
     [half(await noise(200).png().toBuffer()), 422, 'damaged_image'],
-    [overFiftyMegapixels, 413, 'too_large'],
+    [await claimingSize(7100, 7100), 413, 'too_large'],
+    [await claimingSize(8000, 6000, { progressive: true, chromaSubsampling: '4:4:4' }), 413, 'too_large'],
     [Buffer.alloc(LIMITS.photoBytes + 1), 413, 'too_large'],
   ];
   for (const [content, status, code] of cases) {

@@ -1,7 +1,7 @@
-import { LIMITS } from '@shiftlark/core/limits';
 import sharp from 'sharp';
 import type { Context } from '../../context';
-import { tooLarge, unprocessable } from '../../http/errors';
+import { decodeInTurn } from '../../files/decoding';
+import { unprocessable } from '../../http/errors';
 
 const LOGO_EDGE_PX = 512;
 const FORMATS = ['png', 'jpeg', 'webp'];
@@ -14,16 +14,10 @@ function refuse(): never {
 /** The logo is public, so it is drawn afresh: nothing that was hidden in the upload is served. */
 async function redraw(upload: Buffer | string): Promise<Buffer> {
   const image = sharp(upload, { limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(refuse);
-  if (!FORMATS.includes(format)) refuse();
-  if (width * height > LIMITS.photoPixels)
-    throw tooLarge('That picture has too many pixels. Choose a smaller one.');
-  return image
-    .autoOrient()
-    .resize(LOGO_EDGE_PX, LOGO_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .png()
-    .toBuffer()
-    .catch(refuse);
+  const metadata = await image.metadata().catch(refuse);
+  if (!FORMATS.includes(metadata.format)) refuse();
+  image.autoOrient().resize(LOGO_EDGE_PX, LOGO_EDGE_PX, { fit: 'inside', withoutEnlargement: true });
+  return decodeInTurn(metadata, () => image.png().toBuffer().catch(refuse));
 }
 
 /** Takes a picture, the path of one, or null for no logo. */

@@ -1,9 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@shiftlark/core/limits';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { tooLarge, unprocessable } from '../../http/errors';
+import { decodeInTurn } from '../../files/decoding';
+import { unprocessable } from '../../http/errors';
 
 export interface PreparedImage {
   jpeg: Buffer;
@@ -20,11 +20,6 @@ const THUMBNAIL_QUALITY = 72;
 const SIGNATURE_BYTES = 12;
 const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
-
-// No image is read twice, so a cache would only hold memory and deleted files.
-sharp.cache(false);
-/** Uploads wait on disk for their turn, so a crew's worth of them needs the memory of one. */
-const inTurn = pLimit(1);
 
 function refuseDamaged(): never {
   throw unprocessable('damaged_image', 'The image is cut off or damaged. Take the photo again.');
@@ -66,9 +61,6 @@ async function convert(path: string): Promise<PreparedImage> {
 /** Turns an upload into an upright JPEG with no metadata, or refuses it with the cause. */
 export async function prepareImage(path: string): Promise<PreparedImage> {
   await checkFormat(path);
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged);
-  if (width * height > LIMITS.photoPixels) {
-    throw tooLarge(`The image is ${width}×${height}. The limit is ${LIMITS.photoPixels / 1e6} megapixels.`);
-  }
-  return inTurn(convert, path);
+  const image = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseDamaged);
+  return decodeInTurn(image, () => convert(path));
 }
