@@ -52,7 +52,11 @@ export async function openCache(
     const { data, dataUpdatedAt } = query.state;
     if (!traitsOf(query).persist || data === undefined) return;
     const isInUse = (hash: string): boolean => queries.get(hash)?.isActive() ?? false;
-    const dropped = await saved.save({ key: query.queryKey, data, updatedAt: dataUpdatedAt }, isInUse);
+    const dropped = await saved.save(
+      { key: query.queryKey, data, updatedAt: dataUpdatedAt },
+      isInUse,
+      traitsOf(query).abridge,
+    );
     if (dropped.length === 0) return;
     client.removeQueries({ type: 'inactive', predicate: ({ queryHash }) => dropped.includes(queryHash) });
   }

@@ -21,6 +21,8 @@ export interface QueryTraits {
   persist?: boolean;
   /** Hears what has made the query stale, before it is fetched again. */
   onChange?: (changes: readonly Subject[]) => void;
+  /** Gives less of data that is too large to save, or undefined when there is no less to give. */
+  abridge?(this: void, data: unknown): unknown;
 }
 
 export interface ServerQuery<Data> extends QueryTraits {
@@ -46,11 +48,11 @@ export function touches(changes: readonly Subject[], subjects: readonly Subject[
   );
 }
 
-function traitOptions({ changedBy, onChange, persist = true }: QueryTraits): {
+function traitOptions({ changedBy, onChange, abridge, persist = true }: QueryTraits): {
   meta: Record<string, unknown>;
   gcTime: number;
 } {
-  return { meta: { changedBy, onChange, persist }, gcTime: persist ? Infinity : UNSAVED_LIFE_MS };
+  return { meta: { changedBy, onChange, abridge, persist }, gcTime: persist ? Infinity : UNSAVED_LIFE_MS };
 }
 
 export function optionsOf<Data>(api: Api, query: ServerQuery<Data>): QueryObserverOptions<Data> {

@@ -2,6 +2,7 @@ import { hashKey } from '@tanstack/query-core';
 import type { KeyValueStore } from '../device';
 import { decodeRecord, encodeRecord, rowsUnder } from '../store/records';
 import { createTurns } from './flow';
+import type { QueryTraits } from './queries';
 
 const MAX_ROWS = 80;
 const MAX_CHARS = 2_000_000;
@@ -17,9 +18,21 @@ interface SavedQuery {
 interface SavedQueries {
   load(): Promise<SavedQuery[]>;
   /** Makes room by dropping the queries saved longest ago, and gives their hashes. */
-  save(query: SavedQuery, isInUse: (hash: string) => boolean): Promise<string[]>;
+  save(
+    query: SavedQuery,
+    isInUse: (hash: string) => boolean,
+    abridge: QueryTraits['abridge'],
+  ): Promise<string[]>;
   /** Resolves once no write is under way. */
   idle(): Promise<void>;
+}
+
+function encodeToFit(query: SavedQuery, abridge: QueryTraits['abridge']): string | null {
+  for (let { data } = query; data !== undefined; data = abridge?.(data)) {
+    const text = encodeRecord({ ...query, data });
+    if (text.length <= MAX_ROW_CHARS) return text;
+  }
+  return null;
 }
 
 /** The phone's copy of the query cache: a row per query, bounded so that it never crowds out the outbox. */
@@ -56,13 +69,13 @@ export function createSavedQueries(
       return saved;
     },
 
-    save: (query, isInUse) =>
+    save: (query, isInUse, abridge) =>
       inTurn(async () => {
         if (signal.aborted) throw new Error('The session has ended.');
         const hash = hashKey(query.key);
         if (rows.get(hash)?.data === query.data) return [];
-        const text = encodeRecord(query);
-        if (text.length > MAX_ROW_CHARS) return [];
+        const text = encodeToFit(query, abridge);
+        if (!text) return [];
 
         await storage.set(keyOf(hash), text);
         rows.delete(hash);

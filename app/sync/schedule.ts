@@ -26,6 +26,13 @@ export const SCHEDULE_KEY = ['schedule'];
 
 export const byStart = (a: WorkerShift, b: WorkerShift): number => Date.parse(a.start) - Date.parse(b.start);
 
+/** It keeps a day more than it claims, since a shift's date in UTC may be a day off the workspace's. */
+function withoutLastWeek({ from, to, shifts }: Schedule): Schedule | undefined {
+  const last = addDays(to, -DAYS_PER_WEEK);
+  const beyond = addDays(last, 2);
+  return last < from ? undefined : { from, to: last, shifts: shifts.filter(({ start }) => start < beyond) };
+}
+
 async function fetchIfStillOwn(api: Api, id: string): Promise<WorkerShift[]> {
   try {
     return [await api.get<WorkerShift>(`/shifts/${id}`)];
@@ -67,6 +74,7 @@ export function createScheduleQuery(sources: {
   return defineQuery({
     key: SCHEDULE_KEY,
     changedBy: SHIFT_SUBJECTS,
+    abridge: withoutLastWeek,
 
     onChange(changes) {
       for (const { resource, id } of changes) {

@@ -189,6 +189,23 @@ test('the saved reads stay bounded however much is browsed, and the schedule is 
   expect([saved(0), saved(119), shiftsOn(handset).length]).toEqual([false, true, 1]);
 });
 
+test('a rota too large for the phone to save whole still starts offline, with its nearest weeks', async () => {
+  const { company, amara, handset } = await beginStory(server);
+  const tasks = Array.from({ length: 100 }, (_, room) => ({ title: `Room ${room}: `.padEnd(200, 'mop, ') }));
+  const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7] };
+  await company.addShift([amara], { ...morningOf('2027-02-04'), tasks, repeat });
+  await company.addShift([amara], { start: at('18:00'), end: at('20:00'), tasks, repeat });
+  await handset.sync();
+  const whole = shiftsOn(handset);
+
+  handset.setReach('offline');
+  await handset.launch();
+  const saved = shiftsOn(handset);
+  expect(saved.length).toBeGreaterThan(28);
+  expect(saved.length).toBeLessThan(whole.length);
+  expect(saved).toEqual(whole.slice(0, saved.length));
+});
+
 test('an eight-hour shift on a full rota, with four drops of signal, costs at most 120 requests and 200 KB', async () => {
   const { company, amara, shift, handset, phone, timesheet } = await beginStory(server);
   const tasks = Array.from({ length: 8 }, (_, floor) => ({ title: `Vacuum and dust floor ${floor + 1}` }));
