@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { Camera, Picture } from '../app/device';
@@ -8,14 +9,30 @@ function pictureOf({ assets }: ImagePicker.ImagePickerResult): Picture | null {
   return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
 }
 
+/**
+ * When Android destroys our screen behind the camera but keeps the process, the call never ends, and the library
+ * answers every later one with "cancelled" until it is loaded afresh.
+ */
+let call: 'none' | 'open' | 'abandoned' = 'none';
+
 export const camera: Camera = {
   permission: async () => permissionOf(await ImagePicker.getCameraPermissionsAsync()),
   async ask() {
     await ImagePicker.requestCameraPermissionsAsync();
   },
-  // Full quality, so that the picture is compressed only once.
-  capture: async () => pictureOf(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], quality: 1 })),
+  async capture() {
+    // As after a kill, this never resolves, and the app comes back to where the worker was.
+    if (call === 'abandoned') return reloadAppAsync('camera').then(() => new Promise<never>(() => undefined));
+    call = 'open';
+    try {
+      // Full quality, so that the picture is compressed only once.
+      return pictureOf(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], quality: 1 }));
+    } finally {
+      call = 'none';
+    }
+  },
   async pendingCapture() {
+    if (call === 'open') call = 'abandoned';
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result ? pictureOf(result) : null;
   },
