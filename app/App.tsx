@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -25,6 +26,11 @@ function Screens(): ReactElement {
   useEffect(() => {
     if (started) device.system.hideSplash();
   }, [device, started]);
+
+  // The photos that an account has seen are saved reads too, and the phone may be shared.
+  useEffect(() => {
+    if (auth.status === 'signed_out') Image.clearDiskCache().catch(device.reportCrash);
+  }, [device, auth.status]);
 
   return (
     <View role="main" className="flex-1 overflow-hidden bg-page">
