@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRuntime } from '../store/hooks';
 import { ColorScope } from '../theme/ThemeProvider';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -16,6 +17,8 @@ export interface SheetProps {
   onClose: () => void;
   /** No side padding, for rows or a calendar. */
   flush?: boolean;
+  /** It opens by itself, perhaps while another sheet or the camera is up. Render it at the root, above the screens. */
+  unasked?: boolean;
   children?: ReactNode;
 }
 
@@ -27,11 +30,17 @@ function Grip(): ReactElement {
   return <View className="my-2 h-1 w-10 self-center rounded-full bg-outline/50" />;
 }
 
-/** It sits in a system modal, which keeps screen readers inside it and closes it on Android's back button. */
-export function Sheet({ open, title, onClose, flush, children }: SheetProps): ReactElement | null {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  if (!open) return null;
+/** A system modal keeps screen readers inside the sheet, and closes it on Android's back button. */
+function Layer({ title, onClose, unasked, children }: Omit<SheetProps, 'open'>): ReactElement {
+  const { platform } = useRuntime().device;
+  // iOS presents one modal at a time and drops a second, whereas a plain view waits beneath the first.
+  if (unasked && platform === 'ios') {
+    return (
+      <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+        {children}
+      </View>
+    );
+  }
   return (
     <Modal
       aria-label={title}
@@ -40,6 +49,17 @@ export function Sheet({ open, title, onClose, flush, children }: SheetProps): Re
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      {children}
+    </Modal>
+  );
+}
+
+export function Sheet({ open, title, onClose, flush, unasked, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Layer title={title} onClose={onClose} unasked={unasked}>
       <GestureHandlerRootView>
         <ColorScope>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
@@ -68,6 +88,6 @@ export function Sheet({ open, title, onClose, flush, children }: SheetProps): Re
           </BottomSheet>
         </ColorScope>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }

@@ -12,6 +12,7 @@ function Prompt({ shift }: { shift: Shift }): ReactElement {
   const [open, setOpen] = useState(true);
   return (
     <ConfirmSheet
+      unasked
       open={open}
       title={t('shifts.cancelled')}
       text={t('shifts.cancelledWhileWorking', { site: shift.site.name })}
