@@ -74,7 +74,8 @@ export interface LocalNotification {
   body: string;
   /** The Android channel, with its name in the worker's language. */
   channel: { id: 'clock' | 'alerts' | 'reminders'; name: string };
-  target: NotificationTarget;
+  /** With null, a tap only brings the app forward. */
+  target: NotificationTarget | null;
 }
 
 export interface Notifications {

@@ -34,6 +34,8 @@ interface Clocking {
   type: ClockEventType;
   fix: Fix | null;
   overrideReason?: string | null;
+  /** On the phone's clock. The search for a fix and the giving of a reason come after it. */
+  tappedAtMs: number;
 }
 
 /** The worker's shifts and clock as this phone knows them, with or without signal or a screen. */
@@ -46,9 +48,16 @@ export interface Work {
   tick: (task: Task, done: boolean) => Promise<void>;
 }
 
+/** Every fix and every second on screen asks, and the same events give the same answer until a stint is cut off. */
+const lastCounts = new WeakMap<readonly LedgerEvent[], { time: WorkedTime; atMs: number }>();
+
 /** A claim adds no hours until it is accepted, but whoever made it is at work and has to be able to clock out. */
 export function timeOnDuty(events: readonly LedgerEvent[], nowMs: number): WorkedTime {
-  return countWorkedTime(asIfAccepted(events), nowMs);
+  const last = lastCounts.get(events);
+  if (last && last.atMs <= nowMs && nowMs < (last.time.open?.cutoffMs ?? Infinity)) return last.time;
+  const time = countWorkedTime(asIfAccepted(events), nowMs);
+  lastCounts.set(events, { time, atMs: nowMs });
+  return time;
 }
 
 export function dutyAt({ shifts, events }: WorkState, nowMs: number): Duty | null {
@@ -56,6 +65,9 @@ export function dutyAt({ shifts, events }: WorkState, nowMs: number): Duty | nul
   const shift = shifts.find(({ id }) => id === stint?.shiftId);
   return stint && shift ? { stint, shift } : null;
 }
+
+const lastEventMsOf = ({ startMs, breaks, breakStartMs }: OpenStint): number =>
+  breakStartMs ?? breaks.at(-1)?.endMs ?? startMs;
 
 const stands = (item: Queued): boolean => item.state !== 'failed';
 
@@ -110,19 +122,24 @@ export function createWork({
 
   const duty = (): Duty | null => dutyAt(store.getState(), clock.now());
 
-  async function record({ shift, type, fix, overrideReason }: Clocking): Promise<string> {
+  async function record({ shift, type, fix, overrideReason, tappedAtMs }: Clocking): Promise<string> {
     const id = device.newId();
+    const stint = duty()?.stint;
     const stored = shift.clockEvents.filter((event) => !outbox.get(event.id));
     await outbox.add(clockEventWrite, {
       id,
       shiftId: shift.id,
       type,
-      deviceAt: toInstant(device.now()),
+      deviceAt: toInstant(tappedAtMs),
       ...((fix && positionOf(fix)) ?? { lat: null, lng: null, accuracyM: null }),
       mockDetected: fix?.mockDetected ?? false,
       overrideReason: overrideReason?.trim() || undefined,
       clockOffsetMs: clock.offsetMs() ?? undefined,
       shift: { ...shift, tasks: [], clockEvents: stored },
+      stint:
+        stint?.shiftId === shift.id
+          ? { clockInId: stint.clockInId, lastEventMs: lastEventMsOf(stint) }
+          : undefined,
     });
     return id;
   }

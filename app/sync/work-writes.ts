@@ -12,11 +12,13 @@ import { expectedServerMs } from '../store/server-clock';
 export interface ClockTap extends ClockEventRequest {
   /** The shift as the worker saw it, so that they can finish it even if it leaves their schedule. */
   shift: WorkerShift;
+  /** The stint that was open at the tap, and its last event's time. The tap follows that, whatever the clock says. */
+  stint?: { clockInId: string; lastEventMs: number };
 }
 
 export const clockEventWrite = defineWrite<ClockTap>({
   kind: 'clock_event',
-  request: ({ shift, ...body }) => ({ path: '/clock-events', body }),
+  request: ({ shift, stint, ...body }) => ({ path: '/clock-events', body }),
   changes: ({ shiftId }) => [
     { resource: 'shift', id: shiftId },
     { resource: 'timesheet', id: null },
@@ -39,8 +41,9 @@ export const taskTickWrite = defineWrite<TaskTap>({
 /** The event as the server stored it or, until it has, as the phone expects it to. */
 function toLedgerEvent({ payload, state, reply }: Queued<ClockTap>): LedgerEvent {
   if (state === 'received') return reply as LedgerEvent;
-  const { id, shiftId, type, shift } = payload;
-  const atMs = expectedServerMs(Date.parse(payload.deviceAt), payload.clockOffsetMs);
+  const { id, shiftId, type, shift, stint } = payload;
+  const byClockMs = expectedServerMs(Date.parse(payload.deviceAt), payload.clockOffsetMs);
+  const atMs = Math.max(byClockMs, stint?.lastEventMs ?? 0);
   return {
     id,
     shiftId,

@@ -7,7 +7,7 @@ import { getFix } from './fix';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function search(state: Change, { lagMs = 0 } = {}) {
+function search(state: Change, { lagMs = 0, clockOffsetMs = 0 } = {}) {
   const phone = createFakePhone({ serverUrl: '' });
   phone.grantAll();
   phone.set(state);
@@ -15,7 +15,7 @@ function search(state: Change, { lagMs = 0 } = {}) {
   const cancel = new AbortController();
   const heard: Fix[] = [];
   const found = vi.fn();
-  const options = { signal: cancel.signal, onFix: (fix: Fix) => heard.push(fix) };
+  const options = { signal: cancel.signal, clockOffsetMs, onFix: (fix: Fix) => heard.push(fix) };
   void getFix({ ...device, now: () => device.now() + lagMs }, options).then(found);
   return { phone, cancel, heard, found };
 }
@@ -52,6 +52,21 @@ test.each([
   const { found } = search(state, { lagMs });
   await vi.advanceTimersByTimeAsync(20_000);
   expect(found).toHaveBeenCalledWith(null);
+});
+
+test('a fix timed by the satellites is fresh on a phone whose clock is five minutes fast', async () => {
+  const { found } = search({}, { lagMs: 300_000, clockOffsetMs: -300_000 });
+  await vi.advanceTimersByTimeAsync(0);
+  expect(found).toHaveBeenCalledWith(expect.objectContaining({ atMs: Date.now() + 300_000 }));
+});
+
+test('a fix taken as the phone leaves her pocket an hour later does not vouch for the tap', async () => {
+  const { phone, found } = search({ accuracyM: 300 });
+  await vi.advanceTimersByTimeAsync(0);
+  vi.setSystemTime(Date.now() + 3_600_000);
+  phone.set({ accuracyM: 5 });
+  await vi.advanceTimersByTimeAsync(20_000);
+  expect(found).toHaveBeenCalledWith(expect.objectContaining({ accuracyM: 300 }));
 });
 
 test('a missing permission and a cancelled search both end at once', async () => {

@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import type { RoutePoint } from '@shiftlark/core/attendance/types';
 import { moveBy } from '@shiftlark/core/geo/projection';
 import type { Page } from '@shiftlark/core/http';
+import { HOUR_MS } from '@shiftlark/core/time/units';
 import { at, beginStory, type Story } from '../../dev/simulation/story';
 import type { Change } from '../../dev/stand-ins/state';
 import { succeed } from '../../dev/testing/client';
@@ -174,6 +175,35 @@ test('a kill in the middle of signing out still leaves no route running', async 
   story.phone.set({ onScreen: false });
   await story.handset.launch();
   expect([story.phone.state().route, story.phone.state().reminders]).toEqual([null, []]);
+});
+
+test('a clock-out ends the route for good, though a flat battery has set the phone’s clock back', async () => {
+  const story = await clockedIn();
+  const { shift, handset, phone } = story;
+  handset.setReach('offline');
+  await handset.waitUntil(at('12:00'));
+  phone.set({ clockErrorMs: -24 * HOUR_MS });
+  await handset.launch();
+  await handset.clock(shift, 'out');
+  await trackingEnds(story);
+  expect(handset.session.work.duty()).toBeNull();
+
+  phone.set({ clockErrorMs: 0 });
+  handset.setReach('online');
+  await handset.sync();
+  await handset.launch();
+  await handset.session.tracker.reconcile();
+  expect([phone.state().route, handset.session.outbox.ofKind('clock_event')]).toEqual([null, []]);
+  expect((await story.timesheet()).clockEvents).toMatchObject([{ type: 'out' }, { type: 'in' }]);
+});
+
+test('on a phone that is two hours slow, fixes timed by the satellites keep their true time', async () => {
+  const story = await clockedIn({ clockErrorMs: -2 * HOUR_MS });
+  await story.handset.waitUntil(at('09:02'));
+  await story.phone.deliverFixes([story.fix('09:01'), story.fix('09:02')]);
+  await story.handset.waitUntil(at('09:03'));
+  await story.handset.clock(story.shift, 'out');
+  expect(await storedTimes(story)).toEqual(['09:01:00', '09:02:00']);
 });
 
 test('a clock-out made on another phone stops the route on this one', async () => {

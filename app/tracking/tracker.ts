@@ -7,6 +7,8 @@ import { channelOf } from '../notifications/channels';
 import type { SessionBase } from '../store/session';
 import type { Duty, Work } from '../store/work';
 import { coalesced, onAbort } from '../sync/flow';
+import { rememberEndedStint } from './ended-stint';
+import { onPhoneClock } from './fix';
 import { createPace } from './pace';
 import { createRecorder } from './recorder';
 import { CLOCK_NOTIFICATION_ID, createRouteServices, type RouteWish } from './services';
@@ -41,11 +43,15 @@ export function createTracker(session: SessionBase, work: Work): Tracker {
   const services = createRouteServices(device);
   const save = createRecorder(session, work);
   const pace = createPace();
+  const ended = rememberEndedStint(session, work);
   let cutoffTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let canSave = true;
 
-  const duty = (): Duty | null => (isStopped ? null : work.duty());
+  function duty(): Duty | null {
+    const now = work.duty();
+    return isStopped || now?.stint.clockInId === ended.clockInId() ? null : now;
+  }
   const nameOf = (now: Duty | null): string => (now ? `${now.stint.clockInId} ${now.stint.cutoffMs}` : '');
   let followed = nameOf(duty());
 
@@ -81,7 +87,7 @@ export function createTracker(session: SessionBase, work: Work): Tracker {
   }
 
   const reconcile = coalesced(async (): Promise<void> => {
-    const access = await device.location.access().catch(() => null);
+    const [access] = await Promise.all([device.location.access().catch(() => null), ended.restored]);
     health.setState({ access, route: await applyDuty(access) });
     health.setState({ battery: await device.system.battery().catch(() => null) });
   });
@@ -102,7 +108,8 @@ export function createTracker(session: SessionBase, work: Work): Tracker {
     reconcile,
     isOnDuty: () => duty() !== null,
 
-    async record(fixes) {
+    async record(delivered) {
+      const fixes = onPhoneClock(delivered, device.now(), clock.offsetMs());
       const before = { intervalMs: pace.intervalMs(), canSave };
       if (!isStopped && fixes.length > 0) {
         canSave = await save(fixes).then(

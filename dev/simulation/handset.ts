@@ -95,7 +95,7 @@ export class Handset {
     const { work, device } = this.session;
     const shift = work.store.getState().shifts.find((known) => known.id === id);
     if (!shift) throw new Error('The shift is not on the phone');
-    return work.clock({ shift, type, fix: await getFix(device), overrideReason });
+    return work.clock({ shift, type, tappedAtMs: device.now(), fix: await getFix(device), overrideReason });
   }
 
   /** Resolves once everything queued has had its try, and the phone has fetched what it can. */

@@ -60,7 +60,7 @@ test('Check 5, override clock-in: 2 km away it takes a reason, and is saved as n
   expect((await timesheetOf(amara)).clockEvents).toEqual([]);
 
   await setPhone(phone, { storageFull: false });
-  await tap(phone, 'Try again', 'Clock in anyway');
+  await tap(phone, 'Try again');
   await sees(phone, 'Not verified', 'Received by your employer');
   expect((await timesheetOf(amara)).clockEvents).toMatchObject([
     { type: 'in', verified: false, overrideReason: 'Getting supplies' },
@@ -140,7 +140,8 @@ test('Amara switches shifts in one step, and is asked to clock out when the new 
   const library = await company.addSite({ name: 'Central Library' });
   const second = await company.addShift([amara], { siteId: library.id });
   await amara.clock(first, 'in');
-  const phone = await scene.phone(amara, { position: library });
+  const phone = await scene.phone(amara, { position: library, platform: 'ios' });
+  await phone.reload();
 
   await phone.getByRole('tab', { name: 'Schedule' }).click();
   await tap(phone, /Central Library/, 'Switch to this shift');

@@ -43,6 +43,7 @@ export const clock = {
     reason: 'Reason',
     tooShort: 'Pick a reason, or type at least {{min}} characters.',
     tooLong: 'Use at most {{max}} characters.',
+    tappedAt: 'The time of your tap will be recorded: {{when}}.',
     checkAgain: 'Check again',
     leave: {
       title: 'Leave without saving?',
@@ -74,6 +75,7 @@ export const clock = {
     before: 'Before photos',
     after: 'After photos',
     trackingStopped: 'Location tracking has stopped',
+    clockWentBack: 'Your phone’s clock has gone back, so these hours are wrong.',
     openBreak: 'Your break was not ended, so it ran until you clocked out.',
     automatic: 'You did not clock out, so it was done for you 4 hours after the shift ended.',
     claim: 'Some of your time on this shift counts only once your employer accepts it.',

@@ -19,6 +19,10 @@ export const notifications = {
       body: 'Your shift at {{site}} ended at {{time}}. Clock out if you have finished.',
     },
   },
+  unfinished: {
+    title: 'Your time is not recorded yet',
+    body: 'Open Shiftlark to finish.',
+  },
   refused: {
     clockIn: 'Your clock-in at {{site}} was refused',
     otherEvent: 'Your time at {{site}} was not recorded',

@@ -14,6 +14,10 @@ export const notifications: Translation<'es'>['notifications'] = {
       body: 'Tu turno en {{site}} terminó a las {{time}}. Si has acabado, ficha la salida.',
     },
   },
+  unfinished: {
+    title: 'Tu fichaje aún no se ha registrado',
+    body: 'Abre Shiftlark para terminar.',
+  },
   refused: {
     clockIn: 'Se ha rechazado tu entrada en {{site}}',
     otherEvent: 'No se ha registrado tu fichaje en {{site}}',

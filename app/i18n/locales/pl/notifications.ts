@@ -17,6 +17,10 @@ export const notifications: Translation<'pl'>['notifications'] = {
       body: 'Zmiana na obiekcie {{site}} skończyła się o {{time}}. Jeśli już nie pracujesz, zakończ pracę.',
     },
   },
+  unfinished: {
+    title: 'Twój czas nie jest jeszcze zapisany',
+    body: 'Otwórz Shiftlark, aby dokończyć.',
+  },
   refused: {
     clockIn: 'Nie przyjęto początku pracy: {{site}}',
     otherEvent: 'Nie zapisano Twojego czasu: {{site}}',

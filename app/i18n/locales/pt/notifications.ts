@@ -14,6 +14,10 @@ export const notifications: Translation<'pt'>['notifications'] = {
       body: 'O seu turno em {{site}} terminou às {{time}}. Se já acabou, registe a saída.',
     },
   },
+  unfinished: {
+    title: 'A sua hora ainda não foi registada',
+    body: 'Abra o Shiftlark para concluir.',
+  },
   refused: {
     clockIn: 'A sua entrada em {{site}} foi recusada',
     otherEvent: 'O seu tempo em {{site}} não foi registado',

@@ -51,6 +51,7 @@ export const clock: Translation<'ro'>['clock'] = {
     reason: 'Motiv',
     tooShort: 'Alege un motiv sau scrie cel puțin {{min}} caractere.',
     tooLong: 'Textul e prea lung. Limita de caractere este {{max}}.',
+    tappedAt: 'Se va înregistra ora la care ai atins butonul: {{when}}.',
     checkAgain: 'Verifică din nou',
     leave: {
       title: 'Ieși fără să salvezi?',
@@ -82,6 +83,7 @@ export const clock: Translation<'ro'>['clock'] = {
     before: 'Poze înainte',
     after: 'Poze după',
     trackingStopped: 'Urmărirea locației s-a oprit',
+    clockWentBack: 'Ceasul telefonului a fost dat înapoi, așa că aceste ore sunt greșite.',
     openBreak: 'Nu ai încheiat pauza, așa că a ținut până la ieșire.',
     automatic: 'Nu ai pontat ieșirea, așa că s-a pontat automat la 4 ore după sfârșitul turei.',
     claim: 'O parte din timpul acestei ture contează doar după ce o acceptă angajatorul.',

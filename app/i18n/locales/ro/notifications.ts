@@ -14,6 +14,10 @@ export const notifications: Translation<'ro'>['notifications'] = {
       body: 'Tura ta de la {{site}} s-a încheiat la {{time}}. Dacă ai terminat, pontează ieșirea.',
     },
   },
+  unfinished: {
+    title: 'Ora ta nu a fost încă înregistrată',
+    body: 'Deschide Shiftlark ca să termini.',
+  },
   refused: {
     clockIn: 'Intrarea ta la {{site}} a fost respinsă',
     otherEvent: 'Timpul tău de la {{site}} nu s-a înregistrat',

@@ -31,11 +31,12 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
         <OverrideStep
           type={type}
           siteName={shift.site.name}
+          atMs={step.atMs}
           doubt={step.doubt}
           distanceM={step.distanceM}
           form={form}
           onCheckAgain={locate}
-          onSubmit={(reason) => save(step.fix, reason)}
+          onSubmit={(reason) => save(step.attempt, reason)}
         />
       );
     case 'not_saved':
@@ -44,7 +45,13 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
           type={type}
           title={t('common.notSaved')}
           reason={t('common.notSavedAdvice')}
-          footer={<Button label={t('common.tryAgain')} icon="refresh" onPress={locate} />}
+          footer={
+            <Button
+              label={t('common.tryAgain')}
+              icon="refresh"
+              onPress={() => save(step.attempt, step.reason)}
+            />
+          }
         />
       );
     case 'done':

@@ -8,6 +8,7 @@ import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import type { Doubt } from '@shiftlark/core/attendance/verification';
 import { text } from '@shiftlark/core/fields';
 import { LIMITS } from '@shiftlark/core/limits';
+import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { Button } from '../../../components/Button';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { Field } from '../../../components/Field';
@@ -18,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/announcement';
 import { useFormats } from '../../../hooks/formats';
 import { useLeaveGuard } from '../../../hooks/leave-guard';
+import { useNow } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
 import { CLOCK_ICONS } from './clock-icons';
 
@@ -48,6 +50,8 @@ export function useOverrideForm(): OverrideForm {
 interface OverrideStepProps {
   type: ClockEventType;
   siteName: string;
+  /** The time that will be recorded. */
+  atMs: number;
   doubt: Doubt;
   distanceM: number | null;
   form: OverrideForm;
@@ -56,9 +60,10 @@ interface OverrideStepProps {
 }
 
 export function OverrideStep(props: OverrideStepProps): ReactElement {
-  const { type, siteName, doubt, distanceM, form, onCheckAgain, onSubmit } = props;
+  const { type, siteName, atMs, doubt, distanceM, form, onCheckAgain, onSubmit } = props;
   const { t } = useTranslation();
-  const { distance } = useFormats();
+  const { distance, when } = useFormats();
+  const isLongAfterTap = useNow() - atMs > MINUTE_MS;
   const { largeText } = useTheme();
   const { field, fieldState, formState } = useController({ control: form.control, name: 'reason' });
   const question = t(`clock.override.question.${type}`);
@@ -86,6 +91,9 @@ export function OverrideStep(props: OverrideStepProps): ReactElement {
           {question}
         </Text>
       </View>
+      {isLongAfterTap && (
+        <Notice tone="info" icon="time" text={t('clock.override.tappedAt', { when: when(atMs) })} />
+      )}
       <Notice
         tone="warn"
         icon="locate"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CLOCK_TOLERANCE_MS } from '@shiftlark/core/attendance/effective-time';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { useShiftAlbum } from '../../../api/photos';
 import type { ShiftView } from '../../../api/shifts';
@@ -14,7 +15,7 @@ import { ToneChip } from '../../../components/ToneChip';
 import { useAnnouncement } from '../../../hooks/announcement';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
-import { HoursNotices } from './Correction';
+import { CorrectionNotice, HoursNotices } from './Correction';
 import { Receipt } from './Receipt';
 import { StintFacts } from './StintFacts';
 import type { Clocked } from './use-clock-flow';
@@ -52,6 +53,9 @@ export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clo
           <ToneChip tone="idle" icon="eye-off" label={t('clock.summary.trackingStopped')} />
         </View>
       </View>
+      {shift.stints.some(({ endMs }) => endMs - atMs > CLOCK_TOLERANCE_MS) && (
+        <CorrectionNotice shiftId={shift.id} text={t('clock.summary.clockWentBack')} />
+      )}
       <HoursNotices shift={shift} />
       <Card>
         <StintFacts stints={shift.stints} />
