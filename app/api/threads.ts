@@ -38,17 +38,23 @@ export function useUnreadMessageCount(): number {
   return threads?.reduce((count, thread) => count + thread.unreadCount, 0) ?? 0;
 }
 
-/** Marks the thread as read up to `shownSeq`, but only while someone can be looking at it. */
+/** While someone can be looking at the thread, marks it as read up to `shownSeq` and keeps its alerts quiet. */
 export function useMarkRead(thread: Thread | undefined, shownSeq: number, isShowing: boolean): void {
-  const { device } = useSession();
+  const { device, threadsInView } = useSession();
   const isOnScreen = useSyncExternalStore(device.lifecycle.onScreenChange, device.lifecycle.isOnScreen);
   const queue = useWrite(threadReadWrite);
   const markedSeq = useRef(0);
-  const unreadThreadId = thread?.unreadCount ? thread.id : null;
+  const viewedId = isShowing && isOnScreen ? thread?.id : undefined;
+  const unreadThreadId = thread?.unreadCount ? viewedId : undefined;
   useEffect(() => {
-    if (!unreadThreadId || !isShowing || !isOnScreen || shownSeq <= markedSeq.current) return;
+    if (!viewedId) return undefined;
+    threadsInView.add(viewedId);
+    return () => void threadsInView.delete(viewedId);
+  }, [threadsInView, viewedId]);
+  useEffect(() => {
+    if (!unreadThreadId || shownSeq <= markedSeq.current) return;
     markedSeq.current = shownSeq;
     // If the phone cannot save the mark, the thread just stays unread.
     queue({ id: device.newId(), threadId: unreadThreadId, seq: shownSeq }).catch(ignore);
-  }, [device, queue, unreadThreadId, shownSeq, isShowing, isOnScreen]);
+  }, [device, queue, unreadThreadId, shownSeq]);
 }

@@ -47,7 +47,8 @@ export function notifyOfAlerts(session: SessionBase): void {
     if (untold.length === 0 || signal.aborted) return;
     told = { ...told, ids: [...untold.map(({ id }) => id), ...told.ids].slice(0, REMEMBERED_ALERTS) };
 
-    const shown = isPushEnabled(session) ? untold.slice(0, MAX_AT_ONCE).reverse() : [];
+    const news = untold.filter(({ type, refId }) => type !== 'message' || !session.threadsInView.has(refId));
+    const shown = isPushEnabled(session) ? news.slice(0, MAX_AT_ONCE).reverse() : [];
     await Promise.all([
       ...shown.map((alert) => {
         showing.add(alert.id);

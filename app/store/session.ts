@@ -36,6 +36,8 @@ export interface SessionBase extends Phone {
   account: AccountStore;
   cache: Cache;
   outbox: Outbox;
+  /** The threads that the worker is looking at. */
+  threadsInView: Set<string>;
   /** Aborts when the session ends. */
   signal: AbortSignal;
 }
@@ -98,7 +100,17 @@ export async function openSession(
       },
     }),
   ]);
-  const base: SessionBase = { ...phone, userId: saved.user.id, folder, api, account, cache, outbox, signal };
+  const base: SessionBase = {
+    ...phone,
+    userId: saved.user.id,
+    folder,
+    api,
+    account,
+    cache,
+    outbox,
+    threadsInView: new Set(),
+    signal,
+  };
   const work = createWork(base);
   const tracker = createTracker(base, work);
   const refusals = createRefusals(base);

@@ -115,6 +115,14 @@ test('a chat started offline arrives once and in order, is read from its alert, 
   await expect.poll(async () => (await topOf(lines[1])) - (await topOf(lines[0]))).toBeGreaterThan(0);
   await button(his, 'On my way').click();
   await expect(shown(his, 'Read')).toBeVisible();
+  const rung = await his.evaluateHandle(() => {
+    const steps: string[] = [];
+    window.phone.onStep((step) => steps.push(step));
+    return steps;
+  });
+  await write(hers, 'Thank you');
+  await expect(shown(hers, 'Read')).toHaveCount(3);
+  expect(await rung.jsonValue()).not.toContain('after notifications.show');
 
   await button(his, 'Back').click();
   await button(his, 'Back').click();
