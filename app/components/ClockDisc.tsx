@@ -18,7 +18,7 @@ export function ClockDisc({ tone, children }: { tone: Tone; children: ReactNode 
   return (
     <View className="self-center rounded-full p-3" style={{ backgroundColor: colors[`${tone}Tint`] }}>
       <View
-        className="h-40 w-40 items-center justify-center gap-1 rounded-full px-3"
+        className="h-40 w-40 items-center justify-center gap-1 rounded-full px-5"
         style={{ backgroundColor: colors[tone] }}
       >
         {children}

@@ -20,7 +20,7 @@ export const shifts: Translation<'es'>['shifts'] = {
   tasks: 'Tareas',
   tasksDone: 'Hechas: {{done}} de {{total}}',
   site: 'Centro de trabajo',
-  reportIssue: 'Comunicar incidencia',
+  reportIssue: 'Nueva incidencia',
   yourHours: 'Tus horas',
   cancelled: 'Turno cancelado',
   cancelledNotice: 'Tu empresa ha cancelado este turno.',

@@ -71,7 +71,7 @@ export const timesheet: Translation<'es'>['timesheet'] = {
     was: 'Antes: {{time}}',
     remove: 'Quitar: {{event}}',
     addBreak: 'Añadir pausa',
-    addStint: 'Añadir entrada y salida',
+    addStint: 'Añadir tramo',
     addOut: 'Añadir salida',
     hoursNow: 'Horas actuales',
     hoursAfter: 'Si se acepta',

@@ -71,7 +71,7 @@ export const timesheet: Translation<'pt'>['timesheet'] = {
     was: 'Antes: {{time}}',
     remove: 'Remover: {{event}}',
     addBreak: 'Juntar pausa',
-    addStint: 'Juntar entrada e saída',
+    addStint: 'Juntar período',
     addOut: 'Juntar saída',
     hoursNow: 'Horas atuais',
     hoursAfter: 'Se for aceite',
