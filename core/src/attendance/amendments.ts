@@ -1,9 +1,9 @@
 import { toInstant } from '../time/zone';
 import { stintCutoffMs } from './clock-in';
-import { untappedEvent } from './flags';
+import { overdueOut, untappedEvent } from './flags';
 import { effectiveMsOf, toEntry, type LedgerEntry } from './ledger-entry';
 import type { ClockEvent, EventDraft, ShiftTimes } from './types';
-import { counts, countWorkedTime, timeOnShift, type WorkedTime } from './worked-time';
+import { counts, countWorkedTime, timeOnShift, type Stint, type WorkedTime } from './worked-time';
 
 /** What a correction or a decision does to a worker's events on one shift. */
 export interface Amendment {
@@ -41,20 +41,26 @@ function enteredEvent(
   });
 }
 
-/** The cutoff is a guess, so it gives way to a later clock-out that the employer has entered or accepted. */
-function extendCutoffs(ledger: LedgerEntry[], shiftId: string, nowMs: number): LedgerEntry[] {
-  const { stints } = timeOnShift(countWorkedTime(ledger, nowMs), shiftId);
-  const vouchedOutsMs = ledger
-    .filter((entry) => entry.shiftId === shiftId && entry.type === 'out' && counts(entry))
-    .filter((entry) => entry.correctionId ?? entry.claimCause)
-    .map(effectiveMsOf);
+/** The cutoff is a guess. It gives way to a later clock-out that the employer vouches for, or that counted before. */
+function extendCutoffs(
+  ledger: LedgerEntry[],
+  ledgerBefore: readonly LedgerEntry[],
+  { shift, nowMs }: Amending,
+): LedgerEntry[] {
+  const stintsIn = (entries: readonly LedgerEntry[], endedBy: Stint['endedBy']): Stint[] =>
+    timeOnShift(countWorkedTime(entries, nowMs), shift.id).stints.filter(
+      (stint) => stint.endedBy === endedBy,
+    );
+  const onShift = ledger.filter((entry) => entry.shiftId === shift.id);
+  const stands = (out: LedgerEntry): boolean =>
+    Boolean(out.correctionId ?? out.claimCause) ||
+    stintsIn(ledgerBefore, 'out').some(({ endMs }) => endMs === effectiveMsOf(out));
+  const standing = onShift.filter((entry) => entry.type !== 'out' || stands(entry));
 
   const cutoffs = new Map<string, string>();
-  for (const [index, stint] of stints.entries()) {
-    const nextStartMs = stints[index + 1]?.startMs ?? Infinity;
-    const outsMs = vouchedOutsMs.filter((outMs) => outMs > stint.endMs && outMs <= nextStartMs);
-    if (stint.endedBy === 'automatic' && outsMs.length > 0)
-      cutoffs.set(stint.clockInId, toInstant(Math.min(...outsMs)));
+  for (const { clockInId, endMs } of stintsIn(ledger, 'automatic')) {
+    const out = overdueOut(standing, endMs);
+    if (out) cutoffs.set(clockInId, out.effectiveAt);
   }
   return ledger.map((entry) => ({ ...entry, cutoffAt: cutoffs.get(entry.id) ?? entry.cutoffAt }));
 }
@@ -75,7 +81,7 @@ export function amend(
   }));
   const entered = adds.map((draft) => enteredEvent(draft, amending));
   return {
-    ledger: extendCutoffs([...marked, ...entered.map(toEntry)], amending.shift.id, amending.nowMs),
+    ledger: extendCutoffs([...marked, ...entered.map(toEntry)], ledger, amending),
     entered,
   };
 }
@@ -108,5 +114,15 @@ export function correctionFault(
   const cutsAnotherShift = overlapsIn(after).some((overlap) => !overlapsIn(before).includes(overlap));
   const startsInsideAStint = ledger.some((entry) => entry.type === 'in' && isNewlyIgnored(entry));
   if (cutsAnotherShift || startsInsideAStint) return 'overlaps_other_work';
-  return entered.some(isNewlyIgnored) ? 'unpaired_event' : null;
+  // An entered clock-out may be the very time of an overdue one, and then either of the two ends the stint.
+  const revivesTap = (event: LedgerEntry): boolean =>
+    ledger.some(
+      (tap) =>
+        tap.type === event.type &&
+        effectiveMsOf(tap) === effectiveMsOf(event) &&
+        counts(tap) &&
+        before.ignoredIds.has(tap.id) &&
+        !after.ignoredIds.has(tap.id),
+    );
+  return entered.some((event) => isNewlyIgnored(event) && !revivesTap(event)) ? 'unpaired_event' : null;
 }

@@ -1,7 +1,7 @@
 import { toInstant } from '../time/zone';
 import type { Amendment } from './amendments';
-import type { Verdict } from './exception-types';
-import { effectiveMsOf, rivalOf, type LedgerEntry } from './ledger-entry';
+import type { CorrectionRequest, Verdict } from './exception-types';
+import { effectiveMsOf, enteredTwinOf, rivalOf, type LedgerEntry } from './ledger-entry';
 import type { Question } from './questions';
 import type { ShiftTimes } from './types';
 import { counts, timeOnShift, type Stint, type WorkedTime } from './worked-time';
@@ -26,7 +26,9 @@ const letStand: Answer = ({ mark, eventIds }) => ({ reviews: { mark, eventIds } 
 /** The claim's evidence showed where it was made, so its location is not asked about again. */
 const countClaim: Answer = (question, facts) => ({
   accepts: question.eventIds,
-  voids: inQuestion(question, facts).flatMap((claim) => rivalOf(claim, facts.events)?.id ?? []),
+  voids: inQuestion(question, facts).flatMap(
+    (claim, _, claims) => rivalOf(claim, facts.events, claims)?.id ?? [],
+  ),
   reviews: { mark: 'unverified', eventIds: question.eventIds },
 });
 
@@ -82,4 +84,14 @@ const ANSWERS: Record<Question['kind'], Record<Verdict, Answer>> = {
 /** What accepting or declining an exception does to the worker's events. */
 export function answer(question: Question, verdict: Verdict, facts: Facts): Amendment {
   return ANSWERS[question.kind][verdict](question, facts);
+}
+
+/** What accepting a request does. Each time asked for also replaces one that the office has entered for that moment. */
+export function grant(
+  { shiftId, voids, events }: Pick<CorrectionRequest, 'shiftId' | 'voids' | 'events'>,
+  ledger: readonly LedgerEntry[],
+): Amendment {
+  const kept = ledger.filter((entry) => !voids.includes(entry.id));
+  const overtaken = events.flatMap((event) => enteredTwinOf({ ...event, shiftId }, kept, events)?.id ?? []);
+  return { voids: [...voids, ...overtaken], adds: events };
 }

@@ -62,3 +62,17 @@ test('on a night shift an evening time is on its first day, and a morning time o
   const days = ['22:45', '23:59', '00:00', '09:30'].map((time) => likeliestDate('out', time, night, ZONE));
   expect(days).toEqual(['2027-06-08', '2027-06-08', '2027-06-09', '2027-06-09']);
 });
+
+test('removing an automatic clock-out pays up to the real one that came after it', () => {
+  const clockEvents = [
+    event('in', '09:00', { cutoffAt: at('21:00') }),
+    event('out', '21:00', { id: 'automatic', flags: ['automatic'] }),
+    event('out', '22:30:10'),
+  ];
+  const lines = startingLines(clockEvents, shift, ZONE, NEXT_DAY_MS).filter(({ time }) => time !== '21:00');
+  const change = changeOfTimes(clockEvents, lines, ZONE);
+  expect(outcomeOf(change, { userId: 'amara', clockEvents }, shift, NEXT_DAY_MS)).toEqual({
+    minutes: 810,
+    fault: null,
+  });
+});

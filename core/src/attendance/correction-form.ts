@@ -1,4 +1,6 @@
 import { amend, correctionFault, type CorrectionFault } from './amendments';
+import { overdueOut } from './flags';
+import { effectiveMsOf } from './ledger-entry';
 import { correctionSchema } from './schemas';
 import {
   CLOCK_EVENT_TYPES,
@@ -72,9 +74,13 @@ export function changeOfTimes(
   lines: readonly TimeLine[],
   zone: string,
 ): ChangeOfTimes {
+  // Removing an automatic clock-out vouches for the overdue one after it, which takes entering that one again.
+  const vouched = events
+    .filter((event) => isAutomatic(event) && !lines.some((line) => line.eventId === event.id))
+    .map((automatic) => overdueOut(events, effectiveMsOf(automatic)));
   const isSame = (line: TimeLine, event: ClockEvent): boolean => {
     const { date, time } = lineAt(event.type, event.effectiveAt, zone);
-    return line.eventId === event.id && line.date === date && line.time === time;
+    return line.eventId === event.id && line.date === date && line.time === time && !vouched.includes(event);
   };
   return {
     voids: events

@@ -1,7 +1,7 @@
 import { toInstant } from '../time/zone';
 import { effectiveMsOf, type LedgerEntry } from './ledger-entry';
 import { FLAGS, type ClockEvent, type Flag } from './types';
-import { timeOnShift, type Finding, type WorkedTime } from './worked-time';
+import { counts, timeOnShift, type Finding, type WorkedTime } from './worked-time';
 
 /** A clock-out that follows a claimed clock-in is part of that claim, and not a second problem. */
 export function findingsOn(shiftId: string, entries: readonly LedgerEntry[], time: WorkedTime): Finding[] {
@@ -10,6 +10,20 @@ export function findingsOn(shiftId: string, entries: readonly LedgerEntry[], tim
   return timeOnShift(time, shiftId).findings.filter(
     (finding) => finding.flag !== 'no_clock_in' || !followsClaim(finding),
   );
+}
+
+/** The first clock-out that came too late for a stint, which had ended by itself at `cutoffMs`. */
+export function overdueOut<Entry extends LedgerEntry>(
+  entries: readonly Entry[],
+  cutoffMs: number,
+): Entry | undefined {
+  const later = entries.filter((entry) => counts(entry) && effectiveMsOf(entry) >= cutoffMs);
+  const nextInMs = Math.min(...later.filter((entry) => entry.type === 'in').map(effectiveMsOf));
+  return later
+    .filter(
+      (entry) => entry.type === 'out' && effectiveMsOf(entry) > cutoffMs && effectiveMsOf(entry) <= nextInMs,
+    )
+    .sort((a, b) => effectiveMsOf(a) - effectiveMsOf(b))[0];
 }
 
 /** `entries` are one worker's on the shift, here and below. */

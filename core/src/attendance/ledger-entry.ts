@@ -36,23 +36,54 @@ const SEPARATORS: Record<ClockEventType, ClockEventType[]> = {
   break_end: ['break_start', 'in', 'out'],
 };
 
+const STINT_ENDS: ClockEventType[] = ['in', 'out'];
+
+type Told = EventDraft & { shiftId: string };
+
+const countedOn = ({ shiftId }: Told, ledger: readonly LedgerEntry[]): LedgerEntry[] =>
+  ledger.filter((entry) => entry.shiftId === shiftId && counts(entry));
+
 /**
- * The event added by a correction that tells of the same moment of the shift as a phone's: one of the same type,
- * with nothing between the two that would put them in different stints or breaks.
+ * The event added by a correction that tells of the same moment of the shift: one of the same type, with nothing
+ * between the two that would put them in different stints or breaks. `alongside` are the events told with this one.
  */
-export function rivalOf(
-  tap: EventDraft & { shiftId: string },
+export function enteredTwinOf(
+  told: Told,
   ledger: readonly LedgerEntry[],
+  alongside: readonly EventDraft[],
+  separators = SEPARATORS[told.type],
 ): LedgerEntry | undefined {
-  const onShift = ledger.filter((entry) => entry.shiftId === tap.shiftId && counts(entry));
-  const fromTapMs = (entry: LedgerEntry): number => effectiveMsOf(entry) - effectiveMsOf(tap);
-  const separates = (entry: LedgerEntry, rival: LedgerEntry): boolean =>
-    SEPARATORS[tap.type].includes(entry.type) &&
-    fromTapMs(entry) * fromTapMs(rival) >= 0 &&
-    Math.abs(fromTapMs(entry)) < Math.abs(fromTapMs(rival));
+  const onShift = countedOn(told, ledger);
+  const fromToldMs = (event: EventDraft): number => effectiveMsOf(event) - effectiveMsOf(told);
+  const separates = (event: EventDraft, twin: LedgerEntry): boolean =>
+    separators.includes(event.type) &&
+    fromToldMs(event) * fromToldMs(twin) >= 0 &&
+    Math.abs(fromToldMs(event)) < Math.abs(fromToldMs(twin));
 
   return onShift
-    .filter((rival) => rival.correctionId && rival.type === tap.type)
-    .filter((rival) => !onShift.some((entry) => separates(entry, rival)))
-    .sort((a, b) => Math.abs(fromTapMs(a)) - Math.abs(fromTapMs(b)))[0];
+    .filter((twin) => twin.correctionId && twin.type === told.type)
+    .filter((twin) => ![...onShift, ...alongside].some((event) => separates(event, twin)))
+    .sort((a, b) => Math.abs(fromToldMs(a)) - Math.abs(fromToldMs(b)))[0];
+}
+
+/** An office that entered one break, and times beyond this tap, meant this break, whatever hour it guessed. */
+function isTheEnteredBreak(tap: Told, ledger: readonly LedgerEntry[]): boolean {
+  if (STINT_ENDS.includes(tap.type)) return false;
+  const entered = countedOn(tap, ledger).filter((entry) => entry.correctionId);
+  const isEnteredOnce = (type: ClockEventType): boolean =>
+    entered.filter((entry) => entry.type === type).length === 1;
+  return (
+    isEnteredOnce('break_start') &&
+    isEnteredOnce('break_end') &&
+    entered.some((entry) => effectiveMsOf(entry) > effectiveMsOf(tap))
+  );
+}
+
+/** The event added by a correction that a phone's event competes with. */
+export function rivalOf(
+  tap: Told,
+  ledger: readonly LedgerEntry[],
+  alongside: readonly EventDraft[] = [],
+): LedgerEntry | undefined {
+  return enteredTwinOf(tap, ledger, alongside, isTheEnteredBreak(tap, ledger) ? STINT_ENDS : undefined);
 }

@@ -1,5 +1,5 @@
 import type { ExceptionKind } from './exception-types';
-import { findingsOn } from './flags';
+import { findingsOn, overdueOut } from './flags';
 import { effectiveMsOf, type LedgerEntry } from './ledger-entry';
 import { counts, timeOnShift, type WorkedTime } from './worked-time';
 
@@ -60,9 +60,11 @@ function questionsAboutTaps(events: LedgerEntry[]): Question[] {
 
 function questionsAboutStints({ shiftId, events }: ShiftStanding, time: WorkedTime): Question[] {
   return findingsOn(shiftId, events, time).flatMap(({ flag, eventId, atMs }) => {
-    const mark = `${flag}@${atMs}`;
+    const overdue = flag === 'automatic' ? overdueOut(events, atMs) : undefined;
+    const evidenceIds = overdue ? [overdue.id] : [];
+    const mark = [flag, atMs, ...evidenceIds].join('@');
     const answered = events.some((entry) => entry.id === eventId && entry.reviewed?.includes(mark));
-    return answered ? [] : [{ kind: flag, mark, eventIds: [eventId], atMs }];
+    return answered ? [] : [{ kind: flag, mark, eventIds: [eventId, ...evidenceIds], atMs }];
   });
 }
 

@@ -90,6 +90,8 @@ export interface TimesheetDay {
   date: LocalDate;
   minutes: number;
   gaps: ShiftGap[];
+  /** The shifts that have begun with nothing recorded: an absence, or a phone that has yet to find a signal. */
+  unclockedShifts: number;
 }
 
 export interface TimesheetRow {
@@ -104,6 +106,8 @@ export interface TimesheetRow {
   /** The seven days and `adjustmentMinutes`. */
   workedMinutes: number;
   blockers: Blocker[];
+  /** Whether the week is approved, and something that arrived since waits for a decision. */
+  changedSinceApproval: boolean;
   flags: Flag[];
 }
 

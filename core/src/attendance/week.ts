@@ -83,12 +83,19 @@ function gapsBetween(shifts: WorkedShift[]): ShiftGap[] {
 
 export function spreadOverDays(
   shifts: readonly WorkedShift[],
+  unclockedStarts: readonly Instant[],
   weekStart: LocalDate,
   zone: string,
 ): TimesheetDay[] {
   const dates = shifts.map((shift) => dayInWeek(shift, weekStart, zone));
+  const unclockedDates = unclockedStarts.map((start) => localDateOf(start, zone));
   return daysOfWeek(weekStart).map((date) => {
     const onDay = shifts.filter((_, index) => dates[index] === date);
-    return { date, minutes: onDay.reduce((sum, shift) => sum + shift.minutes, 0), gaps: gapsBetween(onDay) };
+    return {
+      date,
+      minutes: onDay.reduce((sum, shift) => sum + shift.minutes, 0),
+      gaps: gapsBetween(onDay),
+      unclockedShifts: unclockedDates.filter((each) => each === date).length,
+    };
   });
 }

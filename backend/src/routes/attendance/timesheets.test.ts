@@ -158,6 +158,16 @@ describe("the office's week", () => {
     expect(await work.alerts(amara, 'timesheet')).toEqual([{ outcome: 'approved' }]);
   });
 
+  test('counts the shifts that began with no clock-in, and neither a cancelled nor a coming one', async () => {
+    const work = await Workplace.open(server, 'Thu 08:00');
+    await work.sync(await work.shift(), ['in', '09:00'], ['out', '17:00']);
+    await work.shift('Tue 09:00', 'Tue 17:00');
+    await work.editShift(await work.shift('Wed 09:00', 'Wed 17:00'), { status: 'cancelled' });
+    await work.shift('Thu 09:00', 'Thu 17:00');
+    const [row] = (await officeWeek(work)).items;
+    expect(row?.days.map((day) => day.unclockedShifts)).toEqual([0, 1, 0, 0, 0, 0, 0]);
+  });
+
   test('is closed to another company', async () => {
     const work = await Workplace.open(server, 'Fri 08:00');
     const { admin } = await server.company();

@@ -1,5 +1,5 @@
 import type { Amendment } from '@shiftlark/core/attendance/amendments';
-import { answer } from '@shiftlark/core/attendance/answers';
+import { answer, grant } from '@shiftlark/core/attendance/answers';
 import type { Exception, Verdict } from '@shiftlark/core/attendance/exception-types';
 import { effectiveMsOf } from '@shiftlark/core/attendance/ledger-entry';
 import { openQuestions } from '@shiftlark/core/attendance/questions';
@@ -70,7 +70,7 @@ export async function openCase(
 
   function amendmentIf(verdict: Verdict): Amendment {
     if (question) return answer(question, verdict, { shift: view.shift, events: view.own.events, time });
-    return request && verdict === 'accepted' ? { voids: request.voids, adds: request.events } : {};
+    return request && verdict === 'accepted' ? grant(request, view.own.events) : {};
   }
   return { view, time, request, amendmentIf };
 }

@@ -1,6 +1,8 @@
+import type { ExceptionKind } from '@shiftlark/core/attendance/exception-types';
 import type { Readiness, TimesheetRow, TimesheetWeek } from '@shiftlark/core/attendance/timesheet-types';
 import { FLAGS } from '@shiftlark/core/attendance/types';
 import {
+  blocksApproval,
   spreadOverDays,
   weekBlockers,
   weekReadiness,
@@ -8,7 +10,7 @@ import {
   type WeekFacts,
 } from '@shiftlark/core/attendance/week';
 import { text, uuid } from '@shiftlark/core/fields';
-import type { LocalDate } from '@shiftlark/core/time/types';
+import type { Instant, LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import { object } from 'yup';
 import type { Context } from '../../context';
@@ -67,6 +69,34 @@ function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: Week
   );
 }
 
+interface LooseEnds {
+  userId: string;
+  unclockedStarts: Instant[];
+  undecidedKinds: ExceptionKind[];
+}
+
+async function readLooseEnds(
+  ctx: Context,
+  { timezone }: Caller,
+  weekStart: LocalDate,
+  userIds: string[],
+): Promise<Map<string, LooseEnds>> {
+  const { startMs, endMs } = weekBounds(weekStart, timezone);
+  const rows = await ctx.db.rows<LooseEnds>(
+    `select person.id as "userId",
+       array(select kind from exceptions where user_id = person.id and decision_id is null and week_start = $2
+       ) as "undecidedKinds",
+       to_json(array(
+         select mine.starts_at from shift_assignments mine
+         where mine.user_id = person.id and mine.starts_at >= $3 and mine.starts_at < $4 and mine.removed_at is null
+           and (select true from attendance where shift_id = mine.shift_id and user_id = person.id) is null
+           and (select cancelled_at is null from shifts where id = mine.shift_id))) as "unclockedStarts"
+     from unnest($1::uuid[]) person(id)`,
+    [userIds, weekStart, toInstant(startMs), toInstant(Math.min(endMs, ctx.now().getTime()))],
+  );
+  return new Map(rows.map((row) => [row.userId, row]));
+}
+
 const minutesOf = (person: PersonRow): number =>
   person.approved ? person.paidMinutes : person.shiftMinutes + person.adjustmentMinutes;
 
@@ -100,20 +130,23 @@ export async function listTimesheets(ctx: Context, caller: Caller, query: WeekQu
     [...shiftsByPerson.keys()],
   ]);
   for (const shift of worked) shiftsByPerson.get(shift.userId)?.push(shift);
+  const looseEnds = await readLooseEnds(ctx, caller, weekStart, [...shiftsByPerson.keys()]);
 
   const items = page.items.map((person): TimesheetRow => {
     const { userId, displayName, payrollId, adjustmentMinutes } = person;
     const shifts = shiftsByPerson.get(userId) ?? [];
+    const { unclockedStarts = [], undecidedKinds = [] } = looseEnds.get(userId) ?? {};
     return {
       userId,
       displayName,
       payrollId,
       status: weekStatus(person),
       readiness: weekReadiness(person, nowMs),
-      days: spreadOverDays(shifts, weekStart, caller.timezone),
+      days: spreadOverDays(shifts, unclockedStarts, weekStart, caller.timezone),
       adjustmentMinutes,
       workedMinutes: minutesOf(person),
       blockers: weekBlockers(person, nowMs),
+      changedSinceApproval: person.approved && undecidedKinds.some(blocksApproval),
       flags: FLAGS.filter((flag) => shifts.some((shift) => shift.flags.includes(flag))),
     };
   });
