@@ -83,7 +83,7 @@ export const clock: Translation<'es'>['clock'] = {
     before: 'Fotos de antes',
     after: 'Fotos de después',
     trackingStopped: 'Tu ubicación ya no se registra',
-    clockWentBack: 'El reloj del móvil se ha atrasado, así que estas horas no son correctas.',
+    clockWentBack: 'El reloj del teléfono se ha atrasado, así que estas horas no son correctas.',
     openBreak: 'No terminaste la pausa, así que duró hasta la salida.',
     automatic: 'No fichaste la salida, así que se fichó sola 4 horas después del fin del turno.',
     claim: 'Parte del tiempo de este turno solo contará cuando tu empresa lo acepte.',
