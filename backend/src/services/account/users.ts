@@ -1,6 +1,7 @@
 import type { PreferencesChange } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
 import type { Context } from '../../context';
+import { prepared } from '../../db/database';
 
 /** Selects a `User` from `users u`. */
 export const USER_COLUMNS = `
@@ -8,8 +9,10 @@ export const USER_COLUMNS = `
   u.display_name as "displayName", u.role, u.supervisor_id as "supervisorId", u.is_admin as "isAdmin",
   u.payroll_id as "payrollId", u.language, u.push_enabled as "pushEnabled", u.active`;
 
+const GET_USER = prepared(`select ${USER_COLUMNS} from users u where u.id = $1`);
+
 export function getUser(ctx: Context, userId: string): Promise<User> {
-  return ctx.db.one<User>(`select ${USER_COLUMNS} from users u where u.id = $1`, [userId]);
+  return ctx.db.one<User>(GET_USER, [userId]);
 }
 
 export async function changePreferences(
