@@ -9,7 +9,7 @@ import { issueReportSchema, photoUploadSchema } from '@shiftlark/core/team/schem
 import { ApiError } from '../../backend/src/http/errors';
 import { idParams } from '../../backend/src/http/params';
 import type { InputSchema } from '../../backend/src/http/route';
-import { readDeviceTime, readJson, validate } from '../../backend/src/middleware/input';
+import { readDelivery, readJson, validate } from '../../backend/src/middleware/input';
 import { discardFiles, receiveFiles, requireFile } from '../../backend/src/middleware/uploads';
 import { rangeQuery } from '../../backend/src/routes/rota/range-query';
 import { prepareImage } from '../../backend/src/services/team/image';
@@ -38,7 +38,7 @@ export function createRoutes(records: Records): Express {
       const now = records.now();
       res.set(SERVER_TIME_HEADER, now.toISOString());
       try {
-        const delivery = { arrivedMs: now.getTime(), sentMs: (readDeviceTime(req) ?? now).getTime() };
+        const delivery = readDelivery(req, now);
         const read: Visit['read'] = async (schema) => checked(schema, await readJson(req, res));
         const { status = 200, body } = await answer({ req, res, delivery, read });
         res.status(status).json(body);

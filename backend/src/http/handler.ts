@@ -2,7 +2,7 @@ import type { Request, Response } from 'express';
 import type { Context } from '../context';
 import { admit, readCredential } from '../middleware/access';
 import { REQUEST_ID_HEADER } from '../middleware/headers';
-import { readDeviceTime, readJson, validate } from '../middleware/input';
+import { readDelivery, readJson, validate } from '../middleware/input';
 import { sendError, sendReply } from '../middleware/replies';
 import { discardFiles, receiveFiles, requireFile } from '../middleware/uploads';
 import type { Authenticator } from '../services/account/callers';
@@ -34,7 +34,7 @@ export function createHandler(ctx: Context, authenticator: Authenticator): Handl
     const identity = credential && (await counted(authenticator.identify(credential.token)));
     const user = caller === 'anyone' ? null : admit(caller, identity);
 
-    const deviceTime = readDeviceTime(req);
+    const delivery = readDelivery(req, receivedAt);
     const params = route.params && validate(route.params, req.params, 'path');
     const query = route.query && validate(route.query, req.query, 'query');
     const files = upload ? await receiveFiles(upload, req, res) : [];
@@ -50,8 +50,7 @@ export function createHandler(ctx: Context, authenticator: Authenticator): Handl
           body,
           file,
           files,
-          receivedAt,
-          deviceTime,
+          delivery,
           credential,
           address,
         }),

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { User } from '@shiftlark/core/account/types';
+import type { Delivery } from '@shiftlark/core/attendance/effective-time';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { SchemaFieldDescription, ValidateOptions } from 'yup';
 import type { Context } from '../context';
@@ -76,10 +77,7 @@ export interface RouteRequest<
   /** The first file of the upload's first field. */
   file: File;
   files: UploadedFile[];
-  /** The server's clock when the request arrived. */
-  receivedAt: Date;
-  /** The phone's clock at sending, if it said. */
-  deviceTime: Date | null;
+  delivery: Delivery;
   credential: Credential | undefined;
   /** The sender's network address, as the trusted proxies report it. */
   address: () => string;

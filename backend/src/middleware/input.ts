@@ -1,4 +1,5 @@
 import { promisify } from 'node:util';
+import type { Delivery } from '@shiftlark/core/attendance/effective-time';
 import { isInstant } from '@shiftlark/core/fields';
 import { DEVICE_TIME_HEADER } from '@shiftlark/core/http';
 import { LIMITS } from '@shiftlark/core/limits';
@@ -55,10 +56,11 @@ export async function readJson(req: Request, res: Response): Promise<unknown> {
   return req.body ?? {};
 }
 
-export function readDeviceTime(req: Request): Date | null {
+export function readDelivery(req: Request, receivedAt: Date): Delivery {
+  const arrivedMs = receivedAt.getTime();
   const sent = req.headers[DEVICE_TIME_HEADER];
-  if (typeof sent !== 'string') return null;
+  if (typeof sent !== 'string') return { arrivedMs, sentMs: arrivedMs };
   if (!isInstant(sent))
     throw invalid({ [DEVICE_TIME_HEADER]: 'This must be a date and time with an offset.' });
-  return new Date(sent);
+  return { arrivedMs, sentMs: Date.parse(sent) };
 }

@@ -17,7 +17,7 @@ export const apiKeyRoutes: Route[] = [
     method: 'post',
     path: '/employer/api-keys',
     caller: 'administrator',
-    summary: 'Make an API key that acts as me. It is shown once',
+    summary: 'Make an API key that acts as you. It is shown once',
     body: apiKeySchema,
     handle: async (ctx, { user, body }) => ({ status: 201, body: await createApiKey(ctx, user, body.name) }),
   }),

@@ -11,6 +11,7 @@ import { object } from 'yup';
 import { pageQuery, searchQuery } from '../../http/paging';
 import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
+import { writtenReply } from '../../http/written';
 import { issueBatch } from '../../services/pay/batch';
 import { getDocument, listDocuments, listIssued, withdrawDocuments } from '../../services/pay/documents';
 import { issueDocument } from '../../services/pay/issuing';
@@ -60,10 +61,7 @@ export const documentRoutes: Route[] = [
     summary: 'Issue a pay document',
     body: payDocumentSchema,
     upload: { maxBytes: LIMITS.pdfBytes },
-    async handle(ctx, { user, body, file }) {
-      const { document, isNew } = await issueDocument(ctx, user, body, file);
-      return { status: isNew ? 201 : 200, body: document };
-    },
+    handle: async (ctx, { user, body, file }) => writtenReply(await issueDocument(ctx, user, body, file)),
   }),
   route({
     method: 'post',

@@ -9,7 +9,7 @@ export const reportsRoutes: Route[] = [
     method: 'get',
     path: '/employer/shifts/:id/proof-of-work',
     caller: 'employer',
-    summary: "Download a shift's proof of work, to send to the client",
+    summary: 'Download a shift’s proof of work, to send to the client',
     params: idParams,
     produces: 'application/pdf',
     handle: async (ctx, { user, params }) => ({
@@ -20,7 +20,7 @@ export const reportsRoutes: Route[] = [
     method: 'get',
     path: '/employer/sites/:id/proof-of-work',
     caller: 'employer',
-    summary: "Download a site's proof of work for a period, to send to the client",
+    summary: 'Download a site’s proof of work for a period, to send to the client',
     params: idParams,
     query: periodSchema,
     produces: 'application/pdf',

@@ -2,14 +2,14 @@ import { monday } from '@shiftlark/core/attendance/schemas';
 import { copyWeekSchema, shiftPatchSchema, shiftSchema } from '@shiftlark/core/rota/schemas';
 import { object } from 'yup';
 import { idParams } from '../../http/params';
-import { route } from '../../http/route';
+import { route, type Route } from '../../http/route';
 import { copyWeek } from '../../services/rota/copy-week';
 import { createShift, updateShift } from '../../services/rota/edit';
 import { getRotaShift, pageRotaShifts } from '../../services/rota/read';
 import { readRotaWeek } from '../../services/rota/week';
 import { rangeQuery } from './range-query';
 
-export const employerShiftRoutes = [
+export const employerShiftRoutes: Route[] = [
   route({
     method: 'get',
     path: '/employer/shifts',

@@ -4,6 +4,7 @@ import { photoUploadSchema } from '@shiftlark/core/team/schemas';
 import { object } from 'yup';
 import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
+import { writtenReply } from '../../http/written';
 import { deletePhoto, uploadPhoto } from '../../services/team/photo-writes';
 import { findPhotoFiles, listShiftPhotos, type PhotoFiles } from '../../services/team/photos';
 
@@ -34,10 +35,7 @@ export const photoRoutes: Route[] = [
     summary: 'Add a photo to a shift or a thread',
     body: photoUploadSchema,
     upload: { maxBytes: LIMITS.photoBytes },
-    async handle(ctx, { user, body, file }) {
-      const { photo, isNew } = await uploadPhoto(ctx, user, body, file.path);
-      return { status: isNew ? 201 : 200, body: photo };
-    },
+    handle: async (ctx, { user, body, file }) => writtenReply(await uploadPhoto(ctx, user, body, file.path)),
   }),
   photoFileRoute('file', 'Get a photo'),
   photoFileRoute('thumbnail', 'Get a photo’s square thumbnail'),

@@ -2,6 +2,7 @@ import type { PreferencesChange } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
 import type { Context } from '../../context';
 import { prepared } from '../../db/database';
+import type { Written } from '../../http/written';
 
 /** Selects a `User` from `users u`. */
 export const USER_COLUMNS = `
@@ -19,7 +20,7 @@ export async function changePreferences(
   ctx: Context,
   userId: string,
   change: PreferencesChange,
-): Promise<{ preferences: Required<PreferencesChange>; isNew: boolean }> {
+): Promise<Written<Required<PreferencesChange>>> {
   const applied = await ctx.db.run(
     `with unseen as (
        insert into applied_writes (user_id, id) values ($1, $2) on conflict do nothing returning user_id)
@@ -29,5 +30,5 @@ export async function changePreferences(
   );
   if (applied) ctx.live.changed({ users: [userId] }, 'person', userId);
   const { pushEnabled, language } = await getUser(ctx, userId);
-  return { preferences: { id: change.id, pushEnabled, language }, isNew: applied > 0 };
+  return { result: { id: change.id, pushEnabled, language }, isNew: applied > 0 };
 }

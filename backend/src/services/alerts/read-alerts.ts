@@ -4,6 +4,7 @@ import { integer } from '@shiftlark/core/fields';
 import type { Context } from '../../context';
 import { prepared } from '../../db/database';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
+import type { Written } from '../../http/written';
 
 const positionCursor = integer({ min: 0, max: Number.MAX_SAFE_INTEGER });
 
@@ -13,7 +14,7 @@ const LIST_ALERTS = prepared(`
 
 const COUNT_UNREAD = prepared('select count(*) from alerts where user_id = $1 and not read');
 
-export async function countUnread(ctx: Context, userId: string): Promise<number> {
+async function countUnread(ctx: Context, userId: string): Promise<number> {
   return (await ctx.db.one<{ count: number }>(COUNT_UNREAD, [userId])).count;
 }
 
@@ -32,12 +33,11 @@ export async function listAlerts(ctx: Context, userId: string, query: PageQuery)
   };
 }
 
-/** Gives false for a repeat. */
 export async function markAlertsRead(
   ctx: Context,
   userId: string,
   { id, alertIds, before }: AlertsRead,
-): Promise<boolean> {
+): Promise<Written<{ id: string; unreadCount: number }>> {
   const { isNew } = await ctx.db.one<{ isNew: boolean }>(
     `with unseen as (
        insert into applied_writes (user_id, id) values ($1, $2) on conflict do nothing returning user_id
@@ -49,5 +49,5 @@ export async function markAlertsRead(
     [userId, id, alertIds, before],
   );
   if (isNew) ctx.live.changed({ users: [userId] }, 'alert', null);
-  return isNew;
+  return { result: { id, unreadCount: await countUnread(ctx, userId) }, isNew };
 }

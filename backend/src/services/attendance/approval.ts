@@ -1,10 +1,11 @@
 import type { ApprovalInput } from '@shiftlark/core/attendance/schemas';
-import type { ApprovalResult, TimesheetStatus } from '@shiftlark/core/attendance/timesheet-types';
+import type { ApprovalResult, Submission } from '@shiftlark/core/attendance/timesheet-types';
 import { weekBlockers, weekStatus, type WeekFacts } from '@shiftlark/core/attendance/week';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import type { Caller } from '../../http/route';
+import type { Written } from '../../http/written';
 import { createAlerts } from '../alerts/create-alerts';
 import { lockLedgers } from './ledger-write';
 import { WEEK_FACTS } from './week-queries';
@@ -23,13 +24,15 @@ export async function submitWeek(
   ctx: Context,
   worker: Worker,
   weekStart: LocalDate,
-): Promise<{ status: TimesheetStatus; isNew: boolean }> {
+  id: string,
+): Promise<Written<Submission>> {
   const inserted = await ctx.db.run(
     'insert into submissions (user_id, week_start, submitted_at) values ($1, $2, $3) on conflict do nothing',
     [worker.id, weekStart, ctx.now()],
   );
   ctx.live.changed({ users: [worker.id], adminsOf: worker.workspaceId }, 'timesheet', weekStart);
-  return { status: weekStatus(await readWeekFacts(ctx, worker, weekStart)), isNew: inserted > 0 };
+  const status = weekStatus(await readWeekFacts(ctx, worker, weekStart));
+  return { result: { id, weekStart, status }, isNew: inserted > 0 };
 }
 
 async function recordApprovals(

@@ -10,6 +10,7 @@ import { LIMITS } from '@shiftlark/core/limits';
 import type { Context } from '../../context';
 import { ApiError, conflict, unprocessable } from '../../http/errors';
 import type { Caller } from '../../http/route';
+import type { Written } from '../../http/written';
 import { readJudgedEvent } from './event-records';
 import { planChange } from './ledger-change';
 import { readLedger, type LedgerView } from './ledger-read';
@@ -27,9 +28,7 @@ const REFUSALS: Record<ClockInRefusal, () => ApiError> = {
     }),
 };
 
-interface Recorded {
-  event: ClockEvent;
-  isNew: boolean;
+interface Recorded extends Written<ClockEvent> {
   time: WorkedTime;
 }
 
@@ -71,7 +70,7 @@ async function tryToRecord(
   if (view.hasEvent) {
     const stored = await readJudgedEvent(ctx, { userId: caller.id, id: request.id });
     const time = countWorkedTime(view.ledger, nowMs);
-    return { event: presentEvent(stored, view.own.events, time), isNew: false, time };
+    return { result: presentEvent(stored, view.own.events, time), isNew: false, time };
   }
 
   const event = judge(caller, view, request, delivery);
@@ -79,7 +78,7 @@ async function tryToRecord(
   const ledger = [...view.ledger, toEntry(event)];
   const change = planChange(view, { ledger, newEvents: [event], own: { geofence } }, nowMs);
   if (!(await commitChange(ctx, change))) return null;
-  return { event: presentEvent(event, change.own.events, change.after), isNew: true, time: change.after };
+  return { result: presentEvent(event, change.own.events, change.after), isNew: true, time: change.after };
 }
 
 /** One read and one write, with no transaction held open between them. A try is lost only to one that succeeded. */
@@ -88,10 +87,10 @@ export async function recordClockEvent(
   caller: Caller,
   request: ClockEventRequest,
   delivery: Delivery,
-): Promise<{ event: ClockEvent; isNew: boolean }> {
+): Promise<Written<ClockEvent>> {
   let recorded: Recorded | null = null;
   while (!recorded) recorded = await tryToRecord(ctx, caller, request, delivery);
   // This runs for a repeat too, because the first try may have died between the commit and here.
-  await trimRoutesEndedAt(ctx, caller, recorded.time, effectiveMsOf(recorded.event));
+  await trimRoutesEndedAt(ctx, caller, recorded.time, effectiveMsOf(recorded.result));
   return recorded;
 }

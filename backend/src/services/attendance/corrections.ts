@@ -8,6 +8,7 @@ import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { conflict, invalid, notFound, type ApiError } from '../../http/errors';
 import type { Caller } from '../../http/route';
+import type { Written } from '../../http/written';
 import { findDecision, listDecisions, REQUESTS, toRequest, type RequestRow } from './decision-records';
 import { alertWorker, announceExceptions, applyRuling, readLedgerFor, refuseTimes } from './decisions';
 import { derivedId } from './derived-id';
@@ -31,18 +32,14 @@ function checkVoids({ voids, events }: CorrectionInput, own: Standing): void {
   if (storedIds.length + events.length === 0) throw changesNothing();
 }
 
-export function correctTime(
-  ctx: Context,
-  by: Caller,
-  input: CorrectionInput,
-): Promise<{ decision: Decision; isNew: boolean }> {
+export function correctTime(ctx: Context, by: Caller, input: CorrectionInput): Promise<Written<Decision>> {
   return ctx.transaction(async (tx) => {
     const { id = randomUUID(), shiftId, reason } = input;
     const worker = await getWorker(tx, by.workspaceId, input.userId);
     await lockLedgers(tx, [worker.id]);
 
     const repeated = await findDecision(tx, id);
-    if (repeated?.userId === worker.id) return { decision: repeated, isNew: false };
+    if (repeated?.userId === worker.id) return { result: repeated, isNew: false };
     if (repeated) throw notFound('correction');
 
     const amendment = { voids: input.voids, adds: input.events };
@@ -57,7 +54,7 @@ export function correctTime(
       amendment,
     });
     await alertWorker(tx, view, 'corrected');
-    return { decision, isNew: true };
+    return { result: decision, isNew: true };
   });
 }
 
@@ -74,11 +71,11 @@ export function requestCorrection(
   ctx: Context,
   worker: Worker,
   { id, shiftId, voids, reason, ...input }: CorrectionRequestInput,
-): Promise<{ request: CorrectionRequest; isNew: boolean }> {
+): Promise<Written<CorrectionRequest>> {
   return ctx.transaction(async (tx) => {
     await lockLedgers(tx, [worker.id]);
     const repeated = await findRequest(tx, worker.id, id);
-    if (repeated) return { request: repeated, isNew: false };
+    if (repeated) return { result: repeated, isNew: false };
 
     const now = tx.now();
     const view = await readLedgerFor(tx, worker, shiftId, {});
@@ -111,7 +108,7 @@ export function requestCorrection(
     announceExceptions(tx, view);
     const createdAt = now.toISOString();
     return {
-      request: {
+      result: {
         id,
         userId: worker.id,
         shiftId,

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { conflict, notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
+import type { Written } from '../../http/written';
 import { readUnapprovedHours } from '../attendance/erasure';
 import { lockLedgers } from '../attendance/ledger-write';
 import { erasePerson } from './erase-person';
@@ -34,7 +35,7 @@ export async function requestDeletion(
   ctx: Context,
   user: Caller,
   id: string,
-): Promise<{ request: DeletionRequest; isNew: boolean }> {
+): Promise<Written<DeletionRequest>> {
   const inserted = await ctx.db.run(
     'insert into deletion_requests (id, workspace_id, user_id, created_at) values ($1, $2, $3, $4) on conflict do nothing',
     [id, user.workspaceId, user.id, ctx.now()],
@@ -42,7 +43,7 @@ export async function requestDeletion(
   const [request] = await listOwnRequests(ctx, user.id);
   if (!request) throw notFound('deletion request');
   ctx.live.changed({ users: [user.id], adminsOf: user.workspaceId }, 'deletion_request', request.id);
-  return { request: { ...request, id }, isNew: inserted > 0 };
+  return { result: { ...request, id }, isNew: inserted > 0 };
 }
 
 async function toCase(ctx: Context, row: CaseRow): Promise<DeletionCase> {

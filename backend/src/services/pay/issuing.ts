@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { notFound, unprocessable } from '../../http/errors';
 import type { Caller, UploadedFile } from '../../http/route';
+import type { Written } from '../../http/written';
 import { getPerson } from '../account/people-list';
 import { createAlerts } from '../alerts/create-alerts';
 import { DOCUMENT_COLUMNS } from './documents';
@@ -105,7 +106,7 @@ export async function issueDocument(
   by: Caller,
   { userId, gross, net, ...run }: PayDocumentInput,
   file: UploadedFile,
-): Promise<{ document: PayDocument; isNew: boolean }> {
+): Promise<Written<PayDocument>> {
   await getPerson(ctx, by.workspaceId, userId);
   const fault = await faultOfPdf(file);
   if (fault) throw unprocessable(fault.code, fault.message, { fields: { file: fault.message } });
@@ -114,10 +115,10 @@ export async function issueDocument(
   const amounts = { gross: withDecimals(gross, decimals), net: withDecimals(net, decimals) };
   const draft = { userId, ...amounts, file, sha256: await sha256Of(file) };
   const [created] = await issueDrafts(ctx, by, run, [draft]);
-  if (created) return { document: created, isNew: true };
+  if (created) return { result: created, isNew: true };
 
   const repeated = (await readIssued(ctx, run, [userId])).find((issued) => repeats(issued, run, draft));
   if (!repeated) throw notFound('pay document');
   const { sha256, ...document } = repeated;
-  return { document, isNew: false };
+  return { result: document, isNew: false };
 }

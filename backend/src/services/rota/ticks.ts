@@ -5,6 +5,7 @@ import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import type { Caller } from '../../http/route';
+import type { Written } from '../../http/written';
 import { lockPlans } from './plans';
 import { announceShift } from './publish';
 
@@ -17,7 +18,7 @@ export function tickTask(
   user: Caller,
   { id, shiftId, taskId, done, deviceAt }: TaskTickRequest,
   delivery: Delivery,
-): Promise<{ tick: TaskTick; isNew: boolean }> {
+): Promise<Written<TaskTick>> {
   const at = toInstant(toServerClockMs(Date.parse(deviceAt), delivery));
   return ctx.transaction(async (tx) => {
     const assigned = await tx.db.run('select from shift_assignments where shift_id = $1 and user_id = $2', [
@@ -40,7 +41,7 @@ export function tickTask(
         [id, user.id],
       );
       if (!tick) throw notFound('tick');
-      return { tick, isNew: false };
+      return { result: tick, isNew: false };
     }
     if (!shift.tasks.some((task) => task.id === taskId)) throw notFound('task');
 
@@ -50,6 +51,6 @@ export function tickTask(
       await tx.db.run('update shifts set tasks = $2 where id = $1', [shiftId, JSON.stringify(tasks)]);
       await announceShift(tx, user.workspaceId, [user.id, ...shift.assigneeIds], shiftId);
     }
-    return { tick: { id, shiftId, taskId, done }, isNew: true };
+    return { result: { id, shiftId, taskId, done }, isNew: true };
   });
 }

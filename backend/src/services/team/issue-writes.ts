@@ -4,6 +4,7 @@ import type { IssueReport, IssueStatusChange } from '@shiftlark/core/team/schema
 import type { Issue } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
+import type { Written } from '../../http/written';
 import { findIssueRecipient } from './colleagues';
 import { HANDLES_ISSUE, issuesById } from './issues';
 import { appendMessage, startThread } from './message-writes';
@@ -39,16 +40,12 @@ async function publish(tx: Context, user: User, issue: Issue, step?: IssueStatus
   tx.live.changed({ users, adminsOf: user.workspaceId }, 'issue', issue.id);
 }
 
-export function reportIssue(
-  ctx: Context,
-  user: User,
-  report: IssueReport,
-): Promise<{ issue: Issue; isNew: boolean }> {
+export function reportIssue(ctx: Context, user: User, report: IssueReport): Promise<Written<Issue>> {
   return ctx.transaction(async (tx) => {
     const { siteId } = await findOwnShift(tx, user, report.shiftId);
     await takeTurn(tx, report.shiftId);
     const repeat = (await issuesById(tx, [report.id])).get(report.id);
-    if (repeat?.userId === user.id) return { issue: repeat, isNew: false };
+    if (repeat?.userId === user.id) return { result: repeat, isNew: false };
 
     const thread = directConversation(user.id, await findIssueRecipient(tx, user));
     await startThread(tx, user, thread);
@@ -74,7 +71,7 @@ export function reportIssue(
     if (inserted === 0) throw notFound('issue');
     const issue = await getIssue(tx, report.id);
     await publish(tx, user, issue);
-    return { issue, isNew: true };
+    return { result: issue, isNew: true };
   });
 }
 
@@ -84,7 +81,7 @@ export function advanceIssue(
   user: User,
   issueId: string,
   step: IssueStatusChange,
-): Promise<{ issue: Issue; isNew: boolean }> {
+): Promise<Written<{ id: string; issue: Issue }>> {
   return ctx.transaction(async (tx) => {
     const handled = await tx.db.first(
       `select from issues i join users reporter on reporter.id = i.user_id
@@ -93,10 +90,10 @@ export function advanceIssue(
     );
     if (!handled) throw notFound('issue');
     const issue = await getIssue(tx, issueId);
-    if (!movesForward(issue.status, step.status)) return { issue, isNew: false };
+    if (!movesForward(issue.status, step.status)) return { result: { id: step.id, issue }, isNew: false };
 
     await tx.db.run('update issues set status = $2 where id = $1', [issueId, step.status]);
     await publish(tx, user, issue, step);
-    return { issue: { ...issue, status: step.status }, isNew: true };
+    return { result: { id: step.id, issue: { ...issue, status: step.status } }, isNew: true };
   });
 }

@@ -4,6 +4,7 @@ import { contentOf } from '@shiftlark/core/team/threads';
 import type { Message } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
 import { conflict, notFound } from '../../http/errors';
+import type { Written } from '../../http/written';
 import { createAlerts } from '../alerts/create-alerts';
 import { findSentMessage } from './messages';
 import { takeTurn } from './take-turn';
@@ -81,9 +82,9 @@ export async function sendMessage(
   ctx: Context,
   user: User,
   { photoId = null, ...sent }: NewMessage,
-): Promise<{ message: Message; isNew: boolean }> {
+): Promise<Written<Message>> {
   const repeat = await findSentMessage(ctx, user, sent.id);
-  if (repeat) return { message: repeat, isNew: false };
+  if (repeat) return { result: repeat, isNew: false };
 
   const thread = await findConversation(ctx, user, sent);
   if (thread.kind === 'direct' && !thread.person.active) {
@@ -95,5 +96,5 @@ export async function sendMessage(
   });
   const message = await findSentMessage(ctx, user, sent.id);
   if (!message) throw notFound('message');
-  return { message, isNew };
+  return { result: message, isNew };
 }

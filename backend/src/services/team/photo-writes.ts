@@ -6,6 +6,7 @@ import type { Photo } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
 import { ConnectionError } from '../../db/errors';
 import { conflict, notFound } from '../../http/errors';
+import type { Written } from '../../http/written';
 import { isShiftApproved } from '../attendance/photo-lock';
 import { prepareImage, type PreparedImage } from './image';
 import { PHOTOS, type PhotoFiles } from './photos';
@@ -127,9 +128,9 @@ export async function uploadPhoto(
   user: User,
   upload: PhotoUpload,
   path: string,
-): Promise<{ photo: Photo; isNew: boolean }> {
+): Promise<Written<Photo>> {
   const repeat = await findUploaded(ctx, user, upload.id);
-  if (repeat) return { photo: repeat, isNew: false };
+  if (repeat) return { result: repeat, isNew: false };
 
   const { shiftId, threadId } = homeOf(upload);
   if (threadId) await findConversation(ctx, user, { threadId, recipientId: upload.recipientId });
@@ -140,7 +141,7 @@ export async function uploadPhoto(
   const isNew = await store(ctx, user, upload, await prepareImage(path));
   const photo = await findUploaded(ctx, user, upload.id);
   if (!photo) throw notFound('photo');
-  return { photo, isNew };
+  return { result: photo, isNew };
 }
 
 export async function deletePhoto(ctx: Context, user: User, photoId: string): Promise<void> {
