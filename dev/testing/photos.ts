@@ -23,7 +23,7 @@ export async function sendPhoto(
 /** A small JPEG whose header says that it has this many pixels. */
 export async function claimingSize(width: number, height: number, options?: JpegOptions): Promise<Buffer> {
   const jpeg = await plainPicture().jpeg(options).toBuffer();
-  const sizeAt = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+  const sizeAt = jpeg.indexOf(Buffer.from([0xff, options?.progressive ? 0xc2 : 0xc0])) + 5;
   jpeg.writeUInt16BE(height, sizeAt);
   jpeg.writeUInt16BE(width, sizeAt + 2);
   return jpeg;

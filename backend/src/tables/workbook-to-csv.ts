@@ -89,4 +89,6 @@ async function convert(request: ConversionRequest): Promise<Conversion> {
   }
 }
 
+// A damaged file can also make a library throw from one of its callbacks.
+process.on('uncaughtException', () => process.exit(0));
 process.once('message', async (request: ConversionRequest) => process.send?.(await convert(request)));

@@ -47,10 +47,14 @@ function convert(path: string): Promise<Conversion> {
   return new Promise<Conversion>((resolve, reject) => {
     child.once('spawn', () => child.send({ ...WORKBOOK_LIMITS, path } satisfies ConversionRequest));
     child.once('message', (reply) => resolve(reply as Conversion));
-    // With no reply, it was stopped for the time or the memory that it took.
-    child.once('close', () => resolve({ fault: 'too_large' }));
-    child.on('error', (cause) =>
-      reject(unavailable('busy', 'Workbooks cannot be read just now. Try again.', cause)),
+    const fail = (cause: Error): void =>
+      reject(unavailable('busy', 'Workbooks cannot be read just now. Try again.', cause));
+    child.on('error', fail);
+    // With no reply, a signal means that it was stopped for the time or the memory that it took.
+    child.once('close', (code, signal) =>
+      code
+        ? fail(new Error('The converter did not run.'))
+        : resolve({ fault: signal ? 'too_large' : 'damaged' }),
     );
   });
 }
