@@ -70,7 +70,7 @@ async function develop(): Promise<void> {
   const commands: ConcurrentlyCommandInput[] = [
     {
       name: 'server',
-      command: 'tsx watch --clear-screen=false backend/server.ts',
+      command: 'tsx watch --clear-screen=false dev/server.ts',
       env: {
         ...surroundings,
         HOST: DEV_HOST,

@@ -18,7 +18,7 @@ import { migrate } from './migrate';
 import { routes } from './routes';
 import { createAuthenticator } from './services/account/callers';
 
-interface ServerOptions extends Pick<Context, 'replyShapes'> {
+export interface ServerOptions extends Pick<Context, 'replyShapes'> {
   settings: Settings;
   now?: () => Date;
   log?: Logger;
