@@ -1,6 +1,6 @@
 import { array, boolean, number, string } from 'yup';
 import type { AnyObject, ArraySchema, BooleanSchema, ISchema, NumberSchema, StringSchema } from 'yup';
-import { isLocalDate } from './time/calendar';
+import { isLocalDate, weekdayOf } from './time/calendar';
 
 // The fields that every schema is made of. Each is required until `.optional()`, `.nullable()` or
 // `.default()` says otherwise, and refuses a value of another type where yup would convert it.
@@ -74,6 +74,11 @@ export function text({ min, max }: Range): StringSchema<string> {
   });
 }
 
+/** Text that is kept in capitals, however it was typed. */
+export function capitals(range: Range): StringSchema<string> {
+  return text(range).transform((sent: unknown) => (typeof sent === 'string' ? sent.toUpperCase() : sent));
+}
+
 export function isUuid(value: string): boolean {
   return UUID.test(value);
 }
@@ -117,6 +122,15 @@ export function localDate(): StringSchema<string> {
     message: 'This must be a real date, such as 2027-03-01.',
     skipAbsent: true,
     test: isLikelyDay,
+  });
+}
+
+export function monday(): StringSchema<string> {
+  return localDate().test({
+    name: 'monday',
+    message: 'A week starts on a Monday.',
+    skipAbsent: true,
+    test: (date) => weekdayOf(date) === 1,
   });
 }
 

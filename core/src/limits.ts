@@ -1,5 +1,5 @@
 const KB = 1024;
-const MB = 1024 * KB;
+export const MB = 1024 * KB;
 
 /** Sizes and counts that the phone, the console and the server all hold to. Text is counted after trimming. */
 export const LIMITS = {
@@ -19,7 +19,11 @@ export const LIMITS = {
   assigneesPerShift: 100,
   signInCodeDigits: 6,
   signInCodeMinutes: 10,
+  wrongTriesPerCode: 5,
   resendWaitSeconds: 30,
+  sessionIdleDays: 30,
+  /** How long a leaver's phone may still deliver their last clock events. */
+  leaverGraceDays: 14,
   companyCode: { min: 4, max: 12 },
   name: { min: 1, max: 200 },
   address: { min: 1, max: 500 },

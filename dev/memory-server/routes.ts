@@ -1,3 +1,4 @@
+import { brandingOf } from '@shiftlark/core/account/branding';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { lookupSchema, verificationSchema } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
@@ -60,10 +61,7 @@ export function createRoutes(records: Records): Express {
   }
 
   const reads: Record<string, RequestHandler> = {
-    '/workspace/branding': forWorker(() => {
-      const { name, logoUrl, primaryColor } = records.workspace;
-      return { body: { name, logoUrl, primaryColor } };
-    }),
+    '/workspace/branding': forWorker(() => ({ body: brandingOf(records.workspace) })),
     '/shifts': forWorker((user, { req }) => page(listShifts(records, user, checked(rangeQuery, req.query)))),
     '/pay-documents': forWorker((user, { req }) =>
       page(

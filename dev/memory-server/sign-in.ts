@@ -1,17 +1,17 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { brandingOf } from '@shiftlark/core/account/branding';
 import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
 import type { SignedIn, SignInChallenge } from '@shiftlark/core/account/types';
 import { LIMITS } from '@shiftlark/core/limits';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { ApiError } from '../../backend/src/http/errors';
+import { newSignInCode } from '../../backend/src/services/account/tokens';
 import type { Records } from './records';
-
-const WRONG_TRIES_PER_CODE = 5;
 
 /** No mail is sent: a test reads the code from `records.codes`. */
 export function lookUp(records: Records, { companyCode, email }: Lookup): SignInChallenge {
-  const { id, code: ownCode, name, logoUrl, primaryColor } = records.workspace;
-  const workspace = { id, name, logoUrl, primaryColor };
+  const { id, code: ownCode } = records.workspace;
+  const workspace = { id, ...brandingOf(records.workspace) };
   if (companyCode && companyCode !== ownCode)
     throw new ApiError(404, 'unknown_company_code', 'Unknown company code');
   if (!email) return { workspace, challengeId: null };
@@ -25,7 +25,7 @@ export function lookUp(records: Records, { companyCode, email }: Lookup): SignIn
   }
 
   const challengeId = randomUUID();
-  const code = String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0');
+  const code = newSignInCode();
   records.codes.set(user.id, { challengeId, code, sentAtMs, wrongTries: 0 });
   return { workspace, challengeId };
 }
@@ -34,7 +34,7 @@ export function verify(records: Records, { challengeId, code }: Verification): S
   const user = records.users.find(({ id }) => records.codes.get(id)?.challengeId === challengeId);
   const sent = user && records.codes.get(user.id);
   const oldestMs = records.now().getTime() - LIMITS.signInCodeMinutes * MINUTE_MS;
-  if (!user || !sent || sent.sentAtMs <= oldestMs || sent.wrongTries >= WRONG_TRIES_PER_CODE) {
+  if (!user || !sent || sent.sentAtMs <= oldestMs || sent.wrongTries >= LIMITS.wrongTriesPerCode) {
     throw new ApiError(400, 'code_expired', 'Code expired');
   }
   if (sent.code !== code) {

@@ -1,3 +1,4 @@
+import { LIMITS } from '@shiftlark/core/limits';
 import { fileFieldsOf } from '../middleware/uploads';
 import { toJsonSchema, type JsonSchema } from './json-schema';
 import type { CallerKind, InputSchema, Route } from './route';
@@ -15,7 +16,7 @@ const ACCESS: Record<CallerKind, { description: string; security: object[] }> = 
   anyone: { description: 'Open to anyone.', security: [] },
   worker: { description: 'For anyone who is signed in.', security: [SESSION] },
   worker_or_leaver: {
-    description: 'For anyone who is signed in, or who left in the last 14 days.',
+    description: `For anyone who is signed in, or who left in the last ${LIMITS.leaverGraceDays} days.`,
     security: [SESSION],
   },
   employer: { description: 'For administrators and API keys.', security: [SESSION, { apiKey: [] }] },

@@ -1,13 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { LIMITS } from '@shiftlark/core/limits';
+import { LIMITS, MB } from '@shiftlark/core/limits';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { storageUnavailable } from '../files/file-store';
 import { invalid, tooLarge, type ApiError } from '../http/errors';
 import type { Upload, UploadedFile } from '../http/route';
 
-const MB = 1024 * 1024;
 const MAX_TEXT_FIELDS = 20;
 /** For the text fields and the parts' own headers. */
 const FORM_ALLOWANCE_BYTES = MB;

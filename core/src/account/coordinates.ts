@@ -1,9 +1,5 @@
+import type { Coordinates } from '../attendance/types';
 import { latitude, longitude } from '../fields';
-
-interface Coordinates {
-  lat: number;
-  lng: number;
-}
 
 const MAX_PASTED_LENGTH = 4000;
 const NUMBER = String.raw`([+-]?\d{1,3}(?:\.\d+)?)`;

@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { choice, email, flag, integer, latitude, list, longitude, text, uuid } from '../fields';
+import { capitals, choice, email, flag, integer, latitude, list, longitude, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { isHex } from '../theme/color';
 import { isKnownZone } from '../time/zone';
@@ -9,9 +9,10 @@ const MINUTES_PER_WEEK = 7 * 24 * 60;
 
 const emptyAsNull = (value: unknown): unknown => (value === '' ? null : value);
 
-export const companyCodeField = text(LIMITS.companyCode)
-  .transform((code: unknown) => (typeof code === 'string' ? code.toUpperCase() : code))
-  .matches(/^[A-Z\d]*$/, 'Use only letters and digits.');
+export const companyCodeField = capitals(LIMITS.companyCode).matches(
+  /^[A-Z\d]*$/,
+  'Use only letters and digits.',
+);
 
 export const lookupSchema = object({
   companyCode: companyCodeField.optional(),

@@ -1,5 +1,7 @@
 import type { Page } from '../http';
-import type { Instant, LocalDate } from '../time/types';
+import type { PayKind, PayPeriod } from '../pay/types';
+import type { MessageContent } from '../team/types';
+import type { Instant } from '../time/types';
 
 export type ShiftChange = 'time' | 'site' | 'instructions' | 'tasks';
 
@@ -18,14 +20,9 @@ export interface AlertDetails {
   shift_changed: ShiftFacts & { changes: ShiftChange[] };
   shift_cancelled: ShiftFacts;
   /** `refId` is the thread. */
-  message: { senderId: string; senderName: string; content: 'text' | 'photo' | 'issue' | 'issue_status' };
+  message: { senderId: string; senderName: string; content: MessageContent };
   /** `refId` is the document. */
-  pay_doc: {
-    count: number;
-    kind: 'payslip' | 'summary' | 'receipt';
-    periodStart: LocalDate;
-    periodEnd: LocalDate;
-  };
+  pay_doc: PayPeriod & { count: number; kind: PayKind };
   /** `refId` is the shift. */
   attendance: {
     cause: 'automatic' | 'no_show';

@@ -2,11 +2,11 @@ import { LIMITS } from '../limits';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 import type { ShiftTimes } from './types';
 
-const OPENS_BEFORE_START_MS = 15 * MINUTE_MS;
+export const OPENS_BEFORE_START_MINUTES = 15;
 const CUTOFF_AFTER_END_MS = 4 * HOUR_MS;
 
 export const clockInOpensAtMs = (shift: Pick<ShiftTimes, 'start'>): number =>
-  Date.parse(shift.start) - OPENS_BEFORE_START_MS;
+  Date.parse(shift.start) - OPENS_BEFORE_START_MINUTES * MINUTE_MS;
 
 /** Both ends of the window are inside it. */
 export function clockInWindow(shift: ShiftTimes, atMs: number): 'early' | 'open' | 'closed' {

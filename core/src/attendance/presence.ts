@@ -1,8 +1,9 @@
+import type { Bounds } from '../time/types';
 import { MINUTE_MS } from '../time/units';
 import type { TrackPoint } from './route';
 import type { Geofence } from './types';
 import { isPrecise, positionOf, reachesSite } from './verification';
-import { toMinutes, type Span } from './worked-time';
+import { toMinutes } from './worked-time';
 
 /** Points come every minute, but a dozing phone skips a few without its owner going anywhere. */
 const POINT_HOLDS_FOR_MS = 5 * MINUTE_MS;
@@ -18,7 +19,7 @@ export interface Presence {
 }
 
 type Whereabouts = 'onSite' | 'away' | 'unknown';
-type Sighting = Span & { where: Whereabouts };
+type Sighting = Bounds & { where: Whereabouts };
 
 function whereabouts(point: TrackPoint, site: Geofence): Whereabouts {
   const position = positionOf(point);
@@ -35,14 +36,14 @@ function sightingsOf(route: readonly TrackPoint[], site: Geofence): Sighting[] {
   }));
 }
 
-function workingSpans({ startMs, endMs, breaks }: Span & { breaks: Span[] }): Span[] {
+function workingSpans({ startMs, endMs, breaks }: Bounds & { breaks: Bounds[] }): Bounds[] {
   const starts = [startMs, ...breaks.map((pause) => pause.endMs)];
   return starts.map((fromMs, index) => ({ startMs: fromMs, endMs: breaks[index]?.startMs ?? endMs }));
 }
 
 /** `route` is in order of time. */
 export function presenceDuring(
-  stint: Span & { breaks: Span[] },
+  stint: Bounds & { breaks: Bounds[] },
   route: readonly TrackPoint[],
   site: Geofence,
 ): Presence {

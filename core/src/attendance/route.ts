@@ -1,8 +1,9 @@
+import type { Bounds } from '../time/types';
 import { DAY_MS, SECOND_MS } from '../time/units';
 import { CLOCK_TOLERANCE_MS, toServerClockMs, type Delivery } from './effective-time';
 import type { Coordinates, LedgerEvent, RoutePointInput } from './types';
 import { haversineM } from './verification';
-import { asIfAccepted, countWorkedTime, timeOnShift, type Span } from './worked-time';
+import { asIfAccepted, countWorkedTime, timeOnShift } from './worked-time';
 
 const KEEP_AFTER_MS = 60 * SECOND_MS;
 const KEEP_AFTER_M = 50;
@@ -35,7 +36,7 @@ export function thinRoute<Point extends TimedPoint>(
   return kept;
 }
 
-function stintSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: number): Span[] {
+function stintSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: number): Bounds[] {
   const time = countWorkedTime(events, nowMs);
   const { stints } = timeOnShift(time, shiftId);
   return time.open?.shiftId === shiftId
@@ -44,19 +45,19 @@ function stintSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: numb
 }
 
 /** When a worker's route on a shift may be stored: in their stints, and in those that their claims would make. */
-export function recordableSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: number): Span[] {
+export function recordableSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: number): Bounds[] {
   const spans = stintSpans(events, shiftId, nowMs);
   if (!events.some((event) => event.claim)) return spans;
   return [...spans, ...stintSpans(asIfAccepted(events), shiftId, nowMs)];
 }
 
-export const isWithin = (spans: readonly Span[], atMs: number): boolean =>
+export const isWithin = (spans: readonly Bounds[], atMs: number): boolean =>
   spans.some((span) => span.startMs <= atMs && atMs <= span.endMs);
 
 /** The points of a batch that may be stored, with their times moved to the server's clock. */
 export function admitPoints(
   points: readonly RoutePointInput[],
-  spans: readonly Span[],
+  spans: readonly Bounds[],
   delivery: Delivery,
 ): TrackPoint[] {
   const latestMs = Math.max(delivery.sentMs, delivery.arrivedMs) + CLOCK_TOLERANCE_MS;

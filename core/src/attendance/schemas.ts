@@ -1,4 +1,4 @@
-import { mixed, object, type InferType, type StringSchema } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 import {
   choice,
   decimal,
@@ -8,13 +8,11 @@ import {
   isUuid,
   latitude,
   list,
-  localDate,
   longitude,
   text,
   uuid,
 } from '../fields';
 import { LIMITS } from '../limits';
-import { weekdayOf } from '../time/calendar';
 import { CLOCK_EVENT_TYPES, type RoutePointInput } from './types';
 
 /** Clients send longer lists in chunks of these sizes. */
@@ -23,15 +21,6 @@ export const EXCEPTIONS_PER_DECISION = 200;
 
 const EVENTS_PER_CORRECTION = { min: 0, max: 50 };
 const ANY_AMOUNT = { min: -Number.MAX_SAFE_INTEGER, max: Number.MAX_SAFE_INTEGER };
-
-export function monday(): StringSchema<string> {
-  return localDate().test({
-    name: 'monday',
-    message: 'A week starts on a Monday.',
-    skipAbsent: true,
-    test: (date) => weekdayOf(date) === 1,
-  });
-}
 
 /** A poor fix or a short reason passes here: only a live clock-in may be refused for one. */
 export const clockEventSchema = object({

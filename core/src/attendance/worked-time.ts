@@ -1,10 +1,6 @@
+import type { Bounds } from '../time/types';
 import { MINUTE_MS } from '../time/units';
 import type { Flag, LedgerEvent } from './types';
-
-export interface Span {
-  startMs: number;
-  endMs: number;
-}
 
 interface StintStart {
   shiftId: string;
@@ -13,7 +9,7 @@ interface StintStart {
   verified: boolean;
   startMs: number;
   /** The breaks that have ended. */
-  breaks: Span[];
+  breaks: Bounds[];
 }
 
 export interface OpenStint extends StintStart {
@@ -22,7 +18,7 @@ export interface OpenStint extends StintStart {
   breakStartMs: number | null;
 }
 
-export interface Stint extends StintStart, Span {
+export interface Stint extends StintStart, Bounds {
   endedBy: 'out' | 'overlap' | 'automatic';
   /** The last break was never ended, so it ran to the end of the stint. */
   openBreak: boolean;
@@ -60,7 +56,7 @@ export const counts = (event: LedgerEvent): boolean => !event.voided && !event.c
 export const asIfAccepted = (events: readonly LedgerEvent[]): LedgerEvent[] =>
   events.map((event) => ({ ...event, claim: false }));
 
-const lengthMs = (spans: Span[]): number => spans.reduce((sum, span) => sum + span.endMs - span.startMs, 0);
+const lengthMs = (spans: Bounds[]): number => spans.reduce((sum, span) => sum + span.endMs - span.startMs, 0);
 
 /** A shift's part of the result, which is empty if nothing has ended on it. */
 export function timeOnShift(time: WorkedTime, shiftId: string): ShiftTime {

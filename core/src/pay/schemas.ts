@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { choice, list, localDate, text, uuid } from '../fields';
+import { capitals, choice, list, localDate, text, uuid } from '../fields';
 import { CURRENCIES, type Currency } from './currencies';
 import { decimalsOf, isAmount } from './money';
 import { PAY_KINDS } from './types';
@@ -37,14 +37,12 @@ export const payRunSchema = object({
       skipAbsent: true,
       test: (end, { parent }) => !(end < parent.periodStart),
     }),
-  currency: text({ min: 1, max: 30 })
-    .transform((code: unknown) => (typeof code === 'string' ? code.toUpperCase() : code))
-    .test({
-      name: 'currency',
-      message: 'This is not a known currency. Use its three-letter code, such as GBP or EUR.',
-      skipAbsent: true,
-      test: (code) => !code || CURRENCIES.has(code),
-    }),
+  currency: capitals({ min: 1, max: 30 }).test({
+    name: 'currency',
+    message: 'This is not a known currency. Use its three-letter code, such as GBP or EUR.',
+    skipAbsent: true,
+    test: (code) => !code || CURRENCIES.has(code),
+  }),
 });
 export type PayRun = InferType<typeof payRunSchema>;
 

@@ -1,6 +1,5 @@
 import { object, type InferType } from 'yup';
-import { monday } from '../attendance/schemas';
-import { choice, flag, instant, integer, list, localDate, text, uuid } from '../fields';
+import { choice, flag, instant, integer, list, localDate, monday, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { DAYS_PER_WEEK } from '../time/calendar';
 

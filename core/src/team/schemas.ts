@@ -1,5 +1,4 @@
-import { object } from 'yup';
-import type { InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { choice, instant, integer, list, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { ISSUE_CATEGORIES, PHOTO_KINDS } from './types';

@@ -6,6 +6,8 @@ import { CONCERNS, type Concern, type TeamMemberStatus } from './types';
 
 /** How far Team status looks back for flags and missed shifts, and ahead for the next shift. */
 export const STATUS_HORIZON_MS = 12 * HOUR_MS;
+/** Nobody is awaited on a shift that began longer ago than this. */
+export const AWAITED_FOR_MS = 48 * HOUR_MS;
 
 /** A shift that the person has clocked in to. */
 export interface Attended {

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { constants, deflateRawSync } from 'node:zlib';
-import { LIMITS } from '@shiftlark/core/limits';
+import { LIMITS, MB } from '@shiftlark/core/limits';
 import { unzipSync, zipSync } from 'fflate';
 import type { Client, Reply } from '../client';
 import { issuePayslip } from '../pay';
 import { claimingSize, sendPhoto } from '../photos';
 import { workbook } from '../workbook';
 
-const MB = 2 ** 20;
 const UNPACKED_MB = 3000;
 /** Within an entry of a ZIP's central directory. */
 const [METHOD_AT, UNPACKED_SIZE_AT] = [10, 24];

@@ -1,6 +1,6 @@
-import { approvalSchema, monday, submissionSchema } from '@shiftlark/core/attendance/schemas';
+import { approvalSchema, submissionSchema } from '@shiftlark/core/attendance/schemas';
 import { READINESS } from '@shiftlark/core/attendance/timesheet-types';
-import { choice, uuid } from '@shiftlark/core/fields';
+import { choice, monday, uuid } from '@shiftlark/core/fields';
 import { object } from 'yup';
 import { searchQuery } from '../../http/paging';
 import { route, type Route } from '../../http/route';

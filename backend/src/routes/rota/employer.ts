@@ -1,4 +1,4 @@
-import { monday } from '@shiftlark/core/attendance/schemas';
+import { monday } from '@shiftlark/core/fields';
 import { copyWeekSchema, shiftPatchSchema, shiftSchema } from '@shiftlark/core/rota/schemas';
 import { object } from 'yup';
 import { idParams } from '../../http/params';

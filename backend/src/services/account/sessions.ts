@@ -1,3 +1,4 @@
+import { LIMITS } from '@shiftlark/core/limits';
 import { DAY_MS } from '@shiftlark/core/time/units';
 import type { Context } from '../../context';
 import { cancelCode } from './sign-in-codes';
@@ -5,8 +6,8 @@ import { hashOf, newToken } from './tokens';
 
 export type Client = 'phone' | 'console';
 
-const IDLE_LIFE_MS = 30 * DAY_MS;
-const LEAVER_GRACE_MS = 14 * DAY_MS;
+const IDLE_LIFE_MS = LIMITS.sessionIdleDays * DAY_MS;
+const LEAVER_GRACE_MS = LIMITS.leaverGraceDays * DAY_MS;
 
 /** A session lives if it was used after `usedSince`, and its owner had not left by `leftSince`. */
 export function sessionCutoffs(ctx: Context): { usedSince: Date; leftSince: Date } {

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@shiftlark/core/limits';
 import type { Instant } from '@shiftlark/core/time/types';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
@@ -7,9 +7,7 @@ import { ApiError, unavailable } from '../../http/errors';
 import { signInCodeMail } from '../../mail/account-mails';
 import type { Recipient } from '../../mail/compose';
 import { allowance, tooMany } from './allowances';
-import { hashOf } from './tokens';
-
-const WRONG_TRIES_PER_CODE = 5;
+import { hashOf, newSignInCode } from './tokens';
 
 const hashOfCode = (challengeId: string, code: string): string => hashOf(`${challengeId} ${code}`);
 
@@ -42,7 +40,7 @@ function releaseSending(ctx: Context, userId: string): Promise<void> {
 /** Mails a new code within the request, so that it is never stored in clear. Gives the challenge's id. */
 export async function sendCode(ctx: Context, person: Recipient, company: string): Promise<string> {
   const challengeId = randomUUID();
-  const code = String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0');
+  const code = newSignInCode();
 
   await reserveSending(ctx, person.id);
   try {
@@ -84,7 +82,7 @@ export async function redeemCode<Result>(
         hashOf(challengeId),
         hashOfCode(challengeId, code),
         new Date(tx.now().getTime() - LIMITS.signInCodeMinutes * MINUTE_MS),
-        WRONG_TRIES_PER_CODE,
+        LIMITS.wrongTriesPerCode,
       ],
     );
     if (!sent) throw new ApiError(400, 'code_expired', 'Code expired');

@@ -1,3 +1,4 @@
+import { brandingOf } from '@shiftlark/core/account/branding';
 import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
 import type { SignedIn, SignInChallenge, User } from '@shiftlark/core/account/types';
 import ipaddr from 'ipaddr.js';
@@ -58,8 +59,7 @@ async function findUser(ctx: Context, email: string, companyCode?: string): Prom
 }
 
 async function publicFace(ctx: Context, workspaceId: string): Promise<SignInChallenge['workspace']> {
-  const { id, name, logoUrl, primaryColor } = await getWorkspace(ctx, workspaceId);
-  return { id, name, logoUrl, primaryColor };
+  return { id: workspaceId, ...brandingOf(await getWorkspace(ctx, workspaceId)) };
 }
 
 export function lookUp(

@@ -1,4 +1,5 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
+import { LIMITS } from '@shiftlark/core/limits';
 
 /** A session token is hexadecimal, so it never starts like this. */
 export const API_KEY_PREFIX = 'slk_';
@@ -9,6 +10,10 @@ export function isApiKey(token = ''): boolean {
 
 export function newToken(): string {
   return randomBytes(24).toString('hex');
+}
+
+export function newSignInCode(): string {
+  return String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0');
 }
 
 export function hashOf(secret: string): string {

@@ -1,4 +1,4 @@
-import type { ClockInRefusal } from '@shiftlark/core/attendance/clock-in';
+import { OPENS_BEFORE_START_MINUTES, type ClockInRefusal } from '@shiftlark/core/attendance/clock-in';
 import { toServerClockMs, type Delivery } from '@shiftlark/core/attendance/effective-time';
 import { presentEvent } from '@shiftlark/core/attendance/flags';
 import { judgeClockEvent } from '@shiftlark/core/attendance/judge';
@@ -20,7 +20,10 @@ import { trimRoutesEndedAt } from './route-trimming';
 const REFUSALS: Record<ClockInRefusal, () => ApiError> = {
   shift_cancelled: () => conflict('shift_cancelled', 'This shift was cancelled, or is no longer yours.'),
   outside_window: () =>
-    conflict('outside_window', 'You can clock in from 15 minutes before the shift until its end.'),
+    conflict(
+      'outside_window',
+      `You can clock in from ${OPENS_BEFORE_START_MINUTES} minutes before the shift until its end.`,
+    ),
   already_clocked_in: () => conflict('already_clocked_in', 'You are already clocked in.'),
   reason_required: () =>
     unprocessable('reason_required', 'Your location could not be verified, so a reason is needed.', {

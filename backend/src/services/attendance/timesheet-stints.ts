@@ -1,14 +1,14 @@
 import { presenceDuring, type Presence } from '@shiftlark/core/attendance/presence';
 import { isWithin, ROUTE_RETENTION_MS } from '@shiftlark/core/attendance/route';
 import type { TimesheetStint } from '@shiftlark/core/attendance/timesheet-types';
-import { timeOnShift, type Span, type Stint, type WorkedTime } from '@shiftlark/core/attendance/worked-time';
-import type { Instant } from '@shiftlark/core/time/types';
+import { timeOnShift, type Stint, type WorkedTime } from '@shiftlark/core/attendance/worked-time';
+import type { Bounds, Instant } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import type { Standing } from './ledger-read';
 import { readRoute } from './route-batches';
 
-const toTimes = ({ startMs, endMs }: Span): { start: Instant; end: Instant } => ({
+const toTimes = ({ startMs, endMs }: Bounds): { start: Instant; end: Instant } => ({
   start: toInstant(startMs),
   end: toInstant(endMs),
 });

@@ -1,5 +1,11 @@
 import type { Page } from '@shiftlark/core/http';
-import { STATUS_HORIZON_MS, teamStatus, type Attended, type MemberDay } from '@shiftlark/core/team/status';
+import {
+  AWAITED_FOR_MS,
+  STATUS_HORIZON_MS,
+  teamStatus,
+  type Attended,
+  type MemberDay,
+} from '@shiftlark/core/team/status';
 import type { TeamMemberStatus } from '@shiftlark/core/team/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import { batched } from '../../db/batched';
@@ -12,9 +18,8 @@ type Row = { supervisorId: string; userId: string; displayName: string } & (
   | { attended: false; siteName: string; start: Instant; end: Instant }
 );
 
-// Each half is one short range of an index on the person, so years of past shifts cost nothing. A shift that
-// began more than two days ago is no longer awaited. The sub-select around $1 hides the batch's size, for which
-// PostgreSQL would plan anew each time.
+// Each half is one short range of an index on the person, so years of past shifts cost nothing. The sub-select
+// around $1 hides the batch's size, for which PostgreSQL would plan anew each time.
 const SHIFTS_IN_HORIZON = prepared(`
   select u.supervisor_id as "supervisorId", u.id as "userId", u.display_name as "displayName", near.*,
     (select name from sites where id = near."siteId") as "siteName"
@@ -30,7 +35,8 @@ const SHIFTS_IN_HORIZON = prepared(`
     union all
     select false, s.site_id, null, null, null, null, null, a.starts_at, a.ends_at
     from shift_assignments a, lateral (select * from shifts where id = a.shift_id limit 1) s
-    where a.user_id = u.id and a.starts_at > $2 - interval '36 hours' and a.starts_at < $3 and a.ends_at > $2
+    where a.user_id = u.id and a.starts_at < $3 and a.ends_at > $2
+      and a.starts_at > $2 - interval '${AWAITED_FOR_MS - STATUS_HORIZON_MS} milliseconds'
       and a.removed_at is null and s.cancelled_at is null
       and (select first_in_at from attendance where shift_id = a.shift_id and user_id = a.user_id) is null
   ) near on true
