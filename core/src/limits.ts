@@ -35,3 +35,6 @@ export const LIMITS = {
   issueDescription: { min: 10, max: 1000 },
   message: { min: 0, max: 2000 },
 } as const;
+
+/** The most that one proof-of-work report holds. A line is a task, or a person on a shift. */
+export const PROOF_LIMITS = { shifts: 200, photos: 400, lines: 5000 } as const;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PROOF_LIMITS } from '@shiftlark/core/reports/limits';
+import { PROOF_LIMITS } from '@shiftlark/core/limits';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { afterAll, expect, test } from 'vitest';
 import { succeed, type Client } from '../../../../dev/testing/client';

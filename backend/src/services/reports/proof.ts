@@ -1,6 +1,6 @@
 import type { Workspace } from '@shiftlark/core/account/types';
 import type { LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
-import { PROOF_LIMITS } from '@shiftlark/core/reports/limits';
+import { PROOF_LIMITS } from '@shiftlark/core/limits';
 import { visitsOnShift, type Visit } from '@shiftlark/core/reports/visits';
 import type { Shift, Site } from '@shiftlark/core/rota/types';
 import type { Photo } from '@shiftlark/core/team/types';

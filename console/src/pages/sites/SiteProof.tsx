@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { PROOF_LIMITS } from '@shiftlark/core/reports/limits';
+import { PROOF_LIMITS } from '@shiftlark/core/limits';
 import type { Site } from '@shiftlark/core/rota/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import { periodSchema, type Period } from '@shiftlark/core/time/period';
