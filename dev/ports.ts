@@ -1,6 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { SetupProblem } from './settings';
+import { createServer, type AddressInfo, type Server } from 'node:net';
+import { LOOPBACK, SetupProblem } from './settings';
+
+/** Listens on any free port of the loopback address, and gives that port. */
+export async function listenOnLoopback(server: Server): Promise<number> {
+  await once(server.listen(0, LOOPBACK), 'listening');
+  return (server.address() as AddressInfo).port;
+}
 
 /** The port that a setting names, or its default, once it has proved free. */
 export async function freePort(setting: string, byDefault: number, host: string): Promise<number> {

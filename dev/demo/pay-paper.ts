@@ -1,7 +1,7 @@
 /** Draws the demo firm's pay documents, as its payroll software would. */
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { BOLD, REGULAR } from '../../backend/src/services/reports/fonts';
 import { FIRM } from './firm';
 
 export interface PayPaper {
@@ -11,11 +11,6 @@ export interface PayPaper {
   tables: string[][][];
   bottomLine: { label: string; amount: string };
 }
-
-const { resolve } = createRequire(import.meta.url);
-// The built-in fonts have no Ł or Ș.
-const REGULAR = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
 
 const INK = { text: '#111827', quiet: '#4B5563', rule: '#D1D5DB', band: '#F0FDFA', brand: FIRM.primaryColor };
 const LEFT = 30;

@@ -21,8 +21,6 @@ import { lookUp, verify } from './sign-in';
 
 const PHOTO_UPLOAD = { maxBytes: LIMITS.photoBytes };
 
-const checked = <Value>(schema: InputSchema<Value>, value: unknown): Value =>
-  validate(schema, value, 'body') as Value;
 const page = (items: unknown[]): Answer => ({ body: { items, nextCursor: null } });
 
 interface Visit {
@@ -40,7 +38,7 @@ export function createRoutes(records: Records): Express {
       res.set(SERVER_TIME_HEADER, now.toISOString());
       try {
         const delivery = readDelivery(req, now);
-        const read: Visit['read'] = async (schema) => checked(schema, await readJson(req, res));
+        const read: Visit['read'] = async (schema) => validate(schema, await readJson(req, res), 'body');
         const { status = 200, body } = await answer({ req, res, delivery, read });
         res.status(status).json(body);
       } catch (error) {
@@ -62,7 +60,9 @@ export function createRoutes(records: Records): Express {
 
   const reads: Record<string, RequestHandler> = {
     '/workspace/branding': forWorker(() => ({ body: brandingOf(records.workspace) })),
-    '/shifts': forWorker((user, { req }) => page(listShifts(records, user, checked(rangeQuery, req.query)))),
+    '/shifts': forWorker((user, { req }) =>
+      page(listShifts(records, user, validate(rangeQuery, req.query, 'query'))),
+    ),
     '/pay-documents': forWorker((user, { req }) =>
       page(
         records.payDocuments.filter(
@@ -87,7 +87,7 @@ export function createRoutes(records: Records): Express {
     '/photos': forWorker(async (user, { req, res }) => {
       const files = await receiveFiles(PHOTO_UPLOAD, req, res);
       try {
-        const upload = checked(photoUploadSchema, req.body);
+        const upload = validate(photoUploadSchema, req.body, 'body');
         const image = await prepareImage(requireFile(PHOTO_UPLOAD, files).path);
         return writeOnce(records.photos, user, upload, () => makePhoto(records, user, upload, image));
       } finally {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
+import { listenOnLoopback } from '../ports';
 import { LOOPBACK } from '../settings';
 import { startNetwork, type Network } from '../simulation/network';
 import { StoryClock } from '../testing/clock';
@@ -19,9 +20,8 @@ interface MemoryServer {
 export async function startMemoryServer(): Promise<MemoryServer> {
   const clock = new StoryClock();
   const records = new Records(clock.now);
-  const server = createRoutes(records).listen(0, LOOPBACK);
-  await once(server, 'listening');
-  const network = await startNetwork(`http://${LOOPBACK}:${(server.address() as AddressInfo).port}`);
+  const server = createServer(createRoutes(records));
+  const network = await startNetwork(`http://${LOOPBACK}:${await listenOnLoopback(server)}`);
 
   return {
     url: network.url,

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import { Agent, createServer, request, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
-import { connect, type AddressInfo, type Socket } from 'node:net';
+import { connect, type Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { listenOnLoopback } from '../ports';
 import { LOOPBACK } from '../settings';
 
 export interface Call {
@@ -133,10 +133,9 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
     };
     for (const side of [phoneSide, serverSide]) side.on('error', cut).on('close', cut);
   });
-  await once(server.listen(0, LOOPBACK), 'listening');
 
   const network: Network = {
-    url: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK}:${await listenOnLoopback(server)}`,
     fateOf: () => 'pass',
     hasTimedOut: () => false,
     delivered: [],

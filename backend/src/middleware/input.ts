@@ -21,7 +21,7 @@ function messageOf({ message, type, params }: ValidationError): string {
 }
 
 /** `part` names the input as a whole, for a fault that lies in no one field. */
-export function validate(schema: InputSchema, value: unknown, part: string): unknown {
+export function validate<Value>(schema: InputSchema<Value>, value: unknown, part: string): Value {
   try {
     return schema.validateSync(value, OPTIONS);
   } catch (error) {

@@ -1,7 +1,7 @@
-import { createRequire } from 'node:module';
 import { setImmediate } from 'node:timers/promises';
 import type { ColorToken, Palette } from '@shiftlark/core/theme/palette';
 import PDFDocument from 'pdfkit';
+import { BOLD, REGULAR } from './fonts';
 
 /** A4, in points. */
 export const PAGE = { width: 595.28, height: 841.89 };
@@ -9,10 +9,6 @@ export const MARGIN = 44;
 export const WIDTH = PAGE.width - 2 * MARGIN;
 export const BOTTOM = PAGE.height - 60;
 
-// PDF's built-in fonts lack letters such as Ł and Ș.
-const { resolve } = createRequire(import.meta.url);
-const REGULAR = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const BOLD = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
 const LINE_HEIGHT = 1.3;
 
 interface Box {
