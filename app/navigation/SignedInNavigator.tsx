@@ -7,18 +7,14 @@ import { useRecoveredCapture } from '../hooks/camera';
 import { CancelledShiftPrompt } from '../screens/worker/clock/CancelledShiftPrompt';
 import { useOpenedNotification } from '../store/hooks';
 import { useNavigatorLook } from './look';
-import { payScreens } from './pay-screens';
 import type { Routes, TabRoutes } from './routes';
+import { SCREENS } from './screens';
 import { TABS } from './tabs';
 import { TabStrip } from './TabStrip';
 import { useOpenTarget } from './targets';
-import { teamScreens } from './team-screens';
-import { workScreens } from './work-screens';
 
 const Stack = createStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const SCREENS = [...workScreens, ...teamScreens, ...payScreens];
 
 /** Other parameters make another screen, so a notification never swaps the shift under a worker's thumb. */
 const byParams = ({ params }: { params?: object }): string => JSON.stringify(params ?? {});

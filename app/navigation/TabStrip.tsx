@@ -6,8 +6,7 @@ import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import type { TabEntry } from './routes';
-import { TABS } from './tabs';
+import { TABS, type TabEntry } from './tabs';
 
 const nothingUnread = (): number => 0;
 

@@ -1,14 +1,25 @@
+import type { ComponentType } from 'react';
+import { useUnreadMessageCount } from '../api/threads';
+import type { IconName } from '../components/Icon';
+import { ChatListScreen } from '../screens/shared/chat/ChatListScreen';
 import { ProfileScreen } from '../screens/shared/profile/ProfileScreen';
 import { HomeScreen } from '../screens/worker/home/HomeScreen';
+import { PayScreen } from '../screens/worker/pay/PayScreen';
 import { ScheduleScreen } from '../screens/worker/schedule/ScheduleScreen';
-import { payTabs } from './pay-screens';
-import type { TabEntry } from './routes';
-import { teamTabs } from './team-screens';
+import type { TabRoutes } from './routes';
+
+export interface TabEntry {
+  name: keyof TabRoutes;
+  icon: IconName;
+  component: ComponentType;
+  /** A hook that gives the number on the tab's badge. */
+  useUnreadCount?: () => number;
+}
 
 export const TABS: TabEntry[] = [
   { name: 'Home', icon: 'home', component: HomeScreen },
   { name: 'Schedule', icon: 'calendar', component: ScheduleScreen },
-  ...teamTabs,
-  ...payTabs,
+  { name: 'Chat', icon: 'chatbubbles', component: ChatListScreen, useUnreadCount: useUnreadMessageCount },
+  { name: 'Pay', icon: 'wallet', component: PayScreen },
   { name: 'Profile', icon: 'person', component: ProfileScreen },
 ];
