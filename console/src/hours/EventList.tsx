@@ -1,4 +1,5 @@
 import { isAutomatic } from '@shiftlark/core/attendance/correction-form';
+import { eventStanding, type EventStanding } from '@shiftlark/core/attendance/evidence';
 import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
 import { doubtAboutReading } from '@shiftlark/core/attendance/verification';
@@ -13,13 +14,14 @@ import { Chip, type ChipLook } from '../kit/Chip';
 import { statusLook } from '../kit/StatusChip';
 import { EVENT_NAMES } from './words';
 
-function lookOf(event: ClockEvent): ChipLook {
-  if (event.voided) return { ...statusLook('cancelled'), label: 'Does not count' };
-  if (event.claim) return { ...statusLook('pending'), label: 'Claimed' };
-  if (event.correctionId) return { tone: 'info', icon: createOutline, label: 'Set by the office' };
-  if (isAutomatic(event)) return { ...statusLook('flagged'), label: 'Automatic' };
-  return statusLook(event.verified ? 'verified' : 'not_verified');
-}
+const LOOKS: Record<EventStanding, ChipLook> = {
+  voided: { ...statusLook('cancelled'), label: 'Does not count' },
+  claim: { ...statusLook('pending'), label: 'Claimed' },
+  corrected: { tone: 'info', icon: createOutline, label: 'Set by the office' },
+  automatic: { ...statusLook('flagged'), label: 'Automatic' },
+  verified: statusLook('verified'),
+  not_verified: statusLook('not_verified'),
+};
 
 function whereabouts(event: ClockEvent): string {
   const doubt = doubtAboutReading(event);
@@ -75,7 +77,7 @@ export function EventList({ events, shiftStart, markedIds = [] }: EventListProps
                 </span>{' '}
                 {EVENT_NAMES[event.type]}
               </p>
-              <Chip {...lookOf(event)} />
+              <Chip {...LOOKS[eventStanding(event)]} />
             </div>
             {!event.correctionId && !isAutomatic(event) && (
               <TapEvidence event={event} bothClocks={marked || event.flags.includes('clock_skew')} />

@@ -1,19 +1,17 @@
+import { presenceParts } from '@shiftlark/core/attendance/evidence';
+import type { Whereabouts } from '@shiftlark/core/attendance/presence';
 import type { TimesheetStint } from '@shiftlark/core/attendance/timesheet-types';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { ReactElement } from 'react';
-import { sumOf } from '../format';
 
-const PARTS = [
-  { field: 'onSiteMinutes', label: 'On site', color: 'bg-good-ink' },
-  { field: 'awayMinutes', label: 'Away', color: 'bg-warn' },
-  { field: 'unknownMinutes', label: 'Unknown', color: 'bg-outline/40' },
-] as const;
+const LOOKS: Record<Whereabouts, { label: string; color: string }> = {
+  onSite: { label: 'On site', color: 'bg-good-ink' },
+  away: { label: 'Away', color: 'bg-warn' },
+  unknown: { label: 'Unknown', color: 'bg-outline/40' },
+};
 
 export function PresenceBar({ stints }: { stints: readonly TimesheetStint[] }): ReactElement | null {
-  const parts = PARTS.map((part) => ({
-    ...part,
-    minutes: sumOf(stints, (stint) => stint.presence?.[part.field] ?? 0),
-  })).filter((part) => part.minutes > 0);
+  const parts = presenceParts(stints).map(({ where, minutes }) => ({ ...LOOKS[where], minutes }));
   if (parts.length === 0) return null;
   return (
     <div>

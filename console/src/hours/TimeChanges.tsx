@@ -1,11 +1,10 @@
+import { changedTimes } from '@shiftlark/core/attendance/evidence';
 import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { EventDraft } from '@shiftlark/core/attendance/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { ReactElement } from 'react';
 import { useZone } from '../api/account';
 import { EVENT_NAMES } from './words';
-
-const SHIFT_ORDER = ['in', 'break_start', 'break_end', 'out'] as const;
 
 interface TimeChangesProps {
   removed: readonly EventDraft[];
@@ -16,16 +15,12 @@ interface TimeChangesProps {
 /** The old and the new times of a correction, side by side. */
 export function TimeChanges({ removed, added, shiftStart }: TimeChangesProps): ReactElement {
   const zone = useZone();
+  const listed = (times: Instant[]): string =>
+    times.map((time) => timeInShift(time, shiftStart, zone)).join(', ');
   return (
     <ul className="tabular-nums empty:hidden">
-      {SHIFT_ORDER.map((type) => {
-        const [before, after] = [removed, added].map((events) =>
-          events
-            .filter((event) => event.type === type)
-            .map((event) => timeInShift(event.effectiveAt, shiftStart, zone))
-            .join(', '),
-        );
-        if (!before && !after) return null;
+      {changedTimes(removed, added).map(({ type, ...times }) => {
+        const [before, after] = [listed(times.before), listed(times.after)];
         return (
           <li key={type}>
             {EVENT_NAMES[type]}{' '}

@@ -18,7 +18,7 @@ export interface Presence {
   hasGap: boolean;
 }
 
-type Whereabouts = 'onSite' | 'away' | 'unknown';
+export type Whereabouts = 'onSite' | 'away' | 'unknown';
 type Sighting = Bounds & { where: Whereabouts };
 
 function whereabouts(point: TrackPoint, site: Geofence): Whereabouts {

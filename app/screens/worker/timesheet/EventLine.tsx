@@ -1,7 +1,7 @@
+import { eventStanding } from '@shiftlark/core/attendance/evidence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isAutomatic } from '@shiftlark/core/attendance/correction-form';
 import type { EventView } from '../../../api/timesheet-overlay';
 import { Fact } from '../../../components/Fact';
 import { Text } from '../../../components/Text';
@@ -13,11 +13,18 @@ import { CLOCK_ICONS } from '../clock/clock-icons';
 function useMark(event: EventView): ReactElement | null {
   const { t } = useTranslation();
   if (event.queued) return <StatusChip status="queued" />;
-  if (event.claim) return <StatusChip status="pending" label={t('timesheet.marks.claim')} />;
-  if (event.correctionId)
-    return <ToneChip tone="info" icon="create" label={t('timesheet.marks.corrected')} />;
-  if (isAutomatic(event)) return <StatusChip status="flagged" label={t('timesheet.marks.automatic')} />;
-  return event.verified ? null : <StatusChip status="not_verified" />;
+  switch (eventStanding(event)) {
+    case 'claim':
+      return <StatusChip status="pending" label={t('timesheet.marks.claim')} />;
+    case 'corrected':
+      return <ToneChip tone="info" icon="create" label={t('timesheet.marks.corrected')} />;
+    case 'automatic':
+      return <StatusChip status="flagged" label={t('timesheet.marks.automatic')} />;
+    case 'not_verified':
+      return <StatusChip status="not_verified" />;
+    default:
+      return null;
+  }
 }
 
 export function EventLine({ event, time }: { event: EventView; time: string }): ReactElement {

@@ -1,19 +1,17 @@
+import { presenceParts } from '@shiftlark/core/attendance/evidence';
+import type { TimesheetStint } from '@shiftlark/core/attendance/timesheet-types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Presence } from '@shiftlark/core/attendance/presence';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { Text } from '../../../components/Text';
 
 const PAINT = { onSite: 'bg-good-ink', away: 'bg-warn-ink', unknown: 'bg-outline' } as const;
-const WHEREABOUTS = ['onSite', 'away', 'unknown'] as const;
 
 /** Where a stint's minutes were spent, as the employer sees it too. */
-export function PresenceBar({ presence }: { presence: Presence }): ReactElement | null {
+export function PresenceBar({ stint }: { stint: TimesheetStint }): ReactElement | null {
   const { t } = useTranslation();
-  const parts = WHEREABOUTS.map((where) => ({ where, minutes: presence[`${where}Minutes`] })).filter(
-    ({ minutes }) => minutes > 0,
-  );
+  const parts = presenceParts([stint]);
   if (parts.length === 0) return null;
   return (
     <View accessible className="gap-1.5">

@@ -137,7 +137,9 @@ export function ShiftHoursCard({
       <View className="gap-3 p-4">
         <Heading shift={approval ? { ...shift, runningMinutes: null } : shift} />
         <Events shift={shift} />
-        {stints.map(({ start, presence }) => presence && <PresenceBar key={start} presence={presence} />)}
+        {stints.map((stint) => (
+          <PresenceBar key={stint.start} stint={stint} />
+        ))}
         <Remarks shift={shift} />
         <History shift={shift} />
       </View>

@@ -1,12 +1,11 @@
+import { changedTimes } from '@shiftlark/core/attendance/evidence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ClockEventType, EventDraft, ShiftTimes } from '@shiftlark/core/attendance/types';
+import type { EventDraft, ShiftTimes } from '@shiftlark/core/attendance/types';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useShiftClock } from './shift-clock';
-
-const IN_ORDER: ClockEventType[] = ['in', 'break_start', 'break_end', 'out'];
 
 export function Change({ what, ...values }: { what: string; before?: string; after?: string }): ReactElement {
   const { t } = useTranslation();
@@ -45,10 +44,8 @@ interface TimeChangesProps {
 export function TimeChanges({ shift, voided, added }: TimeChangesProps): ReactElement[] {
   const { t } = useTranslation();
   const time = useShiftClock(shift);
-  return IN_ORDER.flatMap((type) => {
-    const timesOf = (events: EventDraft[]): string[] =>
-      events.filter((event) => event.type === type).map(({ effectiveAt }) => time(effectiveAt));
-    const [before, after] = [timesOf(voided), timesOf(added)];
+  return changedTimes(voided, added).flatMap(({ type, ...times }) => {
+    const [before, after] = [times.before.map(time), times.after.map(time)];
     return Array.from({ length: Math.max(before.length, after.length) }, (_, index) => (
       <Change
         key={`${type}-${index}`}
