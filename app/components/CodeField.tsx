@@ -1,11 +1,10 @@
+import { codeDigitsIn } from '@shiftlark/core/account/sign-in-code';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { LIMITS } from '@shiftlark/core/limits';
 import { FieldError } from './FieldError';
 import { useKeptInView } from './PageScroll';
 import { Text } from './Text';
-
-const DIGITS = LIMITS.signInCodeDigits;
 
 interface CodeFieldProps {
   label: string;
@@ -27,7 +26,7 @@ export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps
       </Text>
       <View>
         <View aria-hidden className="flex-row gap-2">
-          {Array.from({ length: DIGITS }, (_, place) => (
+          {Array.from({ length: LIMITS.signInCodeDigits }, (_, place) => (
             <View
               key={place}
               className={`min-h-16 flex-1 items-center justify-center rounded-field border-2 ${
@@ -44,7 +43,7 @@ export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps
           ref={ref}
           aria-label={label}
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, DIGITS))}
+          onChangeText={(text) => onChange(codeDigitsIn(text))}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           autoFocus

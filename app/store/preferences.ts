@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Language } from '@shiftlark/core/account/types';
+import type { Appearance } from '@shiftlark/core/theme/tokens';
 import type { Device, KeyValueStore } from '../device';
 import { pickLanguage } from '../i18n';
 import { ignore } from '../sync/flow';
 import { storedRecord } from './records';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 interface Chosen {
   appearance: Appearance;

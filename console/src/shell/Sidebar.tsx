@@ -1,3 +1,4 @@
+import { badgeCount } from '@shiftlark/core/theme/badge';
 import clsx from 'clsx';
 import { logOutOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
@@ -10,8 +11,6 @@ import { Icon } from '../kit/Icon';
 import { PersonLines } from '../kit/Lines';
 import { toastError } from '../kit/Toasts';
 import { PAGE_GROUPS, type ConsolePage } from './pages';
-
-const MAX_COUNT_SHOWN = 99;
 
 function PageLink({ page }: { page: ConsolePage }): ReactElement {
   const overview = useOverview().data;
@@ -31,7 +30,7 @@ function PageLink({ page }: { page: ConsolePage }): ReactElement {
       {page.title}{' '}
       {waiting > 0 && (
         <span className="min-w-5 rounded-full bg-warn-tint px-1.5 text-center text-xs font-semibold tabular-nums leading-5 text-warn-ink max-lg:absolute max-lg:right-2 max-lg:top-0.5 lg:ml-auto">
-          {waiting > MAX_COUNT_SHOWN ? `${MAX_COUNT_SHOWN}+` : waiting}
+          {badgeCount(waiting)}
           <span className="sr-only"> waiting</span>
         </span>
       )}

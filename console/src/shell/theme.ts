@@ -1,10 +1,8 @@
 import { cssVariables, paletteFor } from '@shiftlark/core/theme/palette';
-import type { Scheme } from '@shiftlark/core/theme/tokens';
+import type { Appearance, Scheme } from '@shiftlark/core/theme/tokens';
 import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-
-export type Appearance = Scheme | 'system';
 
 export const useAppearance = create<{ appearance: Appearance }>()(
   persist((): { appearance: Appearance } => ({ appearance: 'system' }), {

@@ -1,5 +1,6 @@
 export const ROLES = ['operative', 'supervisor'] as const;
 export type Role = (typeof ROLES)[number];
+export const ROLE_NAMES: Record<Role, string> = { operative: 'Operative', supervisor: 'Supervisor' };
 
 export const LANGUAGES = ['en', 'pl', 'pt', 'ro', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -1,3 +1,5 @@
+import type { TimesheetStatus } from '../attendance/timesheet-types';
+import type { IssueStatus } from '../team/types';
 import type { Tone } from './tokens';
 
 /** Each status is an icon, a word and a colour. The icons are Ionicons, drawn in their outline form. */
@@ -57,3 +59,8 @@ export const STATUS_NAMES = {
   not_clocked_in: 'Not clocked in',
   open_week: 'Open',
 } as const satisfies Record<Status, string>;
+
+export const statusOfIssue = (status: IssueStatus): Status => (status === 'open' ? 'open_issue' : status);
+
+export const statusOfWeek = (status: TimesheetStatus | 'queued'): Status =>
+  status === 'open' ? 'open_week' : status;

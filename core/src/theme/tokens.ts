@@ -1,6 +1,7 @@
 import { BLACK, WHITE, type Hex } from './color';
 
 export type Scheme = 'light' | 'dark';
+export type Appearance = Scheme | 'system';
 
 export const TONES = ['good', 'warn', 'bad', 'info', 'idle'] as const;
 export type Tone = (typeof TONES)[number];

@@ -1,9 +1,11 @@
+import { ISSUE_CATEGORY_NAMES } from '@shiftlark/core/team/issues';
+
 export const issues = {
   report: 'Report issue',
   send: 'Send report',
   category: 'What is it about?',
   categoryMissing: 'Choose what it is about.',
-  categories: { damage: 'Damage', access: 'Access', supplies: 'Supplies', safety: 'Safety', other: 'Other' },
+  categories: ISSUE_CATEGORY_NAMES,
   description: 'Description',
   descriptionLength: 'Write between {{min}} and {{max}} characters.',
   starters: {

@@ -1,5 +1,7 @@
+import { ROLE_NAMES } from '@shiftlark/core/account/types';
+
 export const profile = {
-  roles: { operative: 'Operative', supervisor: 'Supervisor' },
+  roles: ROLE_NAMES,
   thisPhone: 'This phone',
   tracking: {
     off: 'Location tracking is off',

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { movesForward } from '@shiftlark/core/team/issues';
-import { STATUS_LOOKS } from '@shiftlark/core/theme/statuses';
+import { STATUS_LOOKS, statusOfIssue } from '@shiftlark/core/theme/statuses';
 import type { IssueView } from '../../../api/chat-overlay';
 import { useAdvanceIssue } from '../../../api/issues';
 import { Card } from '../../../components/Card';
@@ -23,7 +23,7 @@ export function IssueCard({ issue, children }: { issue: IssueView; children: Rea
   const { user } = useAccount();
   const advance = useAdvanceIssue();
   const trySave = useTrySave();
-  const status = issue.status === 'open' ? 'open_issue' : issue.status;
+  const status = statusOfIssue(issue.status);
   const awaited = issue.photoIds.length - issue.photos.length;
   // Apart from its reporter, only those who handle an issue are shown it here.
   const handles = user.isAdmin || issue.userId !== user.id;

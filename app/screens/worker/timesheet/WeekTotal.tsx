@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDifference } from '@shiftlark/core/attendance/format';
+import { statusOfWeek } from '@shiftlark/core/theme/statuses';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { WeekView } from '../../../api/timesheet-overlay';
 import { Card } from '../../../components/Card';
@@ -29,7 +30,7 @@ export function WeekTotal({
             {formatMinutes(minutes.total)}
           </Text>
         </View>
-        {status && <StatusChip status={status === 'open' ? 'open_week' : status} />}
+        {status && <StatusChip status={statusOfWeek(status)} />}
       </View>
       {(minutes.running > 0 || adjustments.length > 0) && (
         <View className="gap-2 border-t border-divider pt-3">

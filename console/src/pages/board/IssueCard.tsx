@@ -1,4 +1,6 @@
-import type { Issue, IssueCategory, IssueStep } from '@shiftlark/core/team/types';
+import { ISSUE_CATEGORY_NAMES } from '@shiftlark/core/team/issues';
+import type { Issue, IssueStep } from '@shiftlark/core/team/types';
+import { statusOfIssue } from '@shiftlark/core/theme/statuses';
 import { checkmarkOutline, eyeOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useAdvanceIssue } from '../../api/issues';
@@ -8,14 +10,6 @@ import { Button } from '../../kit/Button';
 import { StatusChip } from '../../kit/StatusChip';
 import { toast, toastError } from '../../kit/Toasts';
 import { PhotoLink } from './PhotoGrid';
-
-const CATEGORY_NAMES: Record<IssueCategory, string> = {
-  damage: 'Damage',
-  access: 'Access',
-  supplies: 'Supplies',
-  safety: 'Safety',
-  other: 'Other',
-};
 
 export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: () => void }): ReactElement {
   const nowMs = useNow();
@@ -29,12 +23,12 @@ export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: 
   });
   return (
     <article
-      aria-label={`${CATEGORY_NAMES[issue.category]} at ${issue.siteName}`}
+      aria-label={`${ISSUE_CATEGORY_NAMES[issue.category]} at ${issue.siteName}`}
       className="flex min-w-0 flex-col gap-2 rounded-xl border p-4"
     >
       <div className="flex items-start justify-between gap-3">
         <p className="min-w-0 font-semibold">
-          {CATEGORY_NAMES[issue.category]}
+          {ISSUE_CATEGORY_NAMES[issue.category]}
           {onOpenShift && (
             <>
               {' at '}
@@ -45,7 +39,7 @@ export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: 
           )}
         </p>
         <span className="shrink-0">
-          <StatusChip status={issue.status === 'open' ? 'open_issue' : issue.status} />
+          <StatusChip status={statusOfIssue(issue.status)} />
         </span>
       </div>
       <p className="whitespace-pre-line">{issue.description}</p>

@@ -1,10 +1,11 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
+import { ROLE_NAMES } from '@shiftlark/core/account/types';
 import type { ReactElement } from 'react';
 import { Chip } from '../../kit/Chip';
 import { NoMatches } from '../../kit/EmptyState';
 import { PersonLines } from '../../kit/Lines';
 import { Table, type Column } from '../../kit/Table';
-import { appLook, ROLE_NAMES } from './words';
+import { appLook } from './words';
 
 const NONE = <span className="text-secondary">–</span>;
 

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { Person } from '@shiftlark/core/account/employer-types';
 import { personSchema, type PersonPatch } from '@shiftlark/core/account/schemas';
-import { LANGUAGES, ROLES } from '@shiftlark/core/account/types';
+import { LANGUAGES, ROLE_NAMES, ROLES } from '@shiftlark/core/account/types';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSavePerson } from '../../api/people';
@@ -11,7 +11,7 @@ import { FormDrawer } from '../../kit/Form';
 import { PersonField } from '../../kit/PersonField';
 import { toast } from '../../kit/Toasts';
 import { LeaverButton, PersonAccess } from './PersonAccess';
-import { LANGUAGE_NAMES, ROLE_NAMES } from './words';
+import { LANGUAGE_NAMES } from './words';
 
 const schema = personSchema.omit(['active']);
 const NEW_STARTER = {

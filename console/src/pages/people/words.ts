@@ -1,9 +1,7 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
-import type { Language, Role } from '@shiftlark/core/account/types';
+import type { Language } from '@shiftlark/core/account/types';
 import { banOutline, ellipseOutline, mailOutline, phonePortraitOutline, logOutOutline } from 'ionicons/icons';
 import type { ChipLook } from '../../kit/Chip';
-
-export const ROLE_NAMES: Record<Role, string> = { operative: 'Operative', supervisor: 'Supervisor' };
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',

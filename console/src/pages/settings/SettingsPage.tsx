@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { WorkspaceSettings } from '@shiftlark/core/account/employer-types';
 import { settingsSchema } from '@shiftlark/core/account/schemas';
 import { decimal } from '@shiftlark/core/fields';
+import type { Appearance } from '@shiftlark/core/theme/tokens';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
@@ -16,7 +17,7 @@ import { Page } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { toast } from '../../kit/Toasts';
-import { useAppearance, type Appearance } from '../../shell/theme';
+import { useAppearance } from '../../shell/theme';
 import { ApiKeys } from './ApiKeys';
 
 const APPEARANCES: { value: Appearance; label: string }[] = [

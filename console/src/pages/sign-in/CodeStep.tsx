@@ -9,52 +9,9 @@ import { errorMessage } from '../../api/errors';
 import { useNow } from '../../hooks/use-now';
 import { Button } from '../../kit/Button';
 import { CompanyMark } from '../../kit/CompanyMark';
-import { FieldFrame } from '../../kit/FieldFrame';
+import { CodeField } from './CodeField';
 
 const DIGITS = LIMITS.signInCodeDigits;
-
-/** One input drawn as six boxes, so that paste and autofill work. */
-function CodeField({
-  code,
-  error,
-  onChange,
-}: {
-  code: string;
-  error?: string;
-  onChange: (code: string) => void;
-}): ReactElement {
-  return (
-    <FieldFrame label="Sign-in code" error={error} hint={`It works for ${LIMITS.signInCodeMinutes} minutes.`}>
-      {(aria) => (
-        <div className="group relative flex gap-2">
-          {Array.from({ length: DIGITS }, (_, place) => (
-            <span
-              key={place}
-              aria-hidden
-              className={clsx(
-                'grid h-14 flex-1 place-items-center rounded-lg border bg-field text-2xl font-bold',
-                error ? 'border-bad-ink' : 'border-outline',
-                place === Math.min(code.length, DIGITS - 1) &&
-                  'outline-2 -outline-offset-1 outline-brand-text group-focus-within:outline',
-              )}
-            >
-              {code[place]}
-            </span>
-          ))}
-          <input
-            {...aria}
-            autoFocus
-            autoComplete="one-time-code"
-            inputMode="numeric"
-            className="absolute inset-0 size-full opacity-0"
-            value={code}
-            onChange={({ target }) => onChange(target.value.replace(/\D/g, '').slice(0, DIGITS))}
-          />
-        </div>
-      )}
-    </FieldFrame>
-  );
-}
 
 interface CodeStepProps {
   challengeId: string;

@@ -6,6 +6,7 @@ import type {
   TimesheetRow,
   TimesheetShift,
 } from '@shiftlark/core/attendance/timesheet-types';
+import { statusOfWeek } from '@shiftlark/core/theme/statuses';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import { formatDate, formatDateTime, formatMinutes, formatTimeRange } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
@@ -125,7 +126,7 @@ function Summary({ timesheet }: { timesheet: Timesheet }): ReactElement {
           <span className="mr-1 text-4xl font-bold tabular-nums">{formatMinutes(workedMinutes)}</span>{' '}
           <span className="text-secondary">hours</span>
         </p>
-        <StatusChip status={status === 'open' ? 'open_week' : status} />
+        <StatusChip status={statusOfWeek(status)} />
       </div>
       {approval && (
         <Notice tone="good" icon={lockClosedOutline}>
