@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { addDays, DAYS_PER_WEEK, sundayOf } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { useFormats } from '../hooks/formats';
 import { IconButton } from './Button';
@@ -19,7 +19,7 @@ interface WeekPagerProps {
 
 export function WeekPager({ weekStart, onChange, onPressDates }: WeekPagerProps): ReactElement {
   const { t } = useTranslation();
-  const dates = useFormats().dateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
+  const dates = useFormats().dateRange(weekStart, sundayOf(weekStart));
   const words = (
     <Text weight="semibold" aria-live="polite" className="shrink text-center">
       {dates}

@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { sundayOf } from '@shiftlark/core/time/calendar';
 import { formatDateRange } from '@shiftlark/core/time/format';
 import type { LocalDate, Moment } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
@@ -17,7 +17,7 @@ export function countOfPeople(count: number): string {
 }
 
 export function formatWeek(weekStart: LocalDate): string {
-  return formatDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
+  return formatDateRange(weekStart, sundayOf(weekStart));
 }
 
 /** "just now", "5 minutes ago" */

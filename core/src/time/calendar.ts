@@ -26,6 +26,10 @@ export function mondayOf(date: LocalDate): LocalDate {
   return addDays(date, 1 - weekdayOf(date));
 }
 
+export function sundayOf(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
 export function daysOfWeek(weekStart: LocalDate): LocalDate[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, day) => addDays(weekStart, day));
 }

@@ -1,5 +1,5 @@
 import { format } from 'date-fns-tz/format';
-import { addDays, DAYS_PER_WEEK, mondayOf } from './calendar';
+import { addDays, mondayOf, sundayOf } from './calendar';
 import type { Bounds, Instant, LocalDate, LocalTime, Moment } from './types';
 import { DAY_MS, MINUTE_MS } from './units';
 
@@ -96,5 +96,5 @@ export function dayBounds(from: LocalDate, to: LocalDate, zone: string): Bounds 
 }
 
 export function weekBounds(weekStart: LocalDate, zone: string): Bounds {
-  return dayBounds(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1), zone);
+  return dayBounds(weekStart, sundayOf(weekStart), zone);
 }

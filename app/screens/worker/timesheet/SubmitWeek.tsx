@@ -1,6 +1,6 @@
+import { sundayOf } from '@shiftlark/core/time/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { WeekView } from '../../../api/timesheet-overlay';
 import { useSubmitWeek } from '../../../api/timesheets';
@@ -39,7 +39,7 @@ export function SubmitWeek({ week: { weekStart, shifts, minutes } }: { week: Wee
         title={t('timesheet.submitQuestion')}
         text={t('timesheet.submitText', {
           hours: formatMinutes(minutes.total),
-          dates: dateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1)),
+          dates: dateRange(weekStart, sundayOf(weekStart)),
         })}
         confirm={{ ...action, onPress: submit }}
         onClose={() => setAsking(false)}

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { payrollSchema, type PayrollRequest } from '@shiftlark/core/payroll/schemas';
 import { PAYROLL_LAYOUTS, type PayrollLayout } from '@shiftlark/core/payroll/types';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { sundayOf } from '@shiftlark/core/time/calendar';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { downloadOutline } from 'ionicons/icons';
@@ -45,7 +45,7 @@ function PayrollDrawer({ weekStart, onClose }: { weekStart: LocalDate; onClose: 
     mode: 'onChange',
     defaultValues: {
       from: weekStart,
-      to: addDays(weekStart, DAYS_PER_WEEK - 1),
+      to: sundayOf(weekStart),
       layout:
         PAYROLL_LAYOUTS.find((layout) => layout === localStorage.getItem(LAST_LAYOUT_KEY)) ?? 'standard',
     },
