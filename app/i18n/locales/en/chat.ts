@@ -24,7 +24,6 @@ export const chat = {
   loadOlder: 'Show older messages',
   message: 'Message',
   send: 'Send',
-  tooLong: 'Use {{limit}} characters or fewer.',
   attachPhoto: 'Attach photo',
   photoAwaited: 'The photo is on its way or was deleted.',
   quickReplies: { ok: 'OK', onMyWay: 'On my way', runningLate: 'Running late' },

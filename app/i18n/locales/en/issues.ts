@@ -29,7 +29,6 @@ export const issues = {
     acknowledged: '{{name}} acknowledged the report at {{site}}.',
     resolved: '{{name}} resolved the report at {{site}}.',
   },
-  byline: '{{name}} · {{when}}',
   openThread: 'Open chat',
   empty: 'No issues reported',
   emptyAdvice: 'Reports from your team will show here.',

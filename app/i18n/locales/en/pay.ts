@@ -20,8 +20,6 @@ export const pay = {
   shareFailed: 'The document could not be shared',
   pdf: {
     page: 'Page {{page}} of {{pages}}',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
     downloading: 'Downloading: {{percent}}%',
     offline: 'The PDF needs a connection',
     offlineAdvice: 'It opens here as soon as you have one.',

@@ -26,7 +26,6 @@ export const chat: Translation<'es'>['chat'] = {
   loadOlder: 'Ver mensajes anteriores',
   message: 'Mensaje',
   send: 'Enviar',
-  tooLong: 'Usa {{limit}} caracteres como máximo.',
   attachPhoto: 'Adjuntar foto',
   photoAwaited: 'La foto está en camino o se ha eliminado.',
   quickReplies: { ok: 'Vale', onMyWay: 'Voy de camino', runningLate: 'Llego tarde' },

@@ -30,7 +30,6 @@ export const issues: Translation<'es'>['issues'] = {
     acknowledged: '{{name}} ha confirmado la incidencia de {{site}}.',
     resolved: '{{name}} ha resuelto la incidencia de {{site}}.',
   },
-  byline: '{{name}} · {{when}}',
   openThread: 'Abrir chat',
   empty: 'No hay incidencias',
   emptyAdvice: 'Aquí verás las incidencias de tu equipo.',

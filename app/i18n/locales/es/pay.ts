@@ -22,8 +22,6 @@ export const pay: Translation<'es'>['pay'] = {
   shareFailed: 'No se ha podido compartir el documento',
   pdf: {
     page: 'Página {{page}} de {{pages}}',
-    zoomIn: 'Ampliar',
-    zoomOut: 'Reducir',
     downloading: 'Descargando: {{percent}} %',
     offline: 'El PDF necesita conexión',
     offlineAdvice: 'Se abrirá aquí en cuanto la tengas.',

@@ -26,7 +26,6 @@ export const chat: Translation<'pl'>['chat'] = {
   loadOlder: 'Pokaż starsze wiadomości',
   message: 'Wiadomość',
   send: 'Wyślij',
-  tooLong: 'Skróć tekst do {{limit}} znaków.',
   attachPhoto: 'Dołącz zdjęcie',
   photoAwaited: 'Zdjęcie jest w drodze lub zostało usunięte.',
   quickReplies: { ok: 'OK', onMyWay: 'Już jadę', runningLate: 'Spóźnię się' },

@@ -31,7 +31,6 @@ export const issues: Translation<'pl'>['issues'] = {
     acknowledged: '{{name}}: przyjęto zgłoszenie z obiektu {{site}}.',
     resolved: '{{name}}: rozwiązano zgłoszenie z obiektu {{site}}.',
   },
-  byline: '{{name}} · {{when}}',
   openThread: 'Otwórz czat',
   empty: 'Brak zgłoszeń',
   emptyAdvice: 'Tu pojawią się zgłoszenia Twojego zespołu.',

@@ -22,8 +22,6 @@ export const pay: Translation<'pl'>['pay'] = {
   shareFailed: 'Nie udało się udostępnić dokumentu',
   pdf: {
     page: 'Strona {{page}} z {{pages}}',
-    zoomIn: 'Powiększ',
-    zoomOut: 'Pomniejsz',
     downloading: 'Pobieranie: {{percent}}%',
     offline: 'PDF wymaga internetu',
     offlineAdvice: 'Otworzy się tutaj, gdy tylko się połączysz.',

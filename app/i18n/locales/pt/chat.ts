@@ -26,7 +26,6 @@ export const chat: Translation<'pt'>['chat'] = {
   loadOlder: 'Ver mensagens anteriores',
   message: 'Mensagem',
   send: 'Enviar',
-  tooLong: 'Use no máximo {{limit}} caracteres.',
   attachPhoto: 'Anexar foto',
   photoAwaited: 'A foto está a caminho ou foi eliminada.',
   quickReplies: { ok: 'OK', onMyWay: 'A caminho', runningLate: 'Vou atrasar-me' },

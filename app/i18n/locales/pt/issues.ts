@@ -36,7 +36,6 @@ export const issues: Translation<'pt'>['issues'] = {
     acknowledged: '{{name}} confirmou a ocorrência em {{site}}.',
     resolved: '{{name}} resolveu a ocorrência em {{site}}.',
   },
-  byline: '{{name}} · {{when}}',
   openThread: 'Abrir conversa',
   empty: 'Sem ocorrências',
   emptyAdvice: 'As ocorrências da sua equipa aparecem aqui.',

@@ -22,8 +22,6 @@ export const pay: Translation<'pt'>['pay'] = {
   shareFailed: 'Não foi possível partilhar o documento',
   pdf: {
     page: 'Página {{page}} de {{pages}}',
-    zoomIn: 'Ampliar',
-    zoomOut: 'Reduzir',
     downloading: 'A transferir: {{percent}}%',
     offline: 'O PDF precisa de ligação',
     offlineAdvice: 'Abre aqui assim que a tiver.',

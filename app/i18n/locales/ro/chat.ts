@@ -26,7 +26,6 @@ export const chat: Translation<'ro'>['chat'] = {
   loadOlder: 'Arată mesaje mai vechi',
   message: 'Mesaj',
   send: 'Trimite',
-  tooLong: 'Textul e prea lung. Limita de caractere este {{limit}}.',
   attachPhoto: 'Atașează o poză',
   photoAwaited: 'Poza e pe drum sau a fost ștearsă.',
   quickReplies: { ok: 'OK', onMyWay: 'Sunt pe drum', runningLate: 'Întârzii' },

@@ -36,7 +36,6 @@ export const issues: Translation<'ro'>['issues'] = {
     acknowledged: '{{name}} a preluat sesizarea de la {{site}}.',
     resolved: '{{name}} a rezolvat sesizarea de la {{site}}.',
   },
-  byline: '{{name}} · {{when}}',
   openThread: 'Vezi conversația',
   empty: 'Nicio sesizare',
   emptyAdvice: 'Aici apar sesizările echipei tale.',

@@ -22,8 +22,6 @@ export const pay: Translation<'ro'>['pay'] = {
   shareFailed: 'Documentul nu s-a putut trimite',
   pdf: {
     page: 'Pagina {{page}} din {{pages}}',
-    zoomIn: 'Mărește',
-    zoomOut: 'Micșorează',
     downloading: 'Se descarcă: {{percent}}%',
     offline: 'PDF-ul are nevoie de internet',
     offlineAdvice: 'Se deschide aici imediat ce ai conexiune.',

@@ -86,7 +86,7 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
             value={draft}
             onChangeText={setDraft}
             limit={length >= COUNTER_FROM ? LIMITS.message.max : undefined}
-            error={isTooLong ? t('chat.tooLong', { limit: LIMITS.message.max }) : undefined}
+            error={isTooLong ? t('common.tooLong', { limit: LIMITS.message.max }) : undefined}
           />
         </View>
         <Touchable

@@ -32,7 +32,7 @@ function ListedIssue({ issue }: { issue: IssueView }): ReactElement {
         className="-mb-3 flex-row flex-wrap content-center items-center gap-x-1 border-t border-divider py-2"
       >
         <Text variant="caption" color="secondary" className="grow">
-          {t('issues.byline', { name: issue.reporterName, when: formats.when(issue.createdAt) })}
+          {t('common.byline', { name: issue.reporterName, when: formats.when(issue.createdAt) })}
         </Text>
         <Text variant="caption" weight="semibold" color="brandText">
           {t('issues.openThread')}

@@ -37,7 +37,7 @@ export function PhotoScreen(): ReactElement {
       title={t(`photos.names.${photo.kind}`)}
       action={{
         icon: zoomed ? 'contract' : 'expand',
-        label: t(zoomed ? 'photos.zoomOut' : 'photos.zoomIn'),
+        label: t(zoomed ? 'common.zoomOut' : 'common.zoomIn'),
         onPress: () => setZoomed(!zoomed),
       }}
       secondary={photo.userId === userId && <DeletePhoto photo={photo} />}
@@ -50,7 +50,7 @@ export function PhotoScreen(): ReactElement {
       <View className="gap-1">
         {photo.caption !== null && <Text weight="medium">{photo.caption}</Text>}
         <Text variant="caption" color="secondary">
-          {t('photos.byline', { name: photo.authorName, when: formats.when(photo.takenAt) })}
+          {t('common.byline', { name: photo.authorName, when: formats.when(photo.takenAt) })}
         </Text>
       </View>
       {photo.failure ? (

@@ -32,13 +32,13 @@ export function PdfPages(props: Pick<PdfProps, 'uri' | 'password' | 'onError'>):
         </View>
         <IconButton
           icon="remove"
-          label={t('pay.pdf.zoomOut')}
+          label={t('common.zoomOut')}
           disabled={zoom <= ZOOM.least}
           onPress={() => setZoom(zoom - ZOOM.step)}
         />
         <IconButton
           icon="add"
-          label={t('pay.pdf.zoomIn')}
+          label={t('common.zoomIn')}
           disabled={zoom >= ZOOM.most}
           onPress={() => setZoom(zoom + ZOOM.step)}
         />

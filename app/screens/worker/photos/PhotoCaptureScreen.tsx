@@ -91,7 +91,7 @@ export function PhotoCaptureScreen(): ReactElement {
         value={caption.value}
         onChangeText={caption.onChange}
         limit={LIMITS.caption.max}
-        error={fieldState.error && t('photos.tooLong', { limit: LIMITS.caption.max })}
+        error={fieldState.error && t('common.tooLong', { limit: LIMITS.caption.max })}
       />
       {guard.sheet}
     </Screen>
