@@ -68,6 +68,14 @@ export function startingLines(
   return lines;
 }
 
+/** A new break goes before the last clock-out. */
+export function placeForBreak(lines: readonly TimeLine[]): number {
+  return lines.at(-1)?.type === 'out' ? lines.length - 1 : lines.length;
+}
+
+export const changesNothing = ({ voids, events }: ChangeOfTimes): boolean =>
+  voids.length + events.length === 0;
+
 /** Only what was altered is replaced, so the other events keep their seconds and their evidence. */
 export function changeOfTimes(
   events: readonly ClockEvent[],

@@ -3,12 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  changeOfTimes,
-  correctionFormSchema,
-  outcomeOf,
-  startingLines,
-} from '@shiftlark/core/attendance/correction-form';
+import { correctionFormSchema, startingLines } from '@shiftlark/core/attendance/correction-form';
 import { LIMITS } from '@shiftlark/core/limits';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { useRequestCorrection, useShiftToCorrect, type ShiftToCorrect } from '../../../api/timesheets';
@@ -28,10 +23,10 @@ import { useLeaveGuard } from '../../../hooks/leave-guard';
 import { useTrySave } from '../../../hooks/saving';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
 import { useSession, useZone } from '../../../store/hooks';
+import { reviewLines } from './review-lines';
 import { TimeLines } from './TimeLines';
 
 const QUICK_REASONS = ['forgotIn', 'forgotOut', 'forgotBreak', 'phone'] as const;
-const NO_CHANGE = { voids: [], events: [] };
 
 function ShiftHeading({ shift }: { shift: ShiftToCorrect }): ReactElement {
   const { t } = useTranslation();
@@ -69,13 +64,11 @@ function CorrectionForm({ shift }: { shift: ShiftToCorrect }): ReactElement {
   } = useController({ control, name: 'reason' });
   const guard = useLeaveGuard(formState.isDirty, t('timesheet.correction.leave', { returnObjects: true }));
 
-  const ledger = { userId, clockEvents: [...shift.events, ...shift.otherEvents] };
-  const isFilledIn = lines.value.every(({ time }) => time !== '');
-  const change = isFilledIn ? changeOfTimes(shift.events, lines.value, zone) : NO_CHANGE;
-  const before = outcomeOf(NO_CHANGE, ledger, shift, clock.now());
-  const after = outcomeOf(change, ledger, shift, clock.now());
-  const isChanged = change.voids.length + change.events.length > 0;
-  const fault = isChanged ? after.fault : isFilledIn ? 'unchanged' : 'blank';
+  const { change, fault, minutesBefore, minutesAfter } = reviewLines(lines.value, shift, {
+    userId,
+    zone,
+    nowMs: clock.now(),
+  });
 
   const send = handleSubmit(async (form) => {
     if (fault || !(await trySave(request({ ...change, shiftId: shift.id, reason: form.reason })))) return;
@@ -110,19 +103,19 @@ function CorrectionForm({ shift }: { shift: ShiftToCorrect }): ReactElement {
       )}
       <ShiftHeading shift={shift} />
       <TimeLines shift={shift} lines={lines.value} onChange={lines.onChange} />
-      {!fault && after.minutes !== null && (
+      {!fault && minutesAfter !== null && (
         <Card stripe="info">
-          {before.minutes !== null && (
+          {minutesBefore !== null && (
             <Fact
               icon="time"
               label={t('timesheet.correction.hoursNow')}
-              value={formatMinutes(before.minutes)}
+              value={formatMinutes(minutesBefore)}
             />
           )}
           <Fact
             icon="checkmark-circle"
             label={t('timesheet.correction.hoursAfter')}
-            value={formatMinutes(after.minutes)}
+            value={formatMinutes(minutesAfter)}
           />
         </Card>
       )}

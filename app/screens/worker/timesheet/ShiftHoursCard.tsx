@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDifference } from '@shiftlark/core/attendance/format';
-import type { Flag } from '@shiftlark/core/attendance/types';
-import { blocksApproval } from '@shiftlark/core/attendance/week';
-import type { Tone } from '@shiftlark/core/theme/tokens';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { ShiftHours, WeekView } from '../../../api/timesheet-overlay';
 import type { Action } from '../../../components/Button';
@@ -20,17 +17,8 @@ import { EventLine } from './EventLine';
 import { History } from './History';
 import { PresenceBar } from './PresenceBar';
 import { Remark } from './Remark';
+import { awaitsCheck, castsDoubt, explanationsOf, toneOf } from './remarks';
 import { useShiftClock } from './shift-clock';
-
-/** These explain something, and cast no doubt on the hours. */
-const HARMLESS: Flag[] = ['time_gap', 'clock_skew', 'presence_gap'];
-const castsDoubt = (flag: Flag): boolean => !HARMLESS.includes(flag);
-
-function toneOf({ events, flags, requests }: ShiftHours): Tone {
-  if (requests.some(({ decision }) => !decision)) return 'info';
-  if (flags.some(castsDoubt) || events.some(({ claim, voided }) => claim && !voided)) return 'warn';
-  return events.length === 0 ? 'idle' : 'good';
-}
 
 function Heading({ shift }: { shift: ShiftHours }): ReactElement {
   const { t } = useTranslation();
@@ -75,21 +63,17 @@ function Events({ shift }: { shift: ShiftHours }): ReactElement {
   );
 }
 
-function Remarks({ shift: { flags, exceptions, pendingMinutes } }: { shift: ShiftHours }): ReactElement {
+function Remarks({ shift }: { shift: ShiftHours }): ReactElement {
   const { t } = useTranslation();
-  // A wrong clock makes a gap too, though nothing was sent late.
-  const explanations = flags.filter(
-    (flag) => !castsDoubt(flag) && !(flag === 'time_gap' && flags.includes('clock_skew')),
-  );
-  const isChecked = exceptions.some(
-    ({ kind }) => blocksApproval(kind) && kind !== 'request' && kind !== 'after_approval',
-  );
+  const { flags, pendingMinutes } = shift;
   return (
     <>
       {flags.filter(castsDoubt).map((flag) => (
         <Remark key={flag} icon="warning" color="warnInk" text={t(`timesheet.flags.${flag}`)} />
       ))}
-      {isChecked && <Remark icon="hourglass" color="infoInk" text={t('timesheet.waitsForEmployer')} />}
+      {awaitsCheck(shift) && (
+        <Remark icon="hourglass" color="infoInk" text={t('timesheet.waitsForEmployer')} />
+      )}
       {pendingMinutes !== 0 && (
         <Remark
           icon="hourglass"
@@ -97,7 +81,7 @@ function Remarks({ shift: { flags, exceptions, pendingMinutes } }: { shift: Shif
           text={t('timesheet.pendingChange', { difference: formatDifference(pendingMinutes) })}
         />
       )}
-      {explanations.map((flag) => (
+      {explanationsOf(shift).map((flag) => (
         <Remark key={flag} icon="information-circle" text={t(`timesheet.flags.${flag}`)} />
       ))}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { blankLine, type TimeLine } from '@shiftlark/core/attendance/correction-form';
+import { blankLine, placeForBreak, type TimeLine } from '@shiftlark/core/attendance/correction-form';
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import type { ShiftToCorrect } from '../../../api/timesheets';
 import { Pill } from '../../../components/ChoicePills';
@@ -20,7 +20,6 @@ export function TimeLines({ shift, lines, onChange }: TimeLinesProps): ReactElem
   const zone = useZone();
   const types = lines.map(({ type }) => type);
   const isOpen = types.lastIndexOf('in') > types.lastIndexOf('out');
-  const beforeClockOut = types.at(-1) === 'out' ? lines.length - 1 : lines.length;
 
   const replace = (from: number, to: number, others: TimeLine[]): void =>
     onChange([...lines.slice(0, from), ...others, ...lines.slice(to)]);
@@ -50,7 +49,7 @@ export function TimeLines({ shift, lines, onChange }: TimeLinesProps): ReactElem
         <Pill
           icon="add"
           label={t('timesheet.correction.addBreak')}
-          onPress={() => add(beforeClockOut, ['break_start', 'break_end'])}
+          onPress={() => add(placeForBreak(lines), ['break_start', 'break_end'])}
         />
         <Pill
           icon="add"
