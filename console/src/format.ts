@@ -6,6 +6,16 @@ import { toMs } from '@shiftlark/core/time/zone';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 const numbers = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 });
+const lists = new Intl.ListFormat('en-GB');
+
+export const formatNumber = (value: number): string => numbers.format(value);
+
+export const formatMegabytes = (bytes: number): string => `${formatNumber(bytes / 2 ** 20)} MB`;
+
+/** "Amara, Ioana and Tom" */
+export const formatList = (names: readonly string[]): string => lists.format(names);
+
+export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "1 site", "1,200 sites" */
 export function countOf(count: number, one: string, many = `${one}s`): string {

@@ -36,6 +36,15 @@ export async function getAll<Item>(url: string, params?: object): Promise<Item[]
   return items;
 }
 
+/** A field with no value is left out, and a list is sent as several fields of one name. */
+export function toForm(fields: Record<string, string | File | File[] | undefined>): FormData {
+  const form = new FormData();
+  for (const [name, values = []] of Object.entries(fields)) {
+    for (const value of [values].flat()) form.append(name, value);
+  }
+  return form;
+}
+
 /** `data` is JSON, or a `FormData` with files, which get longer to arrive. */
 export async function send<Reply = void>(
   method: AxiosRequestConfig['method'],

@@ -12,7 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { send } from './client';
+import { send, toForm } from './client';
 
 /** A chosen file, and all that the office has said about it. */
 export interface ImportDraft {
@@ -36,9 +36,7 @@ function upload<Reply>(draft: ImportDraft, step: 'layout' | 'dry_run' | 'import'
     ...(dateOrder && { dateOrder }),
     ...(step === 'dry_run' && { dryRun: 'true' }),
   });
-  const form = new FormData();
-  if (mapping) form.append('mapping', JSON.stringify(mapping));
-  form.append('file', file);
+  const form = toForm({ mapping: mapping && JSON.stringify(mapping), file });
   return send(
     'post',
     `/employer/imports/${kind}${step === 'layout' ? '/layout' : ''}?${query.toString()}`,

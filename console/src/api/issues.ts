@@ -1,7 +1,7 @@
-import type { Issue, IssueStep, Photo, ShiftPhotos } from '@shiftlark/core/team/types';
+import type { Issue, IssueStep } from '@shiftlark/core/team/types';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { v4 as uuid } from 'uuid';
-import { get, getAll, send } from './client';
+import { getAll, send } from './client';
 
 export function useIssues(filter: { unresolved: true } | { shiftId: string }): UseQueryResult<Issue[]> {
   return useQuery({
@@ -15,13 +15,5 @@ export function useAdvanceIssue(issueId: string): UseMutationResult<void, Error,
   return useMutation({
     mutationFn: (status) => send('post', `/issues/${issueId}/status`, { id: uuid(), status }),
     meta: { changes: ['issue'] },
-  });
-}
-
-export function useShiftPhotos(shiftId: string): UseQueryResult<Photo[]> {
-  return useQuery({
-    queryKey: ['photos', shiftId],
-    queryFn: async () => (await get<ShiftPhotos>(`/shifts/${shiftId}/photos`)).items,
-    meta: { shows: ['photos'] },
   });
 }

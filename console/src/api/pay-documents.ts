@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { get, send } from './client';
+import { get, send, toForm } from './client';
 
 const meta = { changes: ['pay_document'] } as const;
 
@@ -17,14 +17,6 @@ export interface Batch extends PayRun {
 }
 
 export const pdfUrl = ({ id }: PayDocument): string => `/pay-documents/${id}/file`;
-
-function toForm(fields: Record<string, string | File | File[]>): FormData {
-  const form = new FormData();
-  for (const [name, values] of Object.entries(fields)) {
-    for (const value of [values].flat()) form.append(name, value);
-  }
-  return form;
-}
 
 export function usePayDocuments(
   filter: Partial<PayPeriod> & { kind?: PayKind; search?: string },

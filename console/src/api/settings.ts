@@ -1,7 +1,7 @@
 import type { ApiKey, NewApiKey, WorkspaceSettings } from '@shiftlark/core/account/employer-types';
 import type { SettingsPatch } from '@shiftlark/core/account/schemas';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { get, getAll, send } from './client';
+import { get, getAll, send, toForm } from './client';
 import { queryClient } from './query-client';
 
 const API_KEYS = ['api-keys'];
@@ -21,11 +21,7 @@ export function useSaveSettings(): UseMutationResult<void, Error, SettingsPatch 
     async mutationFn({ logo, ...patch }) {
       // The logo goes first: it is the part that the server may still refuse.
       if (logo === null) await send('delete', '/employer/settings/logo');
-      if (logo) {
-        const upload = new FormData();
-        upload.set('file', logo);
-        await send('post', '/employer/settings/logo', upload);
-      }
+      if (logo) await send('post', '/employer/settings/logo', toForm({ file: logo }));
       await send('patch', '/employer/settings', patch);
     },
     meta: { changes: ['workspace'] },

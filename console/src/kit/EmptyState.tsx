@@ -22,14 +22,15 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
   );
 }
 
-/** For a list that the address's `search` and `show` have emptied. */
-export function NoMatches(): ReactElement {
+/** For a list that these filters in the address have emptied. */
+export function NoMatches({ filters = ['search', 'show'] }: { filters?: string[] }): ReactElement {
   const setParams = useSetUrlParams();
+  const showAll = (): void => setParams(Object.fromEntries(filters.map((name) => [name, null])));
   return (
     <EmptyState
       icon={searchOutline}
       title="Nothing matches"
-      action={<Button label="Show all" onClick={() => setParams({ search: null, show: null })} />}
+      action={<Button label="Show all" onClick={showAll} />}
     />
   );
 }

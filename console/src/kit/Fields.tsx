@@ -7,48 +7,44 @@ type InputProps = Pick<
   'type' | 'placeholder' | 'autoComplete' | 'autoFocus' | 'inputMode' | 'min' | 'max' | 'step' | 'readOnly'
 >;
 
-export function TextField<Values extends FieldValues, Checked>(
-  props: FieldProps<Values, Checked> & InputProps,
+function InputField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & InputProps & { read: (input: HTMLInputElement) => unknown },
 ): ReactElement {
-  const { control, name, label, hint, optional, ...input } = props;
+  const { control, name, label, hint, optional, read, ...input } = props;
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
       {(aria) => (
         <input
-          autoComplete="off"
           className="input"
           {...aria}
           {...input}
           {...field}
           value={field.value ?? ''}
+          onChange={({ target }) => field.onChange(read(target))}
         />
       )}
     </FieldFrame>
   );
 }
 
+export function TextField<Values extends FieldValues, Checked>(
+  props: FieldProps<Values, Checked> & InputProps,
+): ReactElement {
+  return <InputField autoComplete="off" {...props} read={({ value }) => value} />;
+}
+
 /** The form holds a number, or null while the field is empty. */
 export function NumberField<Values extends FieldValues, Checked>(
   props: FieldProps<Values, Checked> & InputProps,
 ): ReactElement {
-  const { control, name, label, hint, optional, ...input } = props;
-  const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={fieldState.error?.message}>
-      {(aria) => (
-        <input
-          type="number"
-          step="any"
-          className="input"
-          {...aria}
-          {...input}
-          {...field}
-          value={field.value ?? ''}
-          onChange={({ target }) => field.onChange(target.value === '' ? null : target.valueAsNumber)}
-        />
-      )}
-    </FieldFrame>
+    <InputField
+      type="number"
+      step="any"
+      {...props}
+      read={({ value, valueAsNumber }) => (value === '' ? null : valueAsNumber)}
+    />
   );
 }
 

@@ -3,6 +3,9 @@ import { cloudUploadOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { Icon } from './Icon';
 
+export const PDF_TYPES = '.pdf,application/pdf';
+export const SPREADSHEET_TYPES = '.csv,.tsv,.txt,.xlsx';
+
 interface FileDropProps {
   label: string;
   hint: string;

@@ -5,7 +5,8 @@ import { calendarOutline, checkmarkCircle, ellipseOutline } from 'ionicons/icons
 import type { ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { useBoardShift } from '../../api/board';
-import { useIssues, useShiftPhotos } from '../../api/issues';
+import { useIssues } from '../../api/issues';
+import { useShiftPhotos } from '../../api/photos';
 import { useUrlText } from '../../hooks/use-url-state';
 import { LinkButton } from '../../kit/Button';
 import { Drawer } from '../../kit/Drawer';

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAccount } from '../../api/account';
 import { useSaveSettings } from '../../api/settings';
+import { formatMegabytes } from '../../format';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Copyable } from '../../kit/Copyable';
@@ -22,7 +23,7 @@ import { ColorField } from './ColorField';
 import { PhonePreview } from './PhonePreview';
 
 const FORM_ID = 'branding';
-const LOGO_RULE = `PNG, JPEG or WebP, up to ${LIMITS.logoBytes / 2 ** 20} MB`;
+const LOGO_RULE = `PNG, JPEG or WebP, up to ${formatMegabytes(LIMITS.logoBytes)}`;
 const schema = settingsSchema.pick(['name', 'primaryColor']);
 
 /** A logo that was chosen, or removed, and is not saved yet. */

@@ -3,17 +3,17 @@ import type { ImportKind } from '@shiftlark/core/imports/types';
 import { downloadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { templateUrl } from '../../api/imports';
+import { capitalise } from '../../format';
 import { LinkButton } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Lines } from '../../kit/Lines';
 import { Table, type Column } from '../../kit/Table';
-import { columnTitle } from './words';
 
 const COLUMNS: Column<GuidedColumn>[] = [
   {
     header: 'Header',
     className: 'w-32',
-    cell: ({ name, required }) => <Lines title={columnTitle(name)} detail={!required && 'Optional'} />,
+    cell: ({ name, required }) => <Lines title={capitalise(name)} detail={!required && 'Optional'} />,
   },
   { header: 'What goes in it', cell: ({ hint }) => <p className="whitespace-normal">{hint}</p> },
   {

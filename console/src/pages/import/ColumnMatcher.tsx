@@ -1,7 +1,7 @@
 import type { Column, TableLayout } from '@shiftlark/core/imports/types';
 import type { ReactElement } from 'react';
+import { capitalise } from '../../format';
 import { FieldFrame } from '../../kit/FieldFrame';
-import { columnTitle } from './words';
 
 interface ColumnMatcherProps {
   column: Column;
@@ -12,7 +12,7 @@ interface ColumnMatcherProps {
 
 /** Chooses the header of the file that fills one of our columns, or the several that are joined for it. */
 export function ColumnMatcher({ column, layout, chosen, onChange }: ColumnMatcherProps): ReactElement {
-  const label = columnTitle(column.name);
+  const label = capitalise(column.name);
   const sample = chosen
     .map((header) => layout.sample[layout.headers.indexOf(header)]?.trim())
     .filter(Boolean)

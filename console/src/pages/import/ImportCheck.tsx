@@ -9,10 +9,10 @@ import { Notice } from '../../kit/Notice';
 import { Pills } from '../../kit/Pills';
 import { Loading } from '../../kit/QueryState';
 import { toastError } from '../../kit/Toasts';
+import { WrongRows } from '../../kit/WrongRows';
 import { FileColumns } from './FileColumns';
 import { Preview } from './Preview';
 import { KINDS } from './words';
-import { WrongRows } from './WrongRows';
 
 const DATE_ORDER_OPTIONS = [
   { value: 'dmy', label: 'Day first: 03/04 is 3 April' },

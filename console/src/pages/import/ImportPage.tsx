@@ -2,10 +2,10 @@ import { IMPORT_KINDS, type ImportKind, type ImportResult } from '@shiftlark/cor
 import { LIMITS } from '@shiftlark/core/limits';
 import { useState, type ReactElement } from 'react';
 import type { ImportDraft } from '../../api/imports';
-import { countOf } from '../../format';
+import { countOf, formatMegabytes, formatNumber } from '../../format';
 import { useUrlChoice } from '../../hooks/use-url-state';
 import { LinkButton } from '../../kit/Button';
-import { FileDrop } from '../../kit/FileDrop';
+import { FileDrop, SPREADSHEET_TYPES } from '../../kit/FileDrop';
 import { Notice } from '../../kit/Notice';
 import { Page } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
@@ -13,7 +13,7 @@ import { ColumnGuide } from './ColumnGuide';
 import { ImportCheck } from './ImportCheck';
 import { KINDS } from './words';
 
-const FILE_HINT = `CSV or Excel (.xlsx), up to ${LIMITS.importBytes / 2 ** 20} MB and ${countOf(LIMITS.importRows, 'row')}`;
+const FILE_HINT = `CSV or Excel (.xlsx), up to ${formatMegabytes(LIMITS.importBytes)} and ${countOf(LIMITS.importRows, 'row')}`;
 
 function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
@@ -24,7 +24,7 @@ function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
       {imported && !draft && (
         <Notice tone="good" action={<LinkButton to={page} label={pageLabel} size="small" />}>
           <strong>Imported.</strong> {countOf(imported.created, one, kind)} added and{' '}
-          {imported.updated.toLocaleString('en-GB')} changed.
+          {formatNumber(imported.updated)} changed.
           {kind === 'people' && ' No one is e-mailed until you invite them.'}
         </Notice>
       )}
@@ -32,7 +32,7 @@ function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
         <FileDrop
           label={draft ? draft.file.name : `Choose a file of ${kind}, or drop it here`}
           hint={draft ? 'Choose it again once you have changed it, or choose another.' : FILE_HINT}
-          accept=".csv,.tsv,.txt,.xlsx"
+          accept={SPREADSHEET_TYPES}
           onFiles={([file]) => setDraft({ kind, file, chosenAt: performance.now() })}
         />
       </div>

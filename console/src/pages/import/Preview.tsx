@@ -7,12 +7,12 @@ import {
 } from '@shiftlark/core/imports/types';
 import { documentOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
-import { countOf } from '../../format';
+import { capitalise, countOf, formatNumber } from '../../format';
 import { Chip } from '../../kit/Chip';
 import { EmptyState } from '../../kit/EmptyState';
 import { Table, type Column } from '../../kit/Table';
 import { Tile, Tiles } from '../../kit/Tile';
-import { columnTitle, OUTCOME_LOOKS } from './words';
+import { OUTCOME_LOOKS } from './words';
 
 const WIDTHS: Record<string, string> = {
   email: 'w-56',
@@ -30,7 +30,7 @@ export function Preview({ kind, result }: { kind: ImportKind; result: ImportResu
   const columns: Column<PreviewRow>[] = [
     { header: 'Row', className: 'w-16', cell: ({ row }) => row },
     ...IMPORT_COLUMNS[kind].map(({ name, required }, index): Column<PreviewRow> => ({
-      header: columnTitle(name),
+      header: capitalise(name),
       className: WIDTHS[name],
       wideOnly: !required,
       cell: ({ cells }) => (
@@ -50,7 +50,7 @@ export function Preview({ kind, result }: { kind: ImportKind; result: ImportResu
     <>
       <Tiles>
         {IMPORT_OUTCOMES.map((outcome) => (
-          <Tile key={outcome} {...OUTCOME_LOOKS[outcome]} value={result[outcome].toLocaleString('en-GB')} />
+          <Tile key={outcome} {...OUTCOME_LOOKS[outcome]} value={formatNumber(result[outcome])} />
         ))}
       </Tiles>
       <Table

@@ -13,7 +13,3 @@ export const OUTCOME_LOOKS: Record<ImportOutcome, ChipLook> = {
   updated: { tone: 'info', icon: createOutline, label: 'Changed' },
   unchanged: { tone: 'idle', icon: removeCircleOutline, label: 'Already here' },
 };
-
-export function columnTitle(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
-}

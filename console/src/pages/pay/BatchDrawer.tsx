@@ -9,13 +9,13 @@ import { mixed } from 'yup';
 import { refusalOf } from '../../api/errors';
 import { previewBatch, type Batch } from '../../api/pay-documents';
 import { countOf } from '../../format';
-import { FileDrop } from '../../kit/FileDrop';
+import { FileDrop, PDF_TYPES, SPREADSHEET_TYPES } from '../../kit/FileDrop';
 import { FormDrawer } from '../../kit/Form';
 import { Notice } from '../../kit/Notice';
 import { Section } from '../../kit/Section';
-import { WrongRows } from '../import/WrongRows';
+import { WrongRows } from '../../kit/WrongRows';
 import { BatchPreview } from './BatchPreview';
-import { checkSizes, chosenFile, PDF_TYPES } from './files';
+import { checkSizes, chosenFile } from './files';
 import { blankRun, RunFields } from './RunFields';
 
 const formSchema = payRunSchema.shape({
@@ -84,7 +84,7 @@ export function BatchDrawer({ currency, onClose }: { currency: string; onClose: 
             <FileDrop
               label={chosen.sheet?.name ?? 'Choose the sheet'}
               hint={chosen.sheet ? 'Choose or drop another to replace it' : 'Or drop it here'}
-              accept=".csv,.tsv,.txt,.xlsx"
+              accept={SPREADSHEET_TYPES}
               onFiles={([file]) => {
                 setWrongRows(undefined);
                 sheet.field.onChange(file);

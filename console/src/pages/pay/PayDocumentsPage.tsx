@@ -1,11 +1,11 @@
 import { PAY_KINDS, type PayPeriod } from '@shiftlark/core/pay/types';
-import { cloudUploadOutline, documentsOutline, searchOutline, walletOutline } from 'ionicons/icons';
+import { cloudUploadOutline, documentsOutline, walletOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { usePayDocuments } from '../../api/pay-documents';
-import { useSetUrlParams, useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
+import { useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { Button } from '../../kit/Button';
 import { DropArrow } from '../../kit/FieldFrame';
-import { EmptyState } from '../../kit/EmptyState';
+import { EmptyState, NoMatches } from '../../kit/EmptyState';
 import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
@@ -46,15 +46,8 @@ function PeriodFilter({ periods }: { periods: PayPeriod[] }): ReactElement {
 }
 
 function NoDocuments({ isFiltered }: { isFiltered: boolean }): ReactElement {
-  const setParams = useSetUrlParams();
   return isFiltered ? (
-    <EmptyState
-      icon={searchOutline}
-      title="Nothing matches"
-      action={
-        <Button label="Show all" onClick={() => setParams({ search: null, kind: null, period: null })} />
-      }
-    />
+    <NoMatches filters={['search', 'kind', 'period']} />
   ) : (
     <EmptyState
       icon={walletOutline}

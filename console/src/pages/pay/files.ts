@@ -1,8 +1,5 @@
 import { mixed, type MixedSchema, type TestContext, type ValidationError } from 'yup';
-
-const MB = 1024 * 1024;
-
-export const PDF_TYPES = '.pdf,application/pdf';
+import { formatMegabytes } from '../../format';
 
 /** Checked here as well, because the server's refusal comes after the upload and cannot name the file. */
 export function checkSizes(
@@ -11,7 +8,7 @@ export function checkSizes(
   { createError }: TestContext,
 ): true | ValidationError {
   const large = files.find(({ size }) => size > maxBytes);
-  return !large || createError({ message: () => `“${large.name}” is over ${maxBytes / MB} MB.` });
+  return !large || createError({ message: () => `“${large.name}” is over ${formatMegabytes(maxBytes)}.` });
 }
 
 export function chosenFile(whenMissing: string, maxBytes: number): MixedSchema<File> {

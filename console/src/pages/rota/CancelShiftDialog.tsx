@@ -8,8 +8,8 @@ import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Notice } from '../../kit/Notice';
 import { Pills } from '../../kit/Pills';
 import { toast } from '../../kit/Toasts';
-import { SCOPE_OPTIONS } from './shift-form';
 import { useNames } from './use-names';
+import { SCOPE_OPTIONS } from './words';
 
 interface CancelShiftDialogProps {
   shift: RotaShift;

@@ -5,8 +5,8 @@ import { formatAgo } from '../../format';
 import { useNow } from '../../hooks/use-now';
 import { Chip, type ChipLook } from '../../kit/Chip';
 import { PersonLines } from '../../kit/Lines';
-import { CONCERN_LOOKS } from './concern-looks';
 import { useNames } from './use-names';
+import { CONCERN_LOOKS } from './words';
 
 function lookOf({ fetchedAt, mailedAt }: Delivery): ChipLook {
   if (fetchedAt) return { tone: 'good', icon: checkmarkDoneOutline, label: 'Phone is up to date' };

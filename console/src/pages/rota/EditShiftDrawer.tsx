@@ -14,10 +14,10 @@ import { toast } from '../../kit/Toasts';
 import { CancelShiftDialog } from './CancelShiftDialog';
 import { Deliveries } from './Deliveries';
 import { RepeatFields } from './RepeatFields';
-import { savedMessage } from './saved-message';
-import { patchOf, SCOPE_OPTIONS, useShiftForm, valuesOf, type ShiftValues } from './shift-form';
+import { patchOf, useShiftForm, valuesOf, type ShiftValues } from './shift-form';
 import { ShiftFields } from './ShiftFields';
 import { useNames } from './use-names';
+import { savedMessage, SCOPE_OPTIONS } from './words';
 
 function ShiftEditor({ shift, onClose }: { shift: RotaShift; onClose: () => void }): ReactElement {
   const zone = useZone();

@@ -11,10 +11,10 @@ import { useSetUrlParams } from '../../hooks/use-url-state';
 import { FormDrawer } from '../../kit/Form';
 import { toast } from '../../kit/Toasts';
 import { RepeatFields } from './RepeatFields';
-import { savedMessage } from './saved-message';
 import { requestOf, useShiftForm, type ShiftForm, type ShiftValues } from './shift-form';
 import { ShiftFields } from './ShiftFields';
 import { useNames } from './use-names';
+import { savedMessage } from './words';
 
 /** What the pressed cell of the grid already says about a new shift. */
 export interface ShiftSeed {

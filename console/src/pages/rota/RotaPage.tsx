@@ -7,6 +7,7 @@ import { useZone } from '../../api/account';
 import { usePeople } from '../../api/people';
 import { useRotaWeek } from '../../api/rota';
 import { useSites } from '../../api/sites';
+import { formatNumber } from '../../format';
 import { useNow } from '../../hooks/use-now';
 import { useSetUrlParams, useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { useWeek } from '../../hooks/use-week';
@@ -21,7 +22,6 @@ import { search } from '../../kit/search';
 import { SearchBox } from '../../kit/SearchBox';
 import { Tile, Tiles } from '../../kit/Tile';
 import { WeekPager } from '../../kit/WeekPager';
-import { CONCERN_LOOKS } from './concern-looks';
 import { CopyWeekDialog } from './CopyWeekDialog';
 import { EditShiftDrawer } from './EditShiftDrawer';
 import { NewShiftDrawer, type ShiftSeed } from './NewShiftDrawer';
@@ -36,6 +36,7 @@ import {
   rowsBySite,
   type RotaRow,
 } from './rows';
+import { CONCERN_LOOKS } from './words';
 
 export function RotaPage(): ReactElement {
   const [weekStart, setWeekStart] = useWeek();
@@ -121,7 +122,7 @@ export function RotaPage(): ReactElement {
               <Tile
                 key={each}
                 {...CONCERN_LOOKS[each]}
-                value={cards?.length.toLocaleString('en-GB') ?? '–'}
+                value={cards ? formatNumber(cards.length) : '–'}
                 selected={each === concern}
                 onClick={() => setConcern(each === concern ? 'all' : each)}
               />

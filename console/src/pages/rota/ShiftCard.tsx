@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../kit/Icon';
 import { statusLook } from '../../kit/StatusChip';
 import { TINTS, type Tone } from '../../kit/tones';
-import { CONCERN_LOOKS } from './concern-looks';
 import { hasConcern, personIdOf, type RotaRow } from './rows';
 import type { Names } from './use-names';
+import { CONCERN_LOOKS } from './words';
 
 const STRIPES: Record<Tone, string> = {
   brand: 'border-brand-text',

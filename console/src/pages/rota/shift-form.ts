@@ -92,8 +92,3 @@ export function patchOf(opened: ShiftValues, values: ShiftValues, zone: string):
   );
   return { ...Object.fromEntries(changed), scope: values.scope };
 }
-
-export const SCOPE_OPTIONS = [
-  { value: 'one', label: 'This date only' },
-  { value: 'following', label: 'From this date on' },
-] as const;

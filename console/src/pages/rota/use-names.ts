@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 import { usePeople } from '../../api/people';
 import { useSites } from '../../api/sites';
+import { formatList } from '../../format';
 
 export interface Names {
   site: (id: string) => string;
   /** "Amara Okafor and Tomasz Nowak" */
   people: (ids: readonly string[]) => string;
 }
-
-const list = new Intl.ListFormat('en-GB');
 
 export function useNames(): Names {
   const people = usePeople().data;
@@ -18,7 +17,7 @@ export function useNames(): Names {
     const personNames = new Map(people?.map(({ id, displayName }) => [id, displayName]));
     return {
       site: (id) => siteNames.get(id) ?? '',
-      people: (ids) => list.format(ids.map((id) => personNames.get(id) ?? '').sort()),
+      people: (ids) => formatList(ids.map((id) => personNames.get(id) ?? '').sort()),
     };
   }, [people, sites]);
 }
