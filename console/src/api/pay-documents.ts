@@ -1,4 +1,4 @@
-import type { PayDocumentInput, PayRun } from '@shiftlark/core/pay/schemas';
+import { DOCUMENTS_PER_WITHDRAWAL, type PayDocumentInput, type PayRun } from '@shiftlark/core/pay/schemas';
 import type { BatchResult, IssuedPage, PayDocument, PayKind, PayPeriod } from '@shiftlark/core/pay/types';
 import {
   keepPreviousData,
@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { get, send, toForm } from './client';
+import { get, inChunks, send, toForm } from './client';
 
 const meta = { changes: ['pay_document'] } as const;
 
@@ -55,7 +55,11 @@ export function useIssueBatch(): UseMutationResult<BatchResult, Error, Batch> {
 
 export function useWithdraw(): UseMutationResult<void, Error, string[]> {
   return useMutation({
-    mutationFn: (ids) => send('post', '/employer/pay-documents/withdraw', { ids }),
+    async mutationFn(all) {
+      await inChunks(all, DOCUMENTS_PER_WITHDRAWAL, (ids) =>
+        send('post', '/employer/pay-documents/withdraw', { ids }),
+      );
+    },
     meta,
   });
 }

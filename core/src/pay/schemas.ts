@@ -5,7 +5,7 @@ import { decimalsOf, isAmount } from './money';
 import { PAY_KINDS } from './types';
 
 export const FILES_PER_BATCH = 500;
-const DOCUMENTS_PER_WITHDRAWAL = 5000;
+export const DOCUMENTS_PER_WITHDRAWAL = 5000;
 
 export function tooManyDecimals({ code, decimals }: Currency): string {
   return `An amount in ${code} has ${decimals === 0 ? 'no' : `at most ${decimals}`} decimals.`;

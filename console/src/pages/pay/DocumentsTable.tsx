@@ -42,6 +42,9 @@ export function DocumentsTable({
   ];
   return (
     <>
+      <SelectionBar selection={selection}>
+        <WithdrawButton documents={documents.filter(({ id }) => selection.has(id))} />
+      </SelectionBar>
       <Table
         label="Pay documents"
         columns={columns}
@@ -52,9 +55,6 @@ export function DocumentsTable({
         selection={selection}
         empty={empty}
       />
-      <SelectionBar selection={selection}>
-        <WithdrawButton documents={documents.filter(({ id }) => selection.has(id))} />
-      </SelectionBar>
       {opened && <DocumentDrawer document={opened} onClose={drawer.close} />}
     </>
   );
