@@ -25,18 +25,8 @@ export const storage: KeyValueStore = {
 /** The default would hide the token from the location task while an iPhone is locked. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** The iOS keychain outlives an uninstall and storage does not, so a secret without its marker is left over. */
-const installMarker = (key: string): string => `native/secret-saved/${key}`;
-
 export const secrets: SecretStore = {
-  async get(key) {
-    if (await storage.get(installMarker(key))) return SecureStore.getItemAsync(key, KEYCHAIN);
-    await SecureStore.deleteItemAsync(key, KEYCHAIN);
-    return null;
-  },
-  async set(key, value) {
-    await storage.set(installMarker(key), 'yes');
-    await SecureStore.setItemAsync(key, value, KEYCHAIN);
-  },
+  get: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+  set: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
   remove: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
 };
