@@ -98,6 +98,8 @@ export function createApi({ device, clock, connection, credentials, signal }: Ap
     baseURL: device.serverUrl,
     timeout: CALL_TIMEOUT_MS,
     responseType: 'text',
+    // The default is ten times as long, and goes over mobile data with every call.
+    headers: { accept: '*/*' },
     validateStatus: null,
   });
   /** The last answer to recent reads, so that one that has not changed costs no mobile data. */

@@ -25,6 +25,10 @@ function planReminders(session: SessionBase, work: Work): Reminder[] {
     .getState()
     .shifts.filter((shift) => shift.status !== 'cancelled' && shift.clockEvents.length === 0);
 
+  // Most of a rota is the same site at the same time, and this runs while the worker waits for a clock-in's result.
+  const channel = channelOf(i18n, 'reminders');
+  const worded = new Map<string, { title: string; body: string }>();
+
   return [
     ...(working ? [{ shift: working, edge: 'end' as const }] : []),
     ...coming.map((shift) => ({ shift, edge: 'start' as const })),
@@ -33,11 +37,16 @@ function planReminders(session: SessionBase, work: Work): Reminder[] {
     .slice(0, MAX_REMINDERS)
     .map(({ shift, edge }) => {
       const facts = { site: shift.site.name, time: localTimeOf(shift[edge], account.getState().zone) };
-      return {
-        id: `${edge}-${shift.id}`,
+      const key = `${edge} ${facts.time} ${facts.site}`;
+      const words = worded.get(key) ?? {
         title: i18n.t(`notifications.reminders.${edge}.title`, facts),
         body: i18n.t(`notifications.reminders.${edge}.body`, facts),
-        channel: channelOf(i18n, 'reminders'),
+      };
+      worded.set(key, words);
+      return {
+        id: `${edge}-${shift.id}`,
+        ...words,
+        channel,
         target: { screen: 'shift', id: shift.id },
         atMs: dueMs(shift, edge) - (clock.offsetMs() ?? 0),
       };

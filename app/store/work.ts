@@ -69,6 +69,9 @@ export function dutyAt({ shifts, events }: WorkState, nowMs: number): Duty | nul
 const lastEventMsOf = ({ startMs, breaks, breakStartMs }: OpenStint): number =>
   breakStartMs ?? breaks.at(-1)?.endMs ?? startMs;
 
+const areSame = (a: unknown[], b: unknown[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
+
 const stands = (item: Queued): boolean => item.state !== 'failed';
 
 function workState(schedule: Schedule | undefined, taps: Taps): WorkState {
@@ -116,7 +119,9 @@ export function createWork({
   function update(): void {
     const before = sources;
     sources = readSources();
-    if (sources.some((source, index) => source !== before[index])) store.setState(derive());
+    if (areSame(sources, before)) return;
+    const next = derive();
+    store.setState(({ events }) => (areSame(events, next.events) ? { ...next, events } : next));
   }
   onAbort(signal, schedule.subscribe(update), outbox.store.subscribe(update));
 

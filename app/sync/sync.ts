@@ -12,6 +12,8 @@ const TRUST_SOCKET_MS = 6 * HOUR_MS;
 const CALM_MS = 2 * MINUTE_MS;
 /** A receipt waits this long for the write's announcement, so that one refetch serves both. */
 const GATHER_MS = 150;
+/** While a backlog goes out, a refetch after each of its writes would double the requests. */
+const BACKLOG_GATHER_MS = SECOND_MS;
 const SOCKET_HEAD_START_MS = SECOND_MS;
 
 const ALERTS: Subject = { resource: 'alert', id: null };
@@ -97,7 +99,10 @@ export function createSync(
       gathering = undefined;
       void absorbChanges();
     };
-    if (changes.length === 0 && device.lifecycle.isOnScreen()) gathering ??= setTimeout(absorb, GATHER_MS);
+    const isCatchingUp = outbox.count('clock_event', 'queued') + outbox.count('task_tick', 'queued') > 1;
+    if (isCatchingUp) gathering ??= setTimeout(absorb, BACKLOG_GATHER_MS);
+    else if (changes.length === 0 && device.lifecycle.isOnScreen())
+      gathering ??= setTimeout(absorb, GATHER_MS);
     else absorb();
   }
 

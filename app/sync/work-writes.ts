@@ -8,6 +8,7 @@ import { toInstant } from '@shiftlark/core/time/zone';
 import type { Queued } from '../outbox/types';
 import { defineWrite } from '../outbox/writes';
 import { expectedServerMs } from '../store/server-clock';
+import { oncePerObject } from './flow';
 
 export interface ClockTap extends ClockEventRequest {
   /** The shift as the worker saw it, so that they can finish it even if it leaves their schedule. */
@@ -63,21 +64,27 @@ export interface Taps {
   tasks: readonly Queued<TaskTap>[];
 }
 
+/** After days without signal there are hundreds of taps, and one more must not mean judging them all again. */
+const ledgerEventOf = oncePerObject(toLedgerEvent);
+
+const tapsByShift = oncePerObject((taps: Taps) => {
+  const shifts = new Map<string, { events: LedgerEvent[]; ticks: TaskTap[] }>();
+  for (const { payload } of [...taps.clock, ...taps.tasks]) {
+    if (!shifts.has(payload.shiftId)) shifts.set(payload.shiftId, { events: [], ticks: [] });
+  }
+  for (const tap of taps.clock) shifts.get(tap.payload.shiftId)?.events.push(ledgerEventOf(tap));
+  for (const { payload } of taps.tasks) shifts.get(payload.shiftId)?.ticks.push(payload);
+  return shifts;
+});
+
 export function layTapsOver(shift: WorkerShift, taps: Taps): WorkerShift {
-  const ticks = new Map(
-    taps.tasks
-      .filter(({ payload }) => payload.shiftId === shift.id)
-      .map(({ payload }) => [payload.taskId, payload]),
-  );
-  const events = taps.clock
-    .filter(
-      ({ id, payload }) => payload.shiftId === shift.id && !shift.clockEvents.some((own) => own.id === id),
-    )
-    .map(toLedgerEvent);
-  if (ticks.size === 0 && events.length === 0) return shift;
+  const own = tapsByShift(taps).get(shift.id);
+  if (!own) return shift;
+  const { ticks } = own;
+  const events = own.events.filter(({ id }) => !shift.clockEvents.some((stored) => stored.id === id));
 
   function withTick(task: Task): Task {
-    const tick = ticks.get(task.id);
+    const tick = ticks.findLast(({ taskId }) => taskId === task.id);
     if (!tick || tick.done === (task.doneAt !== null)) return task;
     return { ...task, doneBy: tick.done ? taps.userId : null, doneAt: tick.done ? tick.deviceAt : null };
   }
