@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { runningMs } from '@shiftlark/core/attendance/worked-time';
+import type { WorkerShift } from '@shiftlark/core/rota/types';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { isWaiting } from '../outbox/delivery';
 import type { Failure } from '../outbox/types';
-import { useNow, useSession } from '../store/hooks';
+import { useAtNow, useSession } from '../store/hooks';
+import { useScreenStore } from '../store/screen-store';
 import { dutyAt, type Work } from '../store/work';
 import { useUpcomingShifts, type ShiftView } from './shifts';
 
@@ -20,18 +21,29 @@ export interface ClockStatus {
 
 /** Null while the worker is not clocked in. It changes every `everyMs`, so call it close to what shows it. */
 export function useClockStatus(everyMs: number = SECOND_MS): ClockStatus | null {
-  const work = useStore(useSession().work.store);
-  const nowMs = useNow(everyMs);
-  const stint = dutyAt(work, nowMs)?.stint;
+  const session = useSession();
+  const work = useScreenStore(session.work.store);
+  const workedMs = useAtNow((nowMs) => {
+    const open = dutyAt(work, nowMs)?.stint;
+    return open ? Math.floor(runningMs(open, nowMs) / everyMs) * everyMs : null;
+  });
+  const stint = session.work.duty()?.stint;
   const shift = useUpcomingShifts().data?.find(({ id }) => id === stint?.shiftId);
-  if (!stint || !shift) return null;
+  if (!stint || !shift || workedMs === null) return null;
   return {
     shift,
     sinceMs: stint.startMs,
     breakSinceMs: stint.breakStartMs,
-    workedMs: runningMs(stint, nowMs),
+    workedMs,
     queued: work.taps.clock.some((item) => item.id === stint.clockInId && isWaiting(item)),
   };
+}
+
+/** The shift that the worker is clocked in to, for those who need no running time. */
+export function useWorkingShift(): WorkerShift | undefined {
+  const work = useScreenStore(useSession().work.store);
+  const workingId = useAtNow((nowMs) => dutyAt(work, nowMs)?.shift.id ?? null);
+  return work.shifts.find(({ id }) => id === workingId);
 }
 
 export function useClock(): Work['clock'] {
@@ -46,7 +58,7 @@ interface ClockDelivery {
 /** What has become of a clock event. While a screen shows this, a refusal is not also notified. */
 export function useClockDelivery(id: string): ClockDelivery {
   const { outbox, refusals } = useSession();
-  const item = useStore(outbox.store, () => outbox.get(id));
+  const item = useScreenStore(outbox.store, () => outbox.get(id));
   useEffect(() => refusals.showOnScreen(id), [refusals, id]);
   const state = item?.state ?? 'received';
   return { state: state === 'sending' ? 'queued' : state, failure: item?.failure ?? null };

@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import type { Page } from '@shiftlark/core/http';
 import type { Instant } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Identified, Queued } from '../outbox/types';
 import type { Write } from '../outbox/writes';
 import { useSession } from '../store/hooks';
+import { useScreenStore } from '../store/screen-store';
 import { optionsOf, pagedOptionsOf, type PagedQuery, type ServerQuery } from '../sync/queries';
 
 /** `data` can be there beside an `error`: it is then the saved copy. */
@@ -68,7 +68,7 @@ export function useWrite<Payload extends Identified>(
 /** The write's items, oldest first, to lay over the server's data by id. */
 export function useQueued<Payload extends Identified>(write: Write<Payload>): Queued<Payload>[] {
   const { outbox } = useSession();
-  return useStore(outbox.store, () => outbox.itemsOf(write));
+  return useScreenStore(outbox.store, () => outbox.itemsOf(write));
 }
 
 /** Gives a new write its id and the phone's own time. */

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { useStore } from 'zustand';
 import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import { ownStatus } from '@shiftlark/core/attendance/status';
 import { countWorkedTime, timeOnShift, type Stint } from '@shiftlark/core/attendance/worked-time';
@@ -9,6 +8,7 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { localDateOf, weekStartOf } from '@shiftlark/core/time/zone';
 import { useNow, useSession, useZone } from '../store/hooks';
+import { useScreenStore } from '../store/screen-store';
 import { timeOnDuty, type Work } from '../store/work';
 import { defineQuery, type ServerQuery } from '../sync/queries';
 import { byStart, SHIFT_SUBJECTS, type Schedule } from '../sync/schedule';
@@ -54,7 +54,7 @@ function useSchedule(): Loaded<Schedule> {
 
 /** The schedule's shifts, and any others that a screen has fetched from outside its weeks. */
 function useShiftViews(others?: WorkerShift[]): ShiftView[] {
-  const work = useStore(useSession().work.store);
+  const work = useScreenStore(useSession().work.store);
   const nowMs = useNow(RESTATE_MS);
 
   return useMemo(() => {
@@ -119,7 +119,9 @@ export function useNextShift(): Loaded<ShiftView | null> {
 
 export function useShift(id: string): Loaded<ShiftView> {
   const schedule = useSchedule();
-  const isKept = useStore(useSession().work.store, ({ shifts }) => shifts.some((shift) => shift.id === id));
+  const isKept = useScreenStore(useSession().work.store, ({ shifts }) =>
+    shifts.some((shift) => shift.id === id),
+  );
   const single = useSaved(shiftQuery(id), { enabled: !isKept });
   const isTakenAway = errorCode(single.error) === 'not_found';
   const views = useShiftViews(isKept || isTakenAway ? undefined : single.data);

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { untappedEvent } from '@shiftlark/core/attendance/flags';
 import type { CorrectionRequestInput } from '@shiftlark/core/attendance/schemas';
 import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
@@ -11,6 +10,7 @@ import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { weekStartOf } from '@shiftlark/core/time/zone';
 import { defineWrite } from '../outbox/writes';
 import { useNow, useSession, useZone } from '../store/hooks';
+import { useScreenStore } from '../store/screen-store';
 import type { ServerQuery } from '../sync/queries';
 import { useQueued, useSaved, useStamp, useWrite, withData, type Loaded } from './hooks';
 import { useShift } from './shifts';
@@ -50,7 +50,7 @@ export function useThisWeek(): LocalDate {
 /** A week that the saved schedule covers can be counted without the server. Any other has no data until it loads. */
 export function useTimesheet(weekStart: LocalDate): Loaded<WeekView> {
   const { store, scheduleQuery } = useSession().work;
-  const work = useStore(store);
+  const work = useScreenStore(store);
   const schedule = useSaved(scheduleQuery).data;
   const stored = useSaved(timesheetQuery(weekStart, useThisWeek()));
   const requests = useQueued(correctionWrite);
@@ -90,7 +90,7 @@ export interface ShiftToCorrect extends ShiftTimes {
 /** From the week's timesheet or, for a shift that it does not list, such as a cancelled one, from the schedule. */
 export function useShiftToCorrect(id: string, weekStart?: LocalDate): Loaded<ShiftToCorrect> {
   const { userId, work, clock } = useSession();
-  const keptEvents = useStore(work.store, ({ events }) => events);
+  const keptEvents = useScreenStore(work.store, ({ events }) => events);
   const zone = useZone();
   const scheduled = useShift(id);
   const shift = scheduled.data;

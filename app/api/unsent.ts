@@ -1,11 +1,11 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { countUnsent, listUnsent, type UnsentCounts, type UnsentItem } from '../outbox/unsent';
 import { useSession } from '../store/hooks';
+import { useScreenStore } from '../store/screen-store';
 
 export function useUnsentCounts(): UnsentCounts {
   const session = useSession();
-  return useStore(
+  return useScreenStore(
     session.outbox.store,
     useShallow(() => countUnsent(session.outbox)),
   );
@@ -13,6 +13,6 @@ export function useUnsentCounts(): UnsentCounts {
 
 export function useUnsentItems(): UnsentItem[] {
   const session = useSession();
-  useStore(session.outbox.store);
+  useScreenStore(session.outbox.store);
   return listUnsent(session);
 }

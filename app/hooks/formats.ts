@@ -10,10 +10,9 @@ import {
   type DateStyle,
 } from '@shiftlark/core/time/format';
 import type { LocalDate, Moment } from '@shiftlark/core/time/types';
-import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { localDateOf, localTimeOf } from '@shiftlark/core/time/zone';
 import { pickLanguage } from '../i18n';
-import { useNow, useRuntime, useZone } from '../store/hooks';
+import { useAtNow, useRuntime, useZone } from '../store/hooks';
 
 const METRES_PER_KM = 1000;
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -38,7 +37,8 @@ export function useLanguage(): Language {
 }
 
 export function useToday(): LocalDate {
-  return localDateOf(useNow(MINUTE_MS), useZone());
+  const zone = useZone();
+  return useAtNow((nowMs) => localDateOf(nowMs, zone));
 }
 
 export function useFormats(): Formats {

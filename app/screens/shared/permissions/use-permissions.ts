@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTrackingHealth } from '../../../api/tracking';
 import type { Device, LocationAccess, Permission } from '../../../device';
-import { useRuntime } from '../../../store/hooks';
+import { useSession } from '../../../store/hooks';
 
 export const PERMISSION_NAMES = ['location', 'background', 'camera', 'notifications'] as const;
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
@@ -34,8 +33,7 @@ export interface PermissionControls {
 
 /** Read again whenever the worker comes back, from another screen or from Settings. */
 export function usePermissions(): PermissionControls {
-  const { device } = useRuntime();
-  const { recheck } = useTrackingHealth();
+  const { device, tracker } = useSession();
   const [permissions, setPermissions] = useState<Permissions | null>(null);
   const read = useCallback(() => readPermissions(device).then(setPermissions, device.reportCrash), [device]);
 
@@ -51,7 +49,7 @@ export function usePermissions(): PermissionControls {
     async ask(name) {
       await PROMPTS[name](device).catch(device.reportCrash);
       await read();
-      void recheck();
+      void tracker.reconcile();
     },
   };
 }

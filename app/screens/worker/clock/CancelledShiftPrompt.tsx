@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Shift } from '@shiftlark/core/rota/types';
-import { MINUTE_MS } from '@shiftlark/core/time/units';
-import { useClockStatus } from '../../../api/clock';
+import { useWorkingShift } from '../../../api/clock';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useClockAction, useIsWithdrawn } from './ClockBar';
 
@@ -31,6 +30,6 @@ function Prompt({ shift }: { shift: Shift }): ReactElement {
 }
 
 export function CancelledShiftPrompt(): ReactElement | null {
-  const shift = useClockStatus(MINUTE_MS)?.shift;
+  const shift = useWorkingShift();
   return useIsWithdrawn(shift) && shift ? <Prompt key={shift.id} shift={shift} /> : null;
 }

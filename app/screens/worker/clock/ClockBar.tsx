@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { clockInOpensAtMs, clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import type { Shift } from '@shiftlark/core/rota/types';
-import { useClockStatus, type ClockStatus } from '../../../api/clock';
+import { useWorkingShift, type ClockStatus } from '../../../api/clock';
 import type { ShiftView } from '../../../api/shifts';
 import { Button, type Action } from '../../../components/Button';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useNow, useSession } from '../../../store/hooks';
+import { useAtNow, useSession } from '../../../store/hooks';
+import { expectedServerMs } from '../../../store/server-clock';
 import { CLOCK_ICONS } from './clock-icons';
 
 /** Cancelled, or taken from this worker, which comes to the same for them. */
@@ -44,9 +45,11 @@ interface ClockBarProps {
 export function ClockBar({ shift, whileWaiting }: ClockBarProps): ReactNode {
   const { t } = useTranslation();
   const { when } = useFormats();
-  const working = useClockStatus()?.shift;
+  const working = useWorkingShift();
   const withdrawn = useIsWithdrawn(shift);
-  const window = clockInWindow(shift, useNow());
+  // The server takes the word of a clock that is under a minute slow, and would find a prompt tap too early.
+  const offsetMs = useSession().clock.offsetMs() ?? 0;
+  const window = useAtNow((nowMs) => clockInWindow(shift, expectedServerMs(nowMs - offsetMs, offsetMs)));
   const isHere = working?.id === shift.id;
   const action = useClockAction(shift.id, isHere ? 'out' : 'in');
   const waiting = (label: string, icon: Action['icon']): ReactNode =>

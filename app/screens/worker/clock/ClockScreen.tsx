@@ -25,7 +25,7 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
     case 'confirm':
       return <ConfirmStep shift={shift} type={type} onConfirm={locate} />;
     case 'locating':
-      return <LocatingStep shift={shift} type={type} />;
+      return <LocatingStep siteName={shift.site.name} type={type} />;
     case 'override':
       return (
         <OverrideStep

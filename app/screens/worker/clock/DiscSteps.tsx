@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
@@ -21,12 +21,12 @@ import { ClockStep } from './ClockStep';
 /** A fix that takes longer than this is a weak one. */
 const PATIENCE_MS = 2 * SECOND_MS;
 
-function PlaceAndTime({ shift }: { shift: Shift }): ReactElement {
+function PlaceAndTime({ siteName }: { siteName: string }): ReactElement {
   const time = useFormats().time(useNow());
   return (
     <View className="grow items-center justify-center gap-1">
-      <Text variant="title" color="secondary" className="text-center">
-        {shift.site.name}
+      <Text variant="title" color="secondary" numberOfLines={2} className="text-center">
+        {siteName}
       </Text>
       <Text variant="clock" tabular>
         {time}
@@ -59,7 +59,7 @@ export function ConfirmStep({ shift, type, onConfirm }: StepProps & { onConfirm:
   const { t } = useTranslation();
   return (
     <ClockStep type={type} secondary={<CancelButton />}>
-      <PlaceAndTime shift={shift} />
+      <PlaceAndTime siteName={shift.site.name} />
       {type === 'out' && <UntickedTasks shift={shift} />}
       <ClockDiscButton
         tone={type === 'out' ? 'bad' : 'good'}
@@ -71,13 +71,20 @@ export function ConfirmStep({ shift, type, onConfirm }: StepProps & { onConfirm:
   );
 }
 
-export function LocatingStep({ shift, type }: StepProps): ReactElement {
+/** The save that ends the search changes the shift, which is no reason to draw this once more before the result. */
+export const LocatingStep = memo(function LocatingStep({
+  siteName,
+  type,
+}: {
+  siteName: string;
+  type: ClockEventType;
+}): ReactElement {
   const { t } = useTranslation();
   const { secondsLeft } = useCountdown(FIX_DEADLINE_MS);
   const weak = secondsLeft * SECOND_MS <= FIX_DEADLINE_MS - PATIENCE_MS;
   return (
     <ClockStep type={type} secondary={<CancelButton />}>
-      <PlaceAndTime shift={shift} />
+      <PlaceAndTime siteName={siteName} />
       <Text
         aria-live="polite"
         weight="medium"
@@ -96,7 +103,7 @@ export function LocatingStep({ shift, type }: StepProps): ReactElement {
       </ClockDisc>
     </ClockStep>
   );
-}
+});
 
 function CancelButton(): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import type { Shift } from '@shiftlark/core/rota/types';
-import { MINUTE_MS } from '@shiftlark/core/time/units';
-import { useClockStatus } from '../../../api/clock';
+import { useWorkingShift } from '../../../api/clock';
 import { Notice } from '../../../components/Notice';
-import { useNow } from '../../../store/hooks';
+import { useAtNow } from '../../../store/hooks';
 import { useIsWithdrawn } from '../clock/ClockBar';
 
 /** What a worker should know before they press this shift's clock bar. */
 export function ShiftNotice({ shift }: { shift: Shift }): ReactElement | null {
   const { t } = useTranslation();
-  const working = useClockStatus(MINUTE_MS)?.shift;
-  const canClockIn = clockInWindow(shift, useNow()) === 'open';
+  const working = useWorkingShift();
+  const canClockIn = useAtNow((nowMs) => clockInWindow(shift, nowMs) === 'open');
   if (useIsWithdrawn(shift)) return <Notice tone="bad" icon="ban" text={t('shifts.cancelledNotice')} />;
   if (!canClockIn || !working || working.id === shift.id) return null;
   return (
