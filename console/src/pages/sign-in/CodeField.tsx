@@ -1,5 +1,6 @@
 import { codeDigitsIn } from '@shiftlark/core/account/sign-in-code';
 import { LIMITS } from '@shiftlark/core/limits';
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { FieldFrame } from '../../kit/FieldFrame';
 

@@ -2,7 +2,6 @@ import type { Branding } from '@shiftlark/core/account/types';
 import { LIMITS } from '@shiftlark/core/limits';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { useMutation } from '@tanstack/react-query';
-import clsx from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { signIn } from '../../api/account';
 import { errorMessage } from '../../api/errors';
