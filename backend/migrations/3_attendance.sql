@@ -63,6 +63,7 @@ create table attendance (
 create index attendance_by_reach on attendance (user_id, reach_until);
 create index attendance_by_week on attendance (week_start, user_id) include (worked_minutes);
 create index attendance_open on attendance (user_id) where open_until is not null;
+create index attendance_of_note on attendance (user_id, reach_until) where open_until is not null or flags <> '{}';
 create index attendance_presence_due on attendance (presence_due_at) where presence_due_at is not null;
 
 -- A batch as it arrived: [[id, epoch ms, lat, lng, accuracy], …]. A point that is resent in another batch is

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { retitleTasks, type ShiftPlan } from '@shiftlark/core/rota/plan';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
+import { v7 as timeOrderedUuid } from 'uuid';
 import type { Context } from '../../context';
 import { inChunks } from '../chunks';
 import { ASSIGNEE_IDS, epochMs } from './shift-sql';
@@ -26,7 +27,8 @@ export function newPlan(
   { siteId, assigneeIds, instructions, taskTitles }: Duty,
   { startMs, endMs }: Bounds,
 ): StoredPlan {
-  const id = randomUUID();
+  // Ids in order of time keep this week's shifts together in each index, however many years lie behind them.
+  const id = timeOrderedUuid({ msecs: startMs });
   const tasks = retitleTasks({ id, tasks: [] }, taskTitles, randomUUID);
   const origin = { seriesId: null, seriesDate: null, copiedFrom: null };
   return { id, siteId, assigneeIds, startMs, endMs, instructions, tasks, cancelled: false, ...origin };
