@@ -33,5 +33,7 @@ export const WORKED_SHIFTS = `
     case when approval.user_id is null then a.worked_minutes else coalesce(l.minutes, 0) end as minutes
   from attendance a join shifts s on s.id = a.shift_id join sites site on site.id = s.site_id
   left join approvals approval on approval.user_id = a.user_id and approval.week_start = a.week_start
-  left join pay_lines l on l.shift_id = a.shift_id and l.user_id = a.user_id and l.decision_id is null
+  left join lateral (
+    select * from pay_lines where shift_id = a.shift_id and user_id = a.user_id and decision_id is null limit 1
+  ) l on true
   where s.workspace_id = $1 and a.week_start = $2 and a.user_id = any($3)`;
