@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { moveBy } from '@shiftlark/core/geo/projection';
 import { pdfOf } from '../dev/testing/pay';
 import { expectAccessible } from './support/accessibility';
-import { sees, tap } from './support/phone';
+import { answer, chooseFile, press } from './support/office';
+import { openTab, sees, tap } from './support/phone';
 import { setPhone } from './support/scene';
 import { expect, test } from './support/test';
 
@@ -15,47 +16,47 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
   const email = `amara@${company.code.toLowerCase()}.example`;
   const office = await scene.console(company.admin);
   const dialog = office.getByRole('dialog').last();
-  const press = (name: string) => office.getByRole('button', { name, exact: true }).last().click();
-  const choose = (name: string, content: string | Buffer) =>
-    office
-      .locator('input[type=file]')
-      .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
   async function visit(page: string) {
     await expect(office.getByRole('dialog')).toHaveCount(0);
     await office.getByRole('navigation').getByRole('link', { name: page }).click();
     await expect(office.getByRole('heading', { level: 1 })).toContainText(page);
   }
   async function download(button: string) {
-    const [file] = await Promise.all([office.waitForEvent('download'), press(button)]);
+    const [file] = await Promise.all([office.waitForEvent('download'), press(office, button)]);
     return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
   }
 
   await test.step('Helen imports her staff and sites', async () => {
     await expect(office.locator('[aria-current=step]')).toContainText('Add your sites');
     await visit('Import');
-    await choose('staff.csv', `Email,First name,Last name,Payroll ID\n${email},Amara,Ọkafor,00042`);
-    await press('Import 1 person');
+    await chooseFile(
+      office,
+      'staff.csv',
+      `Email,First name,Last name,Payroll ID\n${email},Amara,Ọkafor,00042`,
+    );
+    await press(office, 'Import 1 person');
     await expect(office.getByText('1 person added')).toBeVisible();
-    await press('Sites');
+    await press(office, 'Sites');
     await expect(office.getByText('Choose a file of sites')).toBeVisible();
-    await choose(
+    await chooseFile(
+      office,
       'sites.csv',
       `Name,Address,Latitude,Longitude\nMill Lane School,4 Mill Lane,${SCHOOL.lat},${SCHOOL.lng}`,
     );
-    await press('Import 1 site');
+    await press(office, 'Import 1 site');
     await expect(office.getByText('1 site added')).toBeVisible();
   });
 
   await test.step('she puts Amara on the rota for every Wednesday', async () => {
     await visit('Rota');
-    await press('Add a shift: Amara Ọkafor, Wed 9 Jun');
+    await press(office, 'Add a shift: Amara Ọkafor, Wed 9 Jun');
     await dialog.getByRole('combobox', { name: 'Site' }).fill('mill');
     await office.getByRole('option', { name: 'Mill Lane School' }).click();
     await dialog.getByLabel('Start', { exact: true }).fill('10:00');
     await dialog.getByLabel('End', { exact: true }).fill('17:00');
     await dialog.getByLabel('Repeat').selectOption('Every week');
-    await press('Publish');
-    await press('Next week');
+    await press(office, 'Publish');
+    await press(office, 'Next week');
     await expect(
       office.getByRole('button', { name: /^Wed 16 Jun, 10:00–17:00, Mill Lane School, Amara/ }),
     ).toBeVisible();
@@ -83,33 +84,27 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
     await visit('Exceptions');
     await office.getByRole('row', { name: 'Amara Ọkafor' }).getByRole('button').click();
     await expect(dialog).toContainText('Getting supplies');
-    await press('Accept');
-    await office
-      .getByRole('dialog', { name: 'Accept this exception?' })
-      .getByRole('button', { name: 'Accept' })
-      .click();
+    await press(office, 'Accept');
+    await answer(office, 'Accept this exception?', 'Accept');
     await expect(office.getByText('Nothing to decide')).toBeVisible();
 
     await visit('Timesheets');
-    await press('Payroll file');
+    await press(office, 'Payroll file');
     const leftOut = office.getByRole('list', { name: 'Left out' }).getByRole('link');
     await expect(leftOut).toContainText('Amara Ọkafor Ready to approve');
     await expectAccessible(office);
     await leftOut.click();
-    await press('Approve week');
-    await office
-      .getByRole('dialog', { name: 'Approve 1 timesheet?' })
-      .getByRole('button', { name: 'Approve' })
-      .click();
+    await press(office, 'Approve week');
+    await answer(office, 'Approve 1 timesheet?', 'Approve');
     await expect(office.getByRole('dialog')).toHaveCount(1);
-    await press('Close');
+    await press(office, 'Close');
   });
 
   await test.step('the payroll file holds the hours that Amara sees', async () => {
-    await press('Payroll file');
+    await press(office, 'Payroll file');
     await expect(dialog).toContainText('Nobody is left out.');
     const { name, text } = await download('Download');
-    await press('Close');
+    await press(office, 'Close');
     // The story's clock runs, so the taps themselves may have taken a minute.
     const minutes = Number(/,(44\d),/.exec(text)?.[1]);
     expect(name).toBe('payroll-2027-06-07-to-2027-06-13.csv');
@@ -117,7 +112,7 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
       '\uFEFFpayroll_id,first_name,last_name,email,minutes,hours\r\n' +
         `00042,Amara,Ọkafor,${email},${minutes},${(minutes / 60).toFixed(2)}\r\n`,
     );
-    await phone.getByRole('tab', { name: 'Pay' }).click();
+    await openTab(phone, 'Pay');
     await tap(phone, /Open timesheet/);
     await sees(phone, `7:${minutes % 60}`, 'Approved');
     await tap(phone, 'Back');
@@ -125,7 +120,7 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
 
   await test.step('the school gets its proof of work', async () => {
     await visit('Sites');
-    await press('Proof of work for Mill Lane School');
+    await press(office, 'Proof of work for Mill Lane School');
     expect(await download('Download PDF')).toEqual({
       name: 'proof-of-work-mill-lane-school-2027-06-03-to-2027-06-09.pdf',
       text: expect.stringMatching(/^%PDF/),
@@ -133,12 +128,12 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
     await visit('Live board');
     await office.getByRole('row', { name: 'Amara Ọkafor' }).getByRole('button').click();
     expect((await download('Proof of work')).name).toBe('proof-of-work-mill-lane-school-2027-06-09.pdf');
-    await press('Close');
+    await press(office, 'Close');
   });
 
   await test.step('Helen issues the payslip, and Amara opens it', async () => {
     await visit('Pay documents');
-    await press('Upload');
+    await press(office, 'Upload');
     await dialog.getByRole('combobox', { name: 'Person' }).fill('Amara');
     await office.getByRole('option', { name: /Amara/ }).click();
     await dialog.getByLabel('Currency').selectOption('GBP');
@@ -146,8 +141,8 @@ test('The whole week: from an empty workspace to the payroll file and a payslip 
     await dialog.getByLabel('Last day').fill('2027-06-13');
     await dialog.getByLabel('Gross').fill('95.29');
     await dialog.getByLabel('Net').fill('90.53');
-    await choose('payslip.pdf', await pdfOf(['Payslip']));
-    await press('Issue to Amara');
+    await chooseFile(office, 'payslip.pdf', await pdfOf(['Payslip']));
+    await press(office, 'Issue to Amara');
 
     await tap(phone, /£90.53/);
     await sees(phone, '£95.29', 'Page 1 of 1');

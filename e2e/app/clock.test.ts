@@ -1,8 +1,9 @@
 import type { RoutePoint } from '@shiftlark/core/attendance/types';
 import { moveBy } from '@shiftlark/core/geo/projection';
 import type { Page } from '@shiftlark/core/http';
+import { succeed } from '../../dev/testing/client';
 import { expectAccessible } from '../support/accessibility';
-import { button, pinnedNotifications, sees, tap, timesheetOf } from '../support/phone';
+import { button, openTab, pinnedNotifications, sees, stateOf, tap, timesheetOf } from '../support/phone';
 import { setPhone } from '../support/scene';
 import { expect, test } from '../support/test';
 
@@ -16,7 +17,7 @@ test('Check 3, verified clock-in: 40 m from the site, with a primer before each 
     position: moveBy(site, { northM: 40 }),
     permissions: { location: 'askable', background: 'askable', notifications: 'askable' },
   });
-  const prompts = () => phone.evaluate(() => window.phone.state().prompts);
+  const prompts = () => stateOf(phone, 'prompts');
 
   await tap(phone, /Harbour House/, 'Clock in');
   const primers = ['Share your location at work', 'Record with the screen off', 'Hear about changes'];
@@ -79,7 +80,7 @@ test('Check 6, route stops at clock-out: the walk at work is recorded, and the w
   const walk = (metres: number) => phone.evaluate((by) => window.phone.walk(by), metres);
 
   await tap(phone, /Harbour House/, 'Clock in', 'Done');
-  await expect.poll(() => phone.evaluate(() => window.phone.state().routeRunning)).toBe(true);
+  await expect.poll(() => stateOf(phone, 'routeRunning')).toBe(true);
   await walk(200);
   await tap(phone, 'Clock out', 'Clock out');
   await sees(phone, 'Location tracking has stopped', 'Received by your employer');
@@ -90,7 +91,7 @@ test('Check 6, route stops at clock-out: the walk at work is recorded, and the w
   await scene.pass(5);
   await walk(200);
   await tap(phone, 'Done', 'Back');
-  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(phone, 'Profile');
   await tap(phone, /Unsent items/);
   await sees(phone, 'Everything is sent');
 
@@ -99,10 +100,10 @@ test('Check 6, route stops at clock-out: the walk at work is recorded, and the w
   expect(times.length).toBeGreaterThanOrEqual(3);
   expect(Math.min(...times)).toBeGreaterThanOrEqual(Date.parse(clockIn!.effectiveAt));
   expect(Math.max(...times)).toBeLessThanOrEqual(Date.parse(clockOut!.effectiveAt));
-  expect(await phone.evaluate(() => window.phone.state().route)).toBeNull();
+  expect(await stateOf(phone, 'route')).toBeNull();
 
   await tap(phone, 'Back');
-  await phone.getByRole('tab', { name: 'Schedule' }).click();
+  await openTab(phone, 'Schedule');
   await tap(phone, /Completed.*Harbour House/, /Your route/);
   await sees(phone, `${times.length} positions recorded`);
 });
@@ -121,7 +122,7 @@ test('Check 11, location denied: Clock in explains, links to Settings and writes
   await tap(phone, 'Clock in');
   await sees(phone, 'Clocking in needs your location');
   await tap(phone, 'Open Settings');
-  await expect.poll(() => phone.evaluate(() => window.phone.state().opened)).toEqual(['settings']);
+  await expect.poll(() => stateOf(phone, 'opened')).toEqual(['settings']);
   expect((await timesheetOf(amara)).clockEvents).toEqual([]);
 
   await setPhone(phone, { onScreen: false, permissions: { location: 'granted' } });
@@ -143,7 +144,7 @@ test('Amara switches shifts in one step, and is asked to clock out when the new 
   const phone = await scene.phone(amara, { position: library, platform: 'ios' });
   await phone.reload();
 
-  await phone.getByRole('tab', { name: 'Schedule' }).click();
+  await openTab(phone, 'Schedule');
   await tap(phone, /Central Library/, 'Switch to this shift');
   await sees(
     phone,
@@ -152,7 +153,7 @@ test('Amara switches shifts in one step, and is asked to clock out when the new 
     'Ask for a correction',
   );
 
-  await company.admin.patch(`/employer/shifts/${second.id}`, { status: 'cancelled' });
+  await succeed(company.admin.patch(`/employer/shifts/${second.id}`, { status: 'cancelled' }));
   await phone
     .getByRole('dialog', { name: 'Shift cancelled' })
     .getByRole('button', { name: 'Clock out' })

@@ -1,4 +1,4 @@
-import { sees, tap } from '../support/phone';
+import { notificationsOn, openTab, sees, tap } from '../support/phone';
 import { mailedCode } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
@@ -9,7 +9,6 @@ test('Kasia’s Polish phone gets a Polish app, mail and notification, until she
 }) => {
   const kasia = await company.hire('Kasia Nowak');
   const phone = await scene.phone(undefined, { languageTags: ['pl-PL'] });
-  const notifications = () => phone.evaluate(() => window.phone.notifications());
   const account = async () => (await kasia.get('/me')).body;
   await phone.reload();
 
@@ -31,12 +30,12 @@ test('Kasia’s Polish phone gets a Polish app, mail and notification, until she
   await company.addShift([kasia], { start: '2027-06-11T14:00:00+01:00', end: '2027-06-11T18:00:00+01:00' });
   await sees(phone, 'Piątek, 11 czerwca');
   await expect
-    .poll(notifications)
+    .poll(() => notificationsOn(phone))
     .toContainEqual(
       expect.objectContaining({ title: 'Nowa zmiana', body: 'Harbour House, pt. 11 cze, 14:00–18:00.' }),
     );
 
-  await phone.getByRole('tab', { name: 'Profil' }).click();
+  await openTab(phone, 'Profil');
   await tap(phone, /^Język/);
   await phone.getByRole('radio', { name: 'Español' }).click();
   await sees(phone, 'Idioma');

@@ -1,12 +1,9 @@
-import type { Page } from '@playwright/test';
 import { succeed } from '../../dev/testing/client';
 import { issuePayslip, pdfOf } from '../../dev/testing/pay';
 import { expectAccessible } from '../support/accessibility';
-import { button, sees, tap } from '../support/phone';
+import { button, openTab, sees, stateOf, tap } from '../support/phone';
 import { setPhone } from '../support/scene';
 import { expect, test } from '../support/test';
-
-const openTab = (phone: Page, name: string) => phone.getByRole('tab', { name }).click();
 
 test('Check 10, payslip view: Pay lists it with its net amount, and its PDF opens and can be shared', async ({
   company,
@@ -31,7 +28,7 @@ test('Check 10, payslip view: Pay lists it with its net amount, and its PDF open
   await expect(phone.getByTestId('pdf-page')).toHaveCount(2);
   await tap(phone, 'Zoom in', 'Share or save');
   await expect
-    .poll(() => phone.evaluate(() => window.phone.state().shared))
+    .poll(() => stateOf(phone, 'shared'))
     .toEqual([{ fileName: 'Payslip 2027-05-31.pdf', bytes: pdf.length }]);
 
   await succeed(company.admin.post('/employer/pay-documents/withdraw', { ids: [id] }));

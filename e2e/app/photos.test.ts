@@ -3,6 +3,7 @@ import type { ShiftPhotos } from '@shiftlark/core/team/types';
 import { succeed } from '../../dev/testing/client';
 import { plainPicture, sendPhoto } from '../../dev/testing/photos';
 import { shoot } from '../support/camera';
+import { buttonWith } from '../support/phone';
 import { setPhone } from '../support/scene';
 import { expect, test } from '../support/test';
 
@@ -13,28 +14,27 @@ test('Check 7, offline sync: a clock-in and two photos outlive a kill, and arriv
   const amara = await company.hire('Amara Okafor');
   const shift = await company.addShift([amara]);
   const phone = await scene.phone(amara, { position: shift.site });
-  const button = (name: string) => phone.getByRole('button', { name });
-  await button('Quay Street').click();
+  await buttonWith(phone, 'Quay Street').click();
 
   await setPhone(phone, { signal: false });
-  await button('Clock in').click();
-  await button('Done').click();
-  await button('Take photo').click();
+  await buttonWith(phone, 'Clock in').click();
+  await buttonWith(phone, 'Done').click();
+  await buttonWith(phone, 'Take photo').click();
   await shoot(phone, 'Before', plainPicture(2560, 1280));
   await phone.getByRole('textbox', { name: 'Caption' }).fill('Kitchen floor');
-  await button('Save photo').click();
-  await button('Take photo').click();
+  await buttonWith(phone, 'Save photo').click();
+  await buttonWith(phone, 'Take photo').click();
   await shoot(phone, 'After');
-  await button('Save photo').click();
-  await expect(button('photo, Queued')).toHaveCount(2);
+  await buttonWith(phone, 'Save photo').click();
+  await expect(buttonWith(phone, 'photo, Queued')).toHaveCount(2);
 
   await phone.evaluate(() => window.phone.emptyCache());
   await phone.reload();
-  await button('Quay Street').click();
-  await expect(button('photo, Queued')).toHaveCount(2);
+  await buttonWith(phone, 'Quay Street').click();
+  await expect(buttonWith(phone, 'photo, Queued')).toHaveCount(2);
   await scene.pass(30);
   await setPhone(phone, { signal: true });
-  await expect(button('photo, Uploaded')).toHaveCount(2);
+  await expect(buttonWith(phone, 'photo, Uploaded')).toHaveCount(2);
 
   const { clockEvents } = await succeed(amara.get<Timesheet>('/timesheets/2027-06-07'));
   expect(clockEvents).toMatchObject([
@@ -54,17 +54,16 @@ test('Check 8, photo limit: at 20 the camera button is off and says why, until o
   const { id: shiftId } = await company.addShift([amara]);
   await Promise.all(Array.from({ length: 20 }, () => succeed(sendPhoto(amara, { shiftId }))));
   const phone = await scene.phone(amara);
-  const button = (name: string) => phone.getByRole('button', { name });
-  await button('Quay Street').click();
-  await expect(button('Take photo')).toBeDisabled();
+  await buttonWith(phone, 'Quay Street').click();
+  await expect(buttonWith(phone, 'Take photo')).toBeDisabled();
   await expect(phone.getByText('This shift has reached its limit of 20 photos.')).toBeVisible();
 
-  await button('See all photos').click();
-  await button('Before photo').first().click();
-  await button('Delete photo').click();
+  await buttonWith(phone, 'See all photos').click();
+  await buttonWith(phone, 'Before photo').first().click();
+  await buttonWith(phone, 'Delete photo').click();
   await phone.getByRole('dialog').getByRole('button', { name: 'Delete photo' }).click();
-  await expect(button('Before photo')).toHaveCount(19);
-  await expect(button('Take photo')).toBeEnabled();
+  await expect(buttonWith(phone, 'Before photo')).toHaveCount(19);
+  await expect(buttonWith(phone, 'Take photo')).toBeEnabled();
 });
 
 test('a denied camera is explained, and an upload that keeps failing waits for a tap', async ({
@@ -74,24 +73,23 @@ test('a denied camera is explained, and an upload that keeps failing waits for a
   const amara = await company.hire('Amara Okafor');
   const shift = await company.addShift([amara]);
   const phone = await scene.phone(amara, { position: shift.site, permissions: { camera: 'denied' } });
-  const button = (name: string) => phone.getByRole('button', { name });
-  await button('Quay Street').click();
-  await expect(button('Take photo')).toBeDisabled();
-  await button('not allowed to use the camera').click();
+  await buttonWith(phone, 'Quay Street').click();
+  await expect(buttonWith(phone, 'Take photo')).toBeDisabled();
+  await buttonWith(phone, 'not allowed to use the camera').click();
   await setPhone(phone, { onScreen: false, permissions: { camera: 'granted' } });
   await setPhone(phone, { onScreen: true });
 
   await phone.route(`${amara.url}/photos`, (upload) => upload.abort());
-  await button('Take photo').click();
+  await buttonWith(phone, 'Take photo').click();
   await shoot(phone, 'After');
-  await button('Save photo').click();
-  await button('After photo').waitFor();
+  await buttonWith(phone, 'Save photo').click();
+  await buttonWith(phone, 'After photo').waitFor();
   await expect(async () => {
     await scene.pass(0.2);
-    expect(await button('Tap to retry').count()).toBe(1);
+    expect(await buttonWith(phone, 'Tap to retry').count()).toBe(1);
   }).toPass({ intervals: [200] });
 
   await phone.unrouteAll();
-  await button('Tap to retry').click();
-  await expect(button('After photo, Uploaded')).toBeVisible();
+  await buttonWith(phone, 'Tap to retry').click();
+  await expect(buttonWith(phone, 'After photo, Uploaded')).toBeVisible();
 });

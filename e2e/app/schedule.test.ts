@@ -1,5 +1,6 @@
+import { succeed } from '../../dev/testing/client';
 import { expectAccessible } from '../support/accessibility';
-import { button, sees, tap } from '../support/phone';
+import { button, notificationsOn, openTab, sees, stateOf, tap } from '../support/phone';
 import { expect, test } from '../support/test';
 
 test('Check 2, live shift update: a new shift and its alert reach Amara, and so does a change to it', async ({
@@ -8,8 +9,7 @@ test('Check 2, live shift update: a new shift and its alert reach Amara, and so 
 }) => {
   const amara = await company.hire('Amara Okafor');
   const phone = await scene.phone(amara, {}, { timezoneId: 'Europe/Warsaw' });
-  const notifications = () => phone.evaluate(() => window.phone.notifications());
-  await phone.getByRole('tab', { name: 'Schedule' }).click();
+  await openTab(phone, 'Schedule');
   await sees(phone, 'No shifts assigned');
 
   const shift = await company.addShift([amara], {
@@ -18,18 +18,20 @@ test('Check 2, live shift update: a new shift and its alert reach Amara, and so 
   });
   await expect(button(phone, /14:00–18:00.*Scheduled.*Harbour House/)).toBeVisible();
   await sees(phone, 'Times are in your company’s time zone, Europe/London.');
-  await phone.getByRole('tab', { name: 'Home' }).click();
+  await openTab(phone, 'Home');
   await tap(phone, 'Unread alerts: 1', /New shift/, 'Navigate');
   await expect
-    .poll(() => phone.evaluate(() => window.phone.state().navigatedTo))
+    .poll(() => stateOf(phone, 'navigatedTo'))
     .toEqual([{ name: 'Harbour House', lat: shift.site.lat, lng: shift.site.lng }]);
 
-  await company.admin.patch(`/employer/shifts/${shift.id}`, { instructions: 'Use the side door.' });
+  await succeed(company.admin.patch(`/employer/shifts/${shift.id}`, { instructions: 'Use the side door.' }));
   await sees(phone, 'Shift updated', 'Use the side door.');
   await tap(phone, 'Back', 'Back');
 
-  await expect.poll(notifications).toContainEqual(expect.objectContaining({ title: 'Shift changed' }));
-  const change = (await notifications()).find(({ title }) => title === 'Shift changed')!;
+  await expect
+    .poll(() => notificationsOn(phone))
+    .toContainEqual(expect.objectContaining({ title: 'Shift changed' }));
+  const change = (await notificationsOn(phone)).find(({ title }) => title === 'Shift changed')!;
   await phone.evaluate((id) => window.phone.tapNotification(id), change.id);
   await sees(phone, 'Use the side door.');
 });

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { REPOSITORY } from '../../dev/settings';
+import { succeed } from '../../dev/testing/client';
 import { expectAccessible } from '../support/accessibility';
-import { button, sees, tap, words } from '../support/phone';
+import { button, openTab, sees, stateOf, tap, words } from '../support/phone';
 import { mailedCode } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
@@ -12,8 +13,8 @@ test('Check 1, fresh sign-in: after a few slips Amara is in, under her employerâ
   server,
 }) => {
   const logo = await readFile(path.join(REPOSITORY, 'assets/logo.png'));
-  await company.admin.upload('/employer/settings/logo', {}, { content: logo, name: 'logo.png' });
-  await company.admin.patch('/employer/settings', { primaryColor: '#6B21A8' });
+  await succeed(company.admin.upload('/employer/settings/logo', {}, { content: logo, name: 'logo.png' }));
+  await succeed(company.admin.patch('/employer/settings', { primaryColor: '#6B21A8' }));
   const amara = await company.hire('Amara Okafor');
   const phone = await scene.phone();
   const type = (name: string, text: string) => phone.getByRole('textbox', { name }).fill(text);
@@ -44,7 +45,7 @@ test('Check 1, fresh sign-in: after a few slips Amara is in, under her employerâ
   await sees(phone, 'Good morning, Amara');
   await expect(phone.getByRole('img', { name: `${company.name} logo` })).toBeVisible();
   await expect(words(phone, company.name)).toHaveCSS('color', 'rgb(107, 33, 168)');
-  await phone.getByRole('tab', { name: 'Schedule' }).click();
+  await openTab(phone, 'Schedule');
   await sees(phone, 'No shifts assigned');
   await expectAccessible(phone);
 });
@@ -55,11 +56,11 @@ test('Amaraâ€™s settings outlive a restart, and signing out tells her what it do
 }) => {
   const amara = await company.hire('Amara Okafor');
   const phone = await scene.phone(amara, { batterySaver: true });
-  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(phone, 'Profile');
   await sees(phone, 'Amara Okafor', 'Operative');
 
   await tap(phone, /Battery saver is on/);
-  await expect.poll(() => phone.evaluate(() => window.phone.state().opened)).toEqual(['battery_settings']);
+  await expect.poll(() => stateOf(phone, 'opened')).toEqual(['battery_settings']);
   await phone.getByRole('switch', { checked: true }).click();
   await tap(phone, /Appearance/);
   await phone.getByRole('radio', { name: 'Dark' }).click();
@@ -68,7 +69,7 @@ test('Amaraâ€™s settings outlive a restart, and signing out tells her what it do
     .toMatchObject({ user: { pushEnabled: false } });
 
   await phone.reload();
-  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(phone, 'Profile');
   await expect(phone.getByRole('main')).toHaveCSS('background-color', 'rgb(17, 24, 39)');
   await expect(phone.getByRole('switch')).not.toBeChecked();
   await tap(phone, /Sign out/);

@@ -4,16 +4,15 @@ import { succeed } from '../../dev/testing/client';
 import { sendPhoto } from '../../dev/testing/photos';
 import { expectAccessible } from '../support/accessibility';
 import { shoot } from '../support/camera';
+import { buttonWith, openTab } from '../support/phone';
 import { setPhone } from '../support/scene';
 import { expect, test } from '../support/test';
-
-const button = (phone: Page, name: string) => phone.getByRole('button', { name });
 const shown = (phone: Page, text: string | RegExp) =>
   phone.getByText(text, { exact: true }).filter({ visible: true });
 
 async function write(phone: Page, text: string) {
   await phone.getByRole('textbox', { name: 'Message' }).fill(text);
-  await button(phone, 'Send').click();
+  await buttonWith(phone, 'Send').click();
   await expect(shown(phone, text)).toBeVisible();
 }
 
@@ -26,28 +25,28 @@ test('Check 9, issue report: it reaches the supervisor’s thread with its photo
   await company.addShift([amara]);
   const [worker, supervisor] = await Promise.all([scene.phone(amara), scene.phone(dana)]);
 
-  await button(worker, 'Quay Street').click();
-  await button(worker, 'Report issue').click();
+  await buttonWith(worker, 'Quay Street').click();
+  await buttonWith(worker, 'Report issue').click();
   await worker.getByRole('radio', { name: 'Damage' }).click();
   await worker.getByRole('textbox', { name: 'Description' }).fill('The kitchen tap is leaking.');
-  await button(worker, 'Back').click();
-  await button(worker, 'Keep writing').click();
+  await buttonWith(worker, 'Back').click();
+  await buttonWith(worker, 'Keep writing').click();
   await shoot(worker, 'Add photo');
-  await expect(button(worker, 'Remove photo')).toBeVisible();
-  await button(worker, 'Send report').click();
+  await expect(buttonWith(worker, 'Remove photo')).toBeVisible();
+  await buttonWith(worker, 'Send report').click();
 
-  await supervisor.getByRole('tab', { name: 'Chat, 1 unread' }).click();
+  await openTab(supervisor, 'Chat, 1 unread');
   await supervisor.getByRole('radio', { name: 'Issues' }).click();
-  await button(supervisor, 'Open chat').click();
+  await buttonWith(supervisor, 'Open chat').click();
   await expect(supervisor.getByRole('heading', { name: 'Amara Okafor' })).toBeVisible();
   for (const text of ['The kitchen tap is leaking.', 'Harbour House', 'Open'])
     await expect(shown(supervisor, text)).toBeVisible();
-  await expect(button(supervisor, 'Issue photo').locator('img')).toHaveJSProperty('naturalWidth', 320);
+  await expect(buttonWith(supervisor, 'Issue photo').locator('img')).toHaveJSProperty('naturalWidth', 320);
   await expectAccessible(supervisor);
 
-  await button(supervisor, 'Acknowledge').click();
+  await buttonWith(supervisor, 'Acknowledge').click();
   await expect(shown(worker, 'Acknowledged')).toBeVisible();
-  await button(supervisor, 'Resolve').click();
+  await buttonWith(supervisor, 'Resolve').click();
   await expect(shown(worker, 'Dana Whitfield resolved the report at Harbour House.')).toBeInViewport();
 });
 
@@ -66,22 +65,22 @@ test('Check 12, supervisor status: a late worker shows as clocked in at the site
     scene.phone(amara, { position: shift.site }),
     scene.phone(dana),
   ]);
-  await button(supervisor, 'Team status').click();
-  const row = button(supervisor, 'Amara Okafor');
+  await buttonWith(supervisor, 'Team status').click();
+  const row = buttonWith(supervisor, 'Amara Okafor');
   await expect(row).toContainText('Late');
 
-  await button(worker, 'Clock in').click();
+  await buttonWith(worker, 'Clock in').click();
   await expect(row).toContainText(/Harbour House, since 10:0\d.*Clocked in/);
   await expect(row).not.toContainText('Late');
 
   await row.click();
-  await button(supervisor, 'Shifts and photos').click();
+  await buttonWith(supervisor, 'Shifts and photos').click();
   await expect(shown(supervisor, 'Tasks done: 0 of 1')).toBeVisible();
   const tick = { id: randomUUID(), shiftId: shift.id, taskId: shift.tasks[0]!.id, done: true };
   await succeed(amara.post('/task-ticks', { ...tick, deviceAt: server.clock.inMinutes(0) }));
   await expect(shown(supervisor, 'Tasks done: 1 of 1')).toBeVisible();
   await succeed(sendPhoto(amara, { shiftId: shift.id, kind: 'after' }));
-  await expect(button(supervisor, 'After photo')).toBeVisible();
+  await expect(buttonWith(supervisor, 'After photo')).toBeVisible();
 });
 
 test('a chat started offline arrives once and in order, is read from its alert, and history pages back', async ({
@@ -95,25 +94,25 @@ test('a chat started offline arrives once and in order, is read from its alert, 
   const [hers, his] = await Promise.all([scene.phone(amara), scene.phone(ben)]);
   const lines = ['Cześć 👋 <b>Ben</b>', 'Have you got the key?'] as const;
 
-  await hers.getByRole('tab', { name: 'Chat' }).click();
-  await button(hers, 'New message').click();
-  await expect(button(hers, 'Dana Whitfield')).toBeVisible();
+  await openTab(hers, 'Chat');
+  await buttonWith(hers, 'New message').click();
+  await expect(buttonWith(hers, 'Dana Whitfield')).toBeVisible();
   await setPhone(hers, { signal: false });
   await hers.getByLabel('Search by name').fill('ito');
-  await expect(button(hers, 'Dana Whitfield')).toBeHidden();
-  await button(hers, 'Ben Ito').click();
+  await expect(buttonWith(hers, 'Dana Whitfield')).toBeHidden();
+  await buttonWith(hers, 'Ben Ito').click();
   for (const line of lines) await write(hers, line);
   await expect(shown(hers, 'Queued')).toHaveCount(2);
   await setPhone(hers, { signal: true });
   await expect(shown(hers, 'Sent')).toHaveCount(2);
 
   await expect(his.getByRole('tab', { name: 'Chat, 2 unread' })).toBeVisible();
-  await button(his, 'Unread alerts: 1').click();
-  await button(his, 'Amara Okafor').click();
+  await buttonWith(his, 'Unread alerts: 1').click();
+  await buttonWith(his, 'Amara Okafor').click();
   await expect(shown(hers, 'Read')).toHaveCount(2);
   const topOf = async (line: string) => (await shown(his, line).boundingBox())!.y;
   await expect.poll(async () => (await topOf(lines[1])) - (await topOf(lines[0]))).toBeGreaterThan(0);
-  await button(his, 'On my way').click();
+  await buttonWith(his, 'On my way').click();
   await expect(shown(his, 'Read')).toBeVisible();
   const rung = await his.evaluateHandle(() => {
     const steps: string[] = [];
@@ -124,8 +123,8 @@ test('a chat started offline arrives once and in order, is read from its alert, 
   await expect(shown(hers, 'Read')).toHaveCount(3);
   expect(await rung.jsonValue()).not.toContain('after notifications.show');
 
-  await button(his, 'Back').click();
-  await button(his, 'Back').click();
+  await buttonWith(his, 'Back').click();
+  await buttonWith(his, 'Back').click();
   await his.getByRole('tab', { name: 'Chat', exact: true }).click();
   for (let count = 1; count <= 45; count++) {
     const notice = { id: randomUUID(), threadId: dana.id, text: `Notice ${count} $t(chat.all) {{name}}` };

@@ -1,5 +1,6 @@
 import { workbook } from '../../dev/testing/workbook';
 import { expectAccessible } from '../support/accessibility';
+import { chooseFile, press } from '../support/office';
 import { expect, test } from '../support/test';
 
 test('Helen imports her own spreadsheets: mends a row, matches columns, and says how dates are written', async ({
@@ -7,19 +8,14 @@ test('Helen imports her own spreadsheets: mends a row, matches columns, and says
   scene,
 }) => {
   const office = await scene.console(company.admin, '/import');
-  const choose = (name: string, content: string | Buffer) =>
-    office
-      .locator('input[type=file]')
-      .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-  const press = (name: string) => office.getByRole('button', { name }).click();
 
-  await choose('staff.csv', 'Forename;Surname;E-mail\nAmara;Okafor;amara.example.com');
+  await chooseFile(office, 'staff.csv', 'Forename;Surname;E-mail\nAmara;Okafor;amara.example.com');
   await expect(office.getByRole('row', { name: /^2 Email “amara.example.com”/ })).toBeVisible();
-  await choose('staff.csv', 'Forename;Surname;E-mail\nAmara;Okafor;amara@example.com');
-  await press('Import 1 person');
+  await chooseFile(office, 'staff.csv', 'Forename;Surname;E-mail\nAmara;Okafor;amara@example.com');
+  await press(office, 'Import 1 person');
   await expect(office.getByText('1 person added')).toBeVisible();
 
-  await press('Sites');
+  await press(office, 'Sites');
   await expect(office.getByText('Choose a file of sites')).toBeVisible();
   const download = office.waitForEvent('download');
   await office.getByRole('link', { name: 'Template' }).click();
@@ -28,23 +24,24 @@ test('Helen imports her own spreadsheets: mends a row, matches columns, and says
     ['Client', 'Road', 'Borough', 'Lat', 'Lon'],
     ['Mill Lane School', '4 Mill Lane', 'Trafford', 53.42, -2.32],
   ];
-  await choose('clients.xlsx', workbook({ Clients: clients }));
+  await chooseFile(office, 'clients.xlsx', workbook({ Clients: clients }));
   await office.getByLabel('Name').selectOption('Client');
   await office.getByLabel('Address', { exact: true }).selectOption('Road');
   await office.getByLabel('Address, part 2').selectOption('Borough');
   await expect(office.getByRole('table', { name: 'Preview' })).toContainText('4 Mill Lane, Trafford');
   await expectAccessible(office);
-  await press('Import 1 site');
+  await press(office, 'Import 1 site');
   await expect(office.getByText('1 site added')).toBeVisible();
 
-  await press('Shifts');
+  await press(office, 'Shifts');
   await expect(office.getByText('Choose a file of shifts')).toBeVisible();
-  await choose(
+  await chooseFile(
+    office,
     'rota.csv',
     'date,start,end,site,workers\n10/06/2027,10:00 PM,6:00 AM,mill lane school,Amara Okafor',
   );
-  await press('Day first');
-  await press('Import 1 shift');
+  await press(office, 'Day first: 03/04 is 3 April');
+  await press(office, 'Import 1 shift');
   await office.getByRole('link', { name: 'See the rota' }).click();
   await expect(
     office.getByRole('button', { name: /^Thu 10 Jun, 22:00–06:00 \(Fri\), Mill Lane School, Amara/ }),

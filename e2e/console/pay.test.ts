@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { succeed } from '../../dev/testing/client';
 import { pdfOf } from '../../dev/testing/pay';
 import { expectAccessible } from '../support/accessibility';
+import { answer, fileOf, press } from '../support/office';
 import { expect, test } from '../support/test';
-
-const file = (name: string, content: string | Buffer) => ({
-  name,
-  mimeType: 'application/octet-stream',
-  buffer: Buffer.from(content),
-});
 
 test('Helen issues a payslip, withdraws it, and then issues a pay run without the file that fits nobody', async ({
   company,
@@ -19,52 +14,48 @@ test('Helen issues a payslip, withdraws it, and then issues a pay run without th
   const pdf = await pdfOf(['Payslip']);
   const office = await scene.console(company.admin, '/pay-documents');
   const drawer = office.getByRole('dialog').last();
-  const press = (name: string) => office.getByRole('button', { name, exact: true }).last().click();
   async function fillInMay() {
     await drawer.getByLabel('Currency').selectOption('GBP');
     await drawer.getByLabel('First day').fill('2027-05-01');
     await drawer.getByLabel('Last day').fill('2027-05-31');
   }
 
-  await press('Upload');
+  await press(office, 'Upload');
   await drawer.getByRole('combobox', { name: 'Person' }).fill('Amara');
   await office.getByRole('option', { name: /Amara/ }).click();
   await fillInMay();
   await drawer.getByLabel('Gross').fill('1520');
   await drawer.getByLabel('Net').fill('1248.5');
-  await drawer.locator('input[type=file]').setInputFiles(file('payslip.pdf', 'a Word file'));
-  await press('Issue to Amara');
+  await drawer.locator('input[type=file]').setInputFiles(fileOf('payslip.pdf', 'a Word file'));
+  await press(office, 'Issue to Amara');
   await expect(drawer.getByText('This file is not a PDF.')).toBeVisible();
-  await drawer.locator('input[type=file]').setInputFiles(file('payslip.pdf', pdf));
+  await drawer.locator('input[type=file]').setInputFiles(fileOf('payslip.pdf', pdf));
   await expect(drawer.getByRole('img', { name: 'Page 1 of 1' })).toBeVisible();
   await expectAccessible(office);
-  await press('Issue to Amara');
+  await press(office, 'Issue to Amara');
 
   await office
     .getByRole('row', { name: /£1,248.50/ })
     .getByRole('button')
     .click();
   await expect(drawer.getByRole('img', { name: 'Page 1 of 1' })).toBeVisible();
-  await press('Withdraw');
-  await office
-    .getByRole('dialog', { name: 'Withdraw Amara Okafor’s payslip?' })
-    .getByRole('button', { name: 'Withdraw' })
-    .click();
+  await press(office, 'Withdraw');
+  await answer(office, 'Withdraw Amara Okafor’s payslip?', 'Withdraw');
   await expect(office.getByText('No pay documents yet')).toBeVisible();
 
-  await press('Upload a pay run');
+  await press(office, 'Upload a pay run');
   await fillInMay();
   await drawer
     .getByLabel('Choose the PDFs')
-    .setInputFiles(['May 00101.pdf', 'May 00102.pdf', 'cover.pdf'].map((name) => file(name, pdf)));
+    .setInputFiles(['May 00101.pdf', 'May 00102.pdf', 'cover.pdf'].map((name) => fileOf(name, pdf)));
   await drawer
     .getByLabel('Choose the sheet')
-    .setInputFiles(file('may.csv', 'Payroll ID,Gross,Net\n00101,1520,1284.50\n00102,900.10,800.20'));
-  await press('Preview');
+    .setInputFiles(fileOf('may.csv', 'Payroll ID,Gross,Net\n00101,1520,1284.50\n00102,900.10,800.20'));
+  await press(office, 'Preview');
   await expect(drawer.getByRole('table', { name: 'Left out' })).toContainText('cover.pdf');
   await expect(drawer.getByRole('table', { name: 'Matched' })).toContainText('£2,084.70');
   expect((await amara.get('/pay-documents')).body).toMatchObject({ items: [] });
-  await press('Issue 2 payslips');
+  await press(office, 'Issue 2 payslips');
   await expect(office.getByRole('table', { name: 'Pay documents' })).toContainText('£800.20');
   expect((await amara.get('/pay-documents')).body).toMatchObject({ items: [{ net: '1284.50' }] });
 });

@@ -1,5 +1,6 @@
 import { succeed } from '../../dev/testing/client';
 import { expectAccessible } from '../support/accessibility';
+import { answer, frontButton, press } from '../support/office';
 import { expect, test } from '../support/test';
 
 test('Helen loses nothing that she typed, signs out a lost phone and records a leaver', async ({
@@ -14,7 +15,6 @@ test('Helen loses nothing that she typed, signs out a lost phone and records a l
   const content = Buffer.from(['email,first name,last name,role', ...others].join('\n'));
   await succeed(company.admin.upload('/employer/imports/people', {}, { content, name: 'people.csv' }));
   const page = await scene.console(company.admin, '/people');
-  const button = (name: string) => page.getByRole('button', { name, exact: true }).last();
   const opener = page.getByRole('button', { name: 'Łukasz Wiśniewski' });
   const payrollId = page.getByRole('textbox', { name: 'Payroll ID' });
 
@@ -32,18 +32,18 @@ test('Helen loses nothing that she typed, signs out a lost phone and records a l
     await opener.press('Enter');
     await payrollId.fill('B-117');
     await page.keyboard.press('Escape');
-    await button('Keep editing').press('Enter');
+    await frontButton(page, 'Keep editing').press('Enter');
     await expect(payrollId).toBeFocused();
     await page.evaluate(() => history.back());
-    await button('Keep editing').press('Enter');
+    await frontButton(page, 'Keep editing').press('Enter');
 
     await page.context().setOffline(true);
-    await button('Save').click();
+    await press(page, 'Save');
     await expect(page.getByRole('alert')).toContainText('Shiftlark could not be reached');
     await expect(page.getByText('Connection lost.')).toBeVisible();
     await expectAccessible(page);
     await page.context().setOffline(false);
-    await button('Save').click();
+    await press(page, 'Save');
     await expect(opener).toBeFocused();
     await expect(page.getByRole('cell', { name: 'B-117' })).toBeVisible();
     await expect(page.getByText('Connection lost.')).toBeHidden();
@@ -51,27 +51,27 @@ test('Helen loses nothing that she typed, signs out a lost phone and records a l
 
   await test.step('a lost phone is shut out, and a leaver moves to their own list', async () => {
     await opener.press('Enter');
-    await button('Sign out a lost phone').click();
-    await button('Sign out').click();
+    await press(page, 'Sign out a lost phone');
+    await answer(page, 'Sign Łukasz out everywhere?', 'Sign out');
     await expect(page.getByText('Łukasz Wiśniewski is signed out')).toBeVisible();
     expect((await lukasz.get('/me')).status).toBe(401);
-    await button('Mark as leaver').click();
-    await page.getByRole('dialog', { name: 'left?' }).getByRole('button', { name: 'Mark as leaver' }).click();
-    await expect(button('Bring back')).toBeVisible();
-    await button('Close').click();
-    await button('Leavers 1').click();
+    await press(page, 'Mark as leaver');
+    await answer(page, 'left?', 'Mark as leaver');
+    await expect(frontButton(page, 'Bring back')).toBeVisible();
+    await press(page, 'Close');
+    await press(page, 'Leavers 1');
     await expect(opener).toBeVisible();
   });
 
   await test.step('the last administrator cannot be removed', async () => {
     await page.getByRole('searchbox').fill('helen');
-    await button('Administrators 1').click();
+    await press(page, 'Administrators 1');
     await page.getByRole('button', { name: 'Helen Marsh' }).click();
     await page.getByRole('checkbox', { name: 'Administrator' }).uncheck();
-    await button('Save').click();
+    await press(page, 'Save');
     await expect(page.getByRole('alert')).toContainText('This is the only administrator');
-    await button('Close').click();
-    await button('Discard').click();
+    await press(page, 'Close');
+    await press(page, 'Discard');
     await expect(page.getByRole('button', { name: 'Helen Marsh' })).toBeFocused();
   });
 });

@@ -16,10 +16,13 @@ test('Helen plans a repeating shift by keyboard, covers a clash, and ends the se
     .getByRole('table', { name: 'Rota' })
     .getByRole('button', { name: /, Mill Lane School/ });
 
+  // A card names its site only once the sites have loaded, and the drawer needs them to take what is typed.
+  await expect(office.getByRole('button', { name: /, Harbour House/ })).toBeVisible();
   await office.getByRole('button', { name: 'Add a shift: Helen Marsh, Wed 9 Jun' }).focus();
   for (const key of ['ArrowUp', 'ArrowRight', 'Enter']) await office.keyboard.press(key);
   await expect(drawer.getByRole('combobox', { name: 'Site' })).toBeFocused();
   await office.keyboard.type('mill');
+  await expect(office.getByRole('option', { name: 'Mill Lane School' })).toBeVisible();
   await office.keyboard.press('Enter');
   await expect(drawer.getByLabel('Tasks')).toHaveValue('Mop the hall');
   await drawer.getByLabel('Repeat').selectOption('Every week');
@@ -33,6 +36,7 @@ test('Helen plans a repeating shift by keyboard, covers a clash, and ends the se
   await expect(drawer.getByText('Amara Okafor is also at Harbour House')).toBeVisible();
   await drawer.getByRole('button', { name: 'Remove Amara Okafor' }).click();
   await drawer.getByRole('combobox', { name: 'People' }).fill('tom');
+  await expect(office.getByRole('option', { name: 'Tomasz Nowak' })).toBeVisible();
   await office.keyboard.press('Enter');
   await drawer.getByRole('button', { name: 'Save' }).click();
   await expect(school.last()).toHaveAccessibleName(

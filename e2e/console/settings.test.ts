@@ -1,6 +1,7 @@
 import { Client, succeed } from '../../dev/testing/client';
 import { plainPicture } from '../../dev/testing/photos';
 import { expectAccessible } from '../support/accessibility';
+import { press } from '../support/office';
 import { expect, test } from '../support/test';
 
 test('Helen brands the app, sets her defaults, and gives the payroll bureau a key that she later revokes', async ({
@@ -9,7 +10,6 @@ test('Helen brands the app, sets her defaults, and gives the payroll bureau a ke
   server,
 }) => {
   const page = await scene.console(company.admin, '/branding');
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
 
   await page
     .getByLabel('Choose a logo')
@@ -25,7 +25,7 @@ test('Helen brands the app, sets her defaults, and gives the payroll bureau a ke
   await expect(preview.getByText('Open shift')).toHaveCSS('background-color', 'rgb(255, 230, 0)');
   await expect(preview.locator('img')).toBeVisible();
   await expect(page.getByText('your colour is made darker in the light theme')).toBeVisible();
-  await button('Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Saved.')).toBeVisible();
   expect(await succeed(company.admin.get('/workspace/branding'))).toMatchObject({
     primaryColor: '#FFE600',
@@ -35,24 +35,24 @@ test('Helen brands the app, sets her defaults, and gives the payroll bureau a ke
 
   await page.getByRole('link', { name: 'Settings' }).click();
   await page.getByLabel('Weekly hours before overtime').fill('37.5');
-  await button('Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Settings saved')).toBeVisible();
   expect(await succeed(company.admin.get('/employer/settings'))).toMatchObject({
     overtimeThresholdMinutes: 2250,
   });
-  await button('Dark').click();
+  await press(page, 'Dark');
   await page.reload();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 
-  await button('New key').click();
+  await press(page, 'New key');
   await page.getByLabel('Name').fill('Payroll bureau');
-  await button('Create key').click();
+  await press(page, 'Create key');
   const bureau = new Client(server.url, await page.getByRole('textbox', { name: 'API key' }).inputValue());
-  await button('Done').click();
+  await press(page, 'Done');
   expect((await bureau.get('/employer/people')).status).toBe(200);
   await expectAccessible(page);
-  await button('Revoke Payroll bureau').click();
-  await button('Revoke key').click();
+  await press(page, 'Revoke Payroll bureau');
+  await press(page, 'Revoke key');
   await expect(page.getByRole('cell', { name: 'Revoked' })).toBeVisible();
   expect((await bureau.get('/employer/people')).status).toBe(401);
   await expect(page.getByRole('link', { name: 'OpenAPI document' })).toHaveAttribute('href', '/openapi.json');
