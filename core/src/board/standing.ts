@@ -17,7 +17,7 @@ const STANDINGS = [
 ] as const;
 export type Standing = (typeof STANDINGS)[number];
 
-/** A phone at work sends its route every few minutes. */
+/** A phone at work keeps its socket open, which counts as a sync. */
 const SILENT_AFTER_MS = 15 * MINUTE_MS;
 
 export type RankedEntry = BoardEntry & { standing: Standing };
@@ -42,4 +42,10 @@ export function rankBoard(entries: readonly BoardEntry[], nowMs: number): Ranked
 /** A silent phone may be holding clock events, so what the board says of its owner may be out of date. */
 export function isPhoneSilent({ lastSyncedAt }: BoardPerson, nowMs: number): boolean {
   return lastSyncedAt === null || nowMs - Date.parse(lastSyncedAt) > SILENT_AFTER_MS;
+}
+
+/** Said only where a silent phone could make the board wrong. */
+export function mayHaveNoSignal({ person, standing }: RankedEntry, nowMs: number): boolean {
+  const isExpected = ['no_show', 'late', 'missed', 'clocked_in', 'on_break'].includes(standing);
+  return isExpected && person !== null && person.lastSyncedAt !== null && isPhoneSilent(person, nowMs);
 }

@@ -1,4 +1,4 @@
-import type { RankedEntry } from '@shiftlark/core/board/standing';
+import { mayHaveNoSignal, type RankedEntry } from '@shiftlark/core/board/standing';
 import { formatTimeRange } from '@shiftlark/core/time/format';
 import { cloudOfflineOutline, personOutline } from 'ionicons/icons';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { Chip } from '../../kit/Chip';
 import { Icon } from '../../kit/Icon';
 import { Lines, PersonLines } from '../../kit/Lines';
 import { Table, type Column } from '../../kit/Table';
-import { mayHaveNoSignal, STANDING_LOOKS, standingDetail } from './words';
+import { STANDING_LOOKS, standingDetail } from './words';
 
 function Nobody(): ReactElement {
   return (

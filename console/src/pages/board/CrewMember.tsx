@@ -1,4 +1,4 @@
-import { standingOf } from '@shiftlark/core/board/standing';
+import { mayHaveNoSignal, standingOf } from '@shiftlark/core/board/standing';
 import type { BoardEntry, BoardPerson } from '@shiftlark/core/board/types';
 import type { Site } from '@shiftlark/core/rota/types';
 import { formatMinutes } from '@shiftlark/core/time/format';
@@ -16,7 +16,7 @@ import { PersonLines } from '../../kit/Lines';
 import { Notice } from '../../kit/Notice';
 import { QueryState } from '../../kit/QueryState';
 import { Section } from '../../kit/Section';
-import { mayHaveNoSignal, STANDING_LOOKS } from './words';
+import { STANDING_LOOKS } from './words';
 
 export function CrewMember({
   entry,

@@ -1,5 +1,5 @@
 import { minutesLate } from '@shiftlark/core/attendance/status';
-import { isPhoneSilent, type RankedEntry, type Standing } from '@shiftlark/core/board/standing';
+import type { RankedEntry, Standing } from '@shiftlark/core/board/standing';
 import { localTimeOf } from '@shiftlark/core/time/zone';
 import { alarmOutline, personAddOutline } from 'ionicons/icons';
 import type { ChipLook } from '../../kit/Chip';
@@ -41,10 +41,4 @@ export function standingDetail(entry: RankedEntry, zone: string, nowMs: number):
   ]
     .filter(Boolean)
     .join(', ');
-}
-
-/** Said only where a silent phone could make the board wrong. */
-export function mayHaveNoSignal({ person, standing }: RankedEntry, nowMs: number): boolean {
-  const isExpected = ['no_show', 'late', 'missed', 'clocked_in', 'on_break'].includes(standing);
-  return isExpected && person !== null && person.lastSyncedAt !== null && isPhoneSilent(person, nowMs);
 }
