@@ -3,8 +3,6 @@ import type { Config } from 'tailwindcss';
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
-  // `card` names both a colour and a shadow, and `shadow-card` is to mean the shadow.
-  corePlugins: { boxShadowColor: false },
   theme: {
     ...tailwindTheme,
     extend: {
