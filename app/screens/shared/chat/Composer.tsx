@@ -17,7 +17,7 @@ import type { Shot } from '../../../photos/capture';
 import { useTheme } from '../../../theme/theme';
 import { AttachedShot } from '../photos/AttachedShot';
 import { CameraNotice } from '../photos/CameraNotice';
-import { useDraft } from './draft';
+import { useDraft } from './use-draft';
 
 const QUICK_REPLIES = ['ok', 'onMyWay', 'runningLate'] as const;
 const COUNTER_FROM = LIMITS.message.max * 0.9;

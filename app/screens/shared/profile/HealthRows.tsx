@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../store/hooks';
-import { useUnsentSummary } from '../unsent/summary';
+import { useUnsentSummary } from '../unsent/use-unsent-summary';
 
 const ROUTE_TONES = { off: 'idle', recording: 'good', while_using: 'warn', not_recording: 'bad' } as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTrackingHealth } from '../../../api/tracking';
 import { Notice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useUnsentSummary } from '../../shared/unsent/summary';
+import { useUnsentSummary } from '../../shared/unsent/use-unsent-summary';
 
 export function UnsentNotice(): ReactElement | null {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import { History } from './History';
 import { PresenceBar } from './PresenceBar';
 import { Remark } from './Remark';
 import { awaitsCheck, castsDoubt, explanationsOf, toneOf } from './remarks';
-import { useShiftClock } from './shift-clock';
+import { useShiftClock } from './use-shift-clock';
 
 function Heading({ shift }: { shift: ShiftHours }): ReactElement {
   const { t } = useTranslation();

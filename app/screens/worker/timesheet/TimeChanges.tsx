@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { EventDraft, ShiftTimes } from '@shiftlark/core/attendance/types';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useShiftClock } from './shift-clock';
+import { useShiftClock } from './use-shift-clock';
 
 export function Change({ what, ...values }: { what: string; before?: string; after?: string }): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/formats';
 import { useZone } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
-import { useShiftClock } from './shift-clock';
+import { useShiftClock } from './use-shift-clock';
 
 interface ChooserProps {
   label: string;
