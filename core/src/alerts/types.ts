@@ -3,6 +3,7 @@ import type { PayKind, PayPeriod } from '../pay/types';
 import type { MessageContent } from '../team/types';
 import type { Instant } from '../time/types';
 
+/** `instructions` stands for any of the `ShiftDetails`. */
 export type ShiftChange = 'time' | 'site' | 'instructions' | 'tasks';
 
 /** The first of the `count` shifts that one action touched. */

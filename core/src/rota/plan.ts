@@ -1,16 +1,16 @@
 import type { ShiftChange } from '../alerts/types';
 import type { Bounds } from '../time/types';
 import { DAY_MS } from '../time/units';
+import { DETAIL_NAMES, type ShiftDetails } from './details';
 import type { Task } from './types';
 
 export const LONGEST_SHIFT_MS = 7 * DAY_MS;
 
 /** What the employer decides about a shift. */
-export interface ShiftPlan extends Bounds {
+export interface ShiftPlan extends Bounds, ShiftDetails {
   id: string;
   siteId: string;
   assigneeIds: string[];
-  instructions: string;
   tasks: Task[];
   cancelled: boolean;
 }
@@ -44,13 +44,15 @@ export function retitleTasks(
   });
 }
 
+const differ = (a: unknown, b: unknown): boolean => a !== b && JSON.stringify(a) !== JSON.stringify(b);
+
 /** What differs for someone who is on the shift both before and after. */
 export function changesBetween(before: ShiftPlan, after: ShiftPlan): ShiftChange[] {
   const changes: ShiftChange[] = [];
   if (before.startMs !== after.startMs || before.endMs !== after.endMs) changes.push('time');
   if (before.siteId !== after.siteId) changes.push('site');
-  if (before.instructions !== after.instructions) changes.push('instructions');
-  if (JSON.stringify(titlesOf(before.tasks)) !== JSON.stringify(titlesOf(after.tasks))) changes.push('tasks');
+  if (DETAIL_NAMES.some((name) => differ(before[name], after[name]))) changes.push('instructions');
+  if (differ(titlesOf(before.tasks), titlesOf(after.tasks))) changes.push('tasks');
   return changes;
 }
 

@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 import { choice, flag, instant, integer, list, localDate, monday, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { DAYS_PER_WEEK } from '../time/calendar';
+import { shiftDetailsSchema } from './details';
 
 export const MOST_WEEKS_BETWEEN_REPEATS = 4;
 
@@ -22,11 +23,10 @@ export const shiftSchema = object({
   assigneeIds: crewField,
   start: instant(),
   end: instant(),
-  instructions: text(LIMITS.notes).optional(),
   /** A new shift without any takes its site's saved list. */
   tasks: list(object({ title: text(LIMITS.name) }), { min: 0, max: LIMITS.tasksPerShift }).optional(),
   repeat: repeatSchema.optional().default(undefined),
-});
+}).concat(shiftDetailsSchema.partial());
 export type ShiftRequest = InferType<typeof shiftSchema>;
 
 export const shiftPatchSchema = shiftSchema.partial().shape({

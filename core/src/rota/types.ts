@@ -1,5 +1,6 @@
 import type { LedgerEvent } from '../attendance/types';
 import type { Instant, LocalDate, LocalTime } from '../time/types';
+import type { ShiftDetails } from './details';
 
 export interface Site {
   id: string;
@@ -23,14 +24,13 @@ export interface Task {
 
 export type ShiftStatus = 'scheduled' | 'in_progress' | 'completed' | 'missed' | 'cancelled';
 
-export interface Shift {
+export interface Shift extends ShiftDetails {
   id: string;
   workspaceId: string;
   siteId: string;
   assigneeIds: string[];
   start: Instant;
   end: Instant;
-  instructions: string;
   /** The whole crew's status. */
   status: ShiftStatus;
   updatedAt: Instant;

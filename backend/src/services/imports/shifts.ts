@@ -1,3 +1,4 @@
+import { BLANK_DETAILS, detailsOf } from '@shiftlark/core/rota/details';
 import { isSamePlan, shiftKey } from '@shiftlark/core/rota/plan';
 import { formatDate } from '@shiftlark/core/time/format';
 import { localDateOf, localTimeOf, toInstant } from '@shiftlark/core/time/zone';
@@ -11,8 +12,8 @@ import { keepOnce, type Importer } from './importer';
 import { shiftReader, type ShiftEntry } from './shift-rows';
 
 /** An empty cell leaves what the stored shift has. */
-function revise(stored: StoredPlan, { endMs, instructions, taskTitles }: ShiftEntry): StoredPlan {
-  return revisePlan(stored, { endMs, instructions, taskTitles });
+function revise(stored: StoredPlan, entry: ShiftEntry): StoredPlan {
+  return revisePlan(stored, { endMs: entry.endMs, taskTitles: entry.taskTitles, ...detailsOf(entry) });
 }
 
 async function* storedAt(
@@ -80,8 +81,9 @@ export const shiftImporter: Importer<'shifts', ShiftEntry> = {
         if (entry.storedId) {
           updated.set(entry.storedId, entry);
         } else {
-          const { siteId, assigneeIds, instructions = '', taskTitles = entry.site.taskTitles } = entry;
-          yield { before: null, after: newPlan({ siteId, assigneeIds, instructions, taskTitles }, entry) };
+          const { siteId, assigneeIds, taskTitles = entry.site.taskTitles } = entry;
+          const duty = { siteId, assigneeIds, taskTitles, ...BLANK_DETAILS, ...detailsOf(entry) };
+          yield { before: null, after: newPlan(duty, entry) };
         }
       }
       // They are read again under a lock, so that a task ticked since the check keeps its tick.

@@ -1,4 +1,5 @@
 import { spanOf } from '@shiftlark/core/rota/clock-span';
+import { BLANK_DETAILS, detailsOf } from '@shiftlark/core/rota/details';
 import { timesProblem, titlesOf } from '@shiftlark/core/rota/plan';
 import type { ShiftPatch, ShiftRequest } from '@shiftlark/core/rota/schemas';
 import type { SavedShift } from '@shiftlark/core/rota/types';
@@ -6,6 +7,7 @@ import type { Bounds } from '@shiftlark/core/time/types';
 import { localDateOf, toMs } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { invalid, notFound } from '../../http/errors';
+import { getSite } from '../account/sites';
 import {
   lockPlans,
   lockRota,
@@ -25,19 +27,6 @@ function checkedTimes(times: Bounds): Bounds {
   const problem = timesProblem(times);
   if (problem) throw invalid({ end: problem });
   return times;
-}
-
-async function findSite(
-  ctx: Context,
-  workspaceId: string,
-  id: string,
-): Promise<{ id: string; taskTitles: string[] }> {
-  const site = await ctx.db.first<{ id: string; taskTitles: string[] }>(
-    'select id, task_titles as "taskTitles" from sites where workspace_id = $1 and id = $2',
-    [workspaceId, id],
-  );
-  if (!site) throw notFound('site');
-  return site;
 }
 
 /** A leaver may stay on a shift that was theirs, but cannot be given one. */
@@ -76,11 +65,12 @@ export function createShift(ctx: Context, workplace: Workplace, request: ShiftRe
   const { workspaceId } = workplace;
   return ctx.transaction(async (tx) => {
     const times = checkedTimes({ startMs: toMs(request.start), endMs: toMs(request.end) });
-    const site = await findSite(tx, workspaceId, request.siteId);
+    const site = await getSite(tx, workspaceId, request.siteId);
     const duty: Duty = {
+      ...BLANK_DETAILS,
+      ...detailsOf(request),
       siteId: site.id,
       assigneeIds: await checkedCrew(tx, workspaceId, request.assigneeIds),
-      instructions: request.instructions ?? '',
       taskTitles: request.tasks ? titlesOf(request.tasks) : site.taskTitles,
     };
     const edits = request.repeat
@@ -97,11 +87,11 @@ async function dutyChanges(
   shift: StoredPlan,
   patch: ShiftPatch,
 ): Promise<Partial<Duty>> {
-  const { siteId, assigneeIds, instructions, tasks } = patch;
+  const { siteId, assigneeIds, tasks } = patch;
   return {
-    ...(siteId && { siteId: (await findSite(tx, workspaceId, siteId)).id }),
+    ...detailsOf(patch),
+    ...(siteId && { siteId: (await getSite(tx, workspaceId, siteId)).id }),
     ...(assigneeIds && { assigneeIds: await checkedCrew(tx, workspaceId, assigneeIds, shift.assigneeIds) }),
-    ...(instructions !== undefined && { instructions }),
     ...(tasks && { taskTitles: titlesOf(tasks) }),
   };
 }

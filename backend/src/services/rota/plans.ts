@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { detailsOf, type ShiftDetails } from '@shiftlark/core/rota/details';
 import { retitleTasks, type ShiftPlan } from '@shiftlark/core/rota/plan';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { v7 as timeOrderedUuid } from 'uuid';
 import type { Context } from '../../context';
 import { inChunks } from '../chunks';
+import { DETAIL_SQL } from './detail-columns';
 import { ASSIGNEE_IDS, epochMs } from './shift-sql';
 
 /** The workspace whose rota is being changed. A `Caller` is one. */
@@ -19,19 +21,17 @@ export interface StoredPlan extends ShiftPlan {
 }
 
 /** What a shift is, apart from when. */
-export interface Duty extends Pick<ShiftPlan, 'siteId' | 'assigneeIds' | 'instructions'> {
+export interface Duty extends Pick<ShiftPlan, 'siteId' | 'assigneeIds'>, ShiftDetails {
   taskTitles: string[];
 }
 
-export function newPlan(
-  { siteId, assigneeIds, instructions, taskTitles }: Duty,
-  { startMs, endMs }: Bounds,
-): StoredPlan {
+export function newPlan(duty: Duty, { startMs, endMs }: Bounds): StoredPlan {
+  const { siteId, assigneeIds, taskTitles } = duty;
   // Ids in order of time keep this week's shifts together in each index, however many years lie behind them.
   const id = timeOrderedUuid({ msecs: startMs });
   const tasks = retitleTasks({ id, tasks: [] }, taskTitles, randomUUID);
   const origin = { seriesId: null, seriesDate: null, copiedFrom: null };
-  return { id, siteId, assigneeIds, startMs, endMs, instructions, tasks, cancelled: false, ...origin };
+  return { id, siteId, assigneeIds, startMs, endMs, tasks, cancelled: false, ...origin, ...detailsOf(duty) };
 }
 
 /** The parts that are given replace the plan's own. */
@@ -41,11 +41,11 @@ export function revisePlan(
 ): StoredPlan {
   return {
     ...plan,
+    ...detailsOf(changes),
     siteId: changes.siteId ?? plan.siteId,
     assigneeIds: changes.assigneeIds ?? plan.assigneeIds,
     startMs: changes.startMs ?? plan.startMs,
     endMs: changes.endMs ?? plan.endMs,
-    instructions: changes.instructions ?? plan.instructions,
     tasks: changes.taskTitles ? retitleTasks(plan, changes.taskTitles, randomUUID) : plan.tasks,
     cancelled: changes.cancelled ?? plan.cancelled,
   };
@@ -62,8 +62,8 @@ export async function lockRota(tx: Context, workspaceId: string): Promise<void> 
 export function readPlans(ctx: Context, workspaceId: string, ids: string[]): Promise<StoredPlan[]> {
   return ctx.db.rows(
     `select s.id, s.site_id as "siteId", to_json(${ASSIGNEE_IDS}) as "assigneeIds",
-       ${epochMs('s.starts_at')} as "startMs", ${epochMs('s.ends_at')} as "endMs", s.instructions, s.tasks,
-       s.cancelled_at is not null as cancelled,
+       ${epochMs('s.starts_at')} as "startMs", ${epochMs('s.ends_at')} as "endMs", s.tasks,
+       ${DETAIL_SQL.selected}, s.cancelled_at is not null as cancelled,
        s.series_id as "seriesId", s.series_date as "seriesDate", s.copied_from as "copiedFrom"
      from shifts s where s.workspace_id = $1 and s.id = any($2) order by s.starts_at, s.id`,
     [workspaceId, ids],

@@ -13,6 +13,7 @@ import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { localDateOf } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { invalid } from '../../http/errors';
+import { DETAIL_SQL, detailsByColumn } from './detail-columns';
 import {
   lockPlans,
   lockRota,
@@ -32,25 +33,36 @@ interface Series extends Pattern, ClockSpan, Duty {
 }
 
 const SELECT_SERIES = `
-  select id, site_id as "siteId", instructions, task_titles as "taskTitles",
+  select id, site_id as "siteId", ${DETAIL_SQL.selected}, task_titles as "taskTitles",
     array(select u.id from users u where u.id = any(assignee_ids) and u.active) as "assigneeIds",
     weekdays, every_weeks as "everyWeeks", first_date as "firstDate", last_date as until,
     start_time as "startTime", end_time as "endTime", end_day as "endDay", filled_until as "filledUntil"
-  from shift_series`;
+  from shift_series s`;
+
+const SERIES_COLUMNS = `
+  site_id, assignee_ids, task_titles, weekdays, every_weeks, first_date, last_date,
+  start_time, end_time, end_day, filled_until, ${DETAIL_SQL.columns}`;
 
 async function saveSeries(tx: Context, workspaceId: string, series: Series): Promise<void> {
+  const row = {
+    site_id: series.siteId,
+    assignee_ids: series.assigneeIds,
+    task_titles: series.taskTitles,
+    weekdays: [...new Set(series.weekdays)].sort(),
+    every_weeks: series.everyWeeks,
+    first_date: series.firstDate,
+    last_date: series.until,
+    start_time: series.startTime,
+    end_time: series.endTime,
+    end_day: series.endDay,
+    filled_until: series.filledUntil,
+    ...detailsByColumn(series),
+  };
   await tx.db.run(
-    `insert into shift_series (id, workspace_id, site_id, assignee_ids, instructions, task_titles,
-       weekdays, every_weeks, first_date, last_date, start_time, end_time, end_day, filled_until)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
-     on conflict (id) do update set site_id = $3, assignee_ids = $4, instructions = $5, task_titles = $6,
-       weekdays = $7, every_weeks = $8, first_date = $9, last_date = $10,
-       start_time = $11, end_time = $12, end_day = $13, filled_until = $14`,
-    [
-      ...[series.id, workspaceId, series.siteId, series.assigneeIds, series.instructions, series.taskTitles],
-      ...[[...new Set(series.weekdays)].sort(), series.everyWeeks, series.firstDate, series.until],
-      ...[series.startTime, series.endTime, series.endDay, series.filledUntil],
-    ],
+    `with given as (select ${SERIES_COLUMNS} from json_populate_record(null::shift_series, $3))
+     insert into shift_series (id, workspace_id, ${SERIES_COLUMNS}) select $1, $2, * from given
+     on conflict (id) do update set (${SERIES_COLUMNS}) = (table given)`,
+    [series.id, workspaceId, JSON.stringify(row)],
   );
 }
 

@@ -7,6 +7,7 @@ import { object } from 'yup';
 import { invalid } from '../../http/errors';
 import { readCursor, type PageQuery } from '../../http/paging';
 import { SITE_COLUMNS } from '../account/site-columns';
+import { DETAIL_SQL } from './detail-columns';
 
 export function epochMs(column: string): string {
   return `(date_part('epoch', ${column}) * 1000)::bigint`;
@@ -45,7 +46,7 @@ export function shiftTexts(moreFacts: string): string {
     ) facts) as facts,
     s.tasks::text,
     (select row_to_json(words)::text from (
-      select s.instructions, site from (select ${SITE_COLUMNS} from sites s) site where site.id = s.site_id
+      select ${DETAIL_SQL.selected}, site from (select ${SITE_COLUMNS} from sites s) site where site.id = s.site_id
     ) words) as words`;
 }
 

@@ -1,6 +1,7 @@
 import { noticesOf } from '@shiftlark/core/rota/notices';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
+import { DETAIL_SQL, detailsByColumn } from './detail-columns';
 import type { StoredPlan } from './plans';
 
 export interface ShiftEdit {
@@ -13,18 +14,17 @@ export function peopleOf({ before, after }: ShiftEdit): string[] {
   return before ? [...new Set([...before.assigneeIds, ...after.assigneeIds])] : after.assigneeIds;
 }
 
+const PLANNED_COLUMNS = `
+  id, site_id, starts_at, ends_at, tasks, series_id, series_date, copied_from, cancelled_at, ${DETAIL_SQL.columns}`;
+
 // `updated_at` and `changed_at` tell one version from the next, so they move on even if the clock has not.
 
 const SAVE_SHIFTS = `
-  insert into shifts as s (id, workspace_id, site_id, starts_at, ends_at, instructions, tasks,
-    series_id, series_date, copied_from, cancelled_at, updated_at)
-  select id, $3, "siteId", start, "end", instructions, tasks,
-    "seriesId", "seriesDate", "copiedFrom", case when cancelled then $2::timestamptz end, $2
-  from json_to_recordset($1) as plan(id uuid, "siteId" uuid, start timestamptz, "end" timestamptz,
-    instructions text, tasks json, "seriesId" uuid, "seriesDate" date, "copiedFrom" uuid, cancelled boolean)
+  insert into shifts as s (workspace_id, updated_at, ${PLANNED_COLUMNS})
+  select $3, $2, ${PLANNED_COLUMNS} from json_populate_recordset(null::shifts, $1)
   on conflict (id) do update set
     site_id = excluded.site_id, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
-    instructions = excluded.instructions, tasks = excluded.tasks,
+    tasks = excluded.tasks, ${DETAIL_SQL.updated},
     series_id = excluded.series_id, series_date = excluded.series_date, cancelled_at = excluded.cancelled_at,
     updated_at = greatest($2, s.updated_at + interval '1 ms')`;
 
@@ -50,9 +50,24 @@ function timesOf({ startMs, endMs }: StoredPlan): { start: string; end: string }
   return { start: toInstant(startMs), end: toInstant(endMs) };
 }
 
+function shiftRow(plan: StoredPlan, now: Date): Record<string, unknown> {
+  return {
+    id: plan.id,
+    site_id: plan.siteId,
+    starts_at: toInstant(plan.startMs),
+    ends_at: toInstant(plan.endMs),
+    tasks: plan.tasks,
+    series_id: plan.seriesId,
+    series_date: plan.seriesDate,
+    copied_from: plan.copiedFrom,
+    cancelled_at: plan.cancelled ? now : null,
+    ...detailsByColumn(plan),
+  };
+}
+
 export async function writeEdits(tx: Context, workspaceId: string, edits: ShiftEdit[]): Promise<void> {
   const now = tx.now();
-  const shifts = edits.map(({ after }) => ({ ...after, ...timesOf(after) }));
+  const shifts = edits.map(({ after }) => shiftRow(after, now));
   await tx.db.run(SAVE_SHIFTS, [JSON.stringify(shifts), now, workspaceId]);
 
   const assignments = edits.flatMap(({ before, after }) =>

@@ -1,0 +1,31 @@
+import { object, type ObjectSchema } from 'yup';
+import { text } from '../fields';
+import { LIMITS } from '../limits';
+
+/**
+ * What the office tells a shift's crew, and no rule depends on. A field that is added here is checked, stored,
+ * repeated, copied and sent to phones like the others. Its column has the same name in snake_case.
+ */
+export interface ShiftDetails {
+  instructions: string;
+}
+
+export const shiftDetailsSchema: ObjectSchema<ShiftDetails> = object({
+  instructions: text(LIMITS.notes),
+});
+
+/** What a new shift has where nothing is given. */
+export const BLANK_DETAILS: ShiftDetails = {
+  instructions: '',
+};
+
+export const DETAIL_NAMES = Object.keys(BLANK_DETAILS) as (keyof ShiftDetails)[];
+
+/** The details that `source` gives, without its other fields. */
+export function detailsOf<Source extends Partial<ShiftDetails>>(
+  source: Source,
+): Pick<Source, keyof ShiftDetails> {
+  const details: Partial<Source> = {};
+  for (const name of DETAIL_NAMES) if (source[name] !== undefined) details[name] = source[name];
+  return details as Pick<Source, keyof ShiftDetails>;
+}
