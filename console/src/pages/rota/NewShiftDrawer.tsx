@@ -1,4 +1,5 @@
 import type { EmployerSite } from '@shiftlark/core/account/employer-types';
+import { BLANK_DETAILS } from '@shiftlark/core/rota/details';
 import { isLocalDate, weekdayOf } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { weekStartOf } from '@shiftlark/core/time/zone';
@@ -48,7 +49,7 @@ export function NewShiftDrawer({ seed, onClose }: { seed: ShiftSeed; onClose: ()
     endTime: '17:00',
     extraDays: 0,
     assigneeIds: seed.personId ? [seed.personId] : [],
-    instructions: '',
+    ...BLANK_DETAILS,
     taskTitles: seed.site?.taskTitles ?? [],
     scope: 'one',
     everyWeeks: '',

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { choice, list, localDate, localTime, text } from '@shiftlark/core/fields';
 import { LIMITS } from '@shiftlark/core/limits';
 import { spanBetween, spanOf, spanOn } from '@shiftlark/core/rota/clock-span';
+import { detailsOf, shiftDetailsSchema } from '@shiftlark/core/rota/details';
 import { titlesOf } from '@shiftlark/core/rota/plan';
 import { crewField, SCOPES, type ShiftPatch, type ShiftRequest } from '@shiftlark/core/rota/schemas';
 import type { RotaShift } from '@shiftlark/core/rota/types';
@@ -18,10 +19,9 @@ const whenSchema = object({
   extraDays: number().defined(),
 });
 
-const shiftFormSchema = whenSchema.shape({
+const shiftFormSchema = whenSchema.concat(shiftDetailsSchema).shape({
   siteId: string().required('Choose a site.'),
   assigneeIds: crewField,
-  instructions: text(LIMITS.notes),
   taskTitles: list(text(LIMITS.name), { min: 0, max: LIMITS.tasksPerShift }),
   scope: choice(SCOPES),
   /** Empty for a shift that does not repeat. */
@@ -60,7 +60,7 @@ export function valuesOf(shift: RotaShift, zone: string): ShiftValues {
     endTime,
     extraDays: Math.max(0, endDay - spanBetween(startTime, endTime).endDay),
     assigneeIds: shift.assigneeIds,
-    instructions: shift.instructions,
+    ...detailsOf(shift),
     taskTitles: titlesOf(shift.tasks),
     scope: 'one',
     everyWeeks: String(shift.repeat?.everyWeeks ?? ''),
@@ -69,14 +69,14 @@ export function valuesOf(shift: RotaShift, zone: string): ShiftValues {
 }
 
 export function requestOf(values: ShiftValues, zone: string): ShiftRequest {
-  const { siteId, assigneeIds, instructions, taskTitles, everyWeeks, repeat } = values;
+  const { siteId, assigneeIds, taskTitles, everyWeeks, repeat } = values;
   const { startMs, endMs } = timesOf(values, zone);
   return {
     siteId,
     assigneeIds,
     start: toInstant(startMs),
     end: toInstant(endMs),
-    instructions,
+    ...detailsOf(values),
     tasks: taskTitles.map((title) => ({ title })),
     repeat: everyWeeks
       ? { weekdays: repeat.weekdays, everyWeeks: Number(everyWeeks), until: repeat.until || null }
