@@ -1,3 +1,4 @@
+import { detailsOf } from '@shiftlark/core/rota/details';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import { ownStatus } from '@shiftlark/core/attendance/status';
@@ -132,11 +133,12 @@ export function useShift(id: string): Loaded<ShiftView> {
 }
 
 /** What the employer decides about a shift. Ticks and clock events are no news to the worker who made them. */
-function termsOf({ start, end, instructions, site, tasks, status }: WorkerShift): string {
+function termsOf(shift: WorkerShift): string {
+  const { start, end, site, tasks, status } = shift;
   return JSON.stringify([
     start,
     end,
-    instructions,
+    detailsOf(shift),
     site,
     tasks.map(({ title }) => title),
     status === 'cancelled',
