@@ -5,7 +5,6 @@ import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Device } from '../device';
 import type { ServerClock } from '../store/server-clock';
-import { onAbort } from '../sync/flow';
 import { ApiError, type Reply } from './errors';
 
 const CALL_TIMEOUT_MS = 15 * SECOND_MS;
@@ -23,11 +22,6 @@ export interface WriteRequest {
   file?: { name: string; fields: Record<string, string> };
 }
 
-interface DownloadOptions {
-  onProgress?: (fraction: number) => void;
-  signal?: AbortSignal;
-}
-
 /** Every call but `send` rejects with an `ApiError`. */
 export interface Api {
   get<Body>(path: string, params?: Params): Promise<Body>;
@@ -36,7 +30,7 @@ export interface Api {
   post<Body>(path: string, body?: unknown): Promise<Body>;
   /** Gives our server's answer whatever its status, or null when there was none. */
   send(request: WriteRequest): Promise<Reply | null>;
-  download(path: string, name: string, options?: DownloadOptions): Promise<void>;
+  download(path: string, name: string, onProgress?: (fraction: number) => void): Promise<void>;
   /** What an image view needs to fetch a file for itself. */
   locate(path: string): Promise<{ uri: string; headers: Record<string, string> }>;
 }
@@ -79,13 +73,9 @@ function succeeded(reply: Reply | null): Reply {
   return reply;
 }
 
-async function transfer<Result>(
-  run: (signal: AbortSignal) => Promise<Result>,
-  cancel?: AbortSignal,
-): Promise<Result> {
+async function transfer<Result>(run: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TRANSFER_TIMEOUT_MS);
-  if (cancel) onAbort(cancel, () => controller.abort());
   try {
     return await run(controller.signal);
   } finally {
@@ -183,10 +173,10 @@ export function createApi({ device, clock, connection, credentials, signal }: Ap
       );
     },
 
-    async download(path, name, { onProgress, signal: cancel } = {}) {
+    async download(path, name, onProgress) {
       try {
         const request = { url: http.getUri({ url: path }), name, headers: await ownHeaders(), onProgress };
-        await transfer((limit) => device.files.download({ ...request, signal: limit }), cancel);
+        await transfer((limit) => device.files.download({ ...request, signal: limit }));
       } catch {
         throw new ApiError(null);
       }

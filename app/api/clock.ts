@@ -6,7 +6,7 @@ import { isWaiting } from '../outbox/delivery';
 import type { Failure } from '../outbox/types';
 import { useAtNow, useSession } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
-import { dutyAt, type Work } from '../store/work';
+import { dutyAt } from '../store/work';
 import { useUpcomingShifts, type ShiftView } from './shifts';
 
 export interface ClockStatus {
@@ -44,10 +44,6 @@ export function useWorkingShift(): WorkerShift | undefined {
   const work = useScreenStore(useSession().work.store);
   const workingId = useAtNow((nowMs) => dutyAt(work, nowMs)?.shift.id ?? null);
   return work.shifts.find(({ id }) => id === workingId);
-}
-
-export function useClock(): Work['clock'] {
-  return useSession().work.clock;
 }
 
 interface ClockDelivery {

@@ -40,15 +40,12 @@ export function withData<Data>(source: Loaded<unknown>, data: Data | undefined):
   };
 }
 
-export function useSaved<Data>(
-  query: ServerQuery<Data>,
-  { enabled = true, persist = query.persist }: { enabled?: boolean; persist?: boolean } = {},
-): Loaded<Data> {
-  return useQuery({ ...optionsOf(useSession().api, { ...query, persist }), enabled });
+export function useSaved<Data>(query: ServerQuery<Data>, { enabled = true } = {}): Loaded<Data> {
+  return useQuery({ ...optionsOf(useSession().api, query), enabled });
 }
 
-export function usePages<Item>(query: PagedQuery, { enabled = true } = {}): LoadedPages<Item> {
-  const result = useInfiniteQuery({ ...pagedOptionsOf<Page<Item>>(useSession().api, query), enabled });
+export function usePages<Item>(query: PagedQuery): LoadedPages<Item> {
+  const result = useInfiniteQuery(pagedOptionsOf<Page<Item>>(useSession().api, query));
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = useCallback(() => {

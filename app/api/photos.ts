@@ -24,7 +24,7 @@ export function usePendingPhotos(): PendingPhotos {
   );
 }
 
-export interface ShiftAlbum {
+interface ShiftAlbum {
   photos: PhotoView[];
   /** How many more the shift takes. */
   room: number;
@@ -49,7 +49,7 @@ export function useShiftAlbum(shiftId: string): ShiftAlbum {
   };
 }
 
-export type PhotoPlace = Omit<PhotoUpload, 'id' | 'takenAt'>;
+type PhotoPlace = Omit<PhotoUpload, 'id' | 'takenAt'>;
 
 /** The function rejects when the phone cannot save the photo, and can then be called again. */
 export function useQueuePhoto(): (shot: Shot, place: PhotoPlace) => Promise<void> {

@@ -46,7 +46,7 @@ export interface WeekSubmission extends Identified {
   weekStart: LocalDate;
 }
 
-export interface WeekSources {
+interface WeekSources {
   weekStart: LocalDate;
   timesheet: Timesheet | undefined;
   work: WorkState;

@@ -18,7 +18,7 @@ const METRES_PER_KM = 1000;
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Dates and times on the workspace's clock, in the worker's language. */
-export interface Formats {
+interface Formats {
   language: Language;
   dateOf: (moment: Moment) => LocalDate;
   time: (moment: Moment) => string;

@@ -115,7 +115,7 @@ export function useAtNow<Answer extends string | number | boolean | null>(
 }
 
 export function useRefresh(): { refreshing: boolean; refresh: () => void } {
-  const { resync } = useSession();
+  const { resync } = useSession().sync;
   const [refreshing, setRefreshing] = useState(false);
   const refresh = useCallback(() => {
     setRefreshing(true);

@@ -48,7 +48,6 @@ export interface Session extends SessionBase {
   tracker: Tracker;
   sync: Sync;
   refusals: Refusals;
-  resync: () => Promise<void>;
   /** Starts the socket, the route and the notifications. */
   start(): void;
   /** Resolves once the session will send, show and save nothing more. */
@@ -141,7 +140,6 @@ export async function openSession(
     tracker,
     sync,
     refusals,
-    resync: sync.resync,
 
     start() {
       notifyOfAlerts(base);

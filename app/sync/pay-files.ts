@@ -21,7 +21,7 @@ interface PayFilesState {
 }
 
 /** The PDFs on the phone, by their documents' ids. They are in the folder that sign-out removes. */
-export interface PayFiles {
+interface PayFiles {
   store: StoreApi<PayFilesState>;
   /** Gives the PDF's address, downloading it unless it is saved. */
   save(id: string): Promise<string>;
@@ -48,7 +48,7 @@ function createPayFiles({ api, device: { files }, folder }: PrefetchTools): PayF
       const onProgress = (fraction: number): void =>
         store.setState(({ progress }) => ({ progress: { ...progress, [id]: fraction } }));
       onProgress(0);
-      await api.download(`/pay-documents/${id}/file`, nameOf(id), { onProgress });
+      await api.download(`/pay-documents/${id}/file`, nameOf(id), onProgress);
       await takeStock();
     }
     const uri = await files.uriOf(nameOf(id));

@@ -24,7 +24,7 @@ const PROMPTS: Record<PermissionName, (device: Device) => Promise<void>> = {
   notifications: (device) => device.notifications.ask(),
 };
 
-export interface PermissionControls {
+interface PermissionControls {
   /** Null until the phone has answered. */
   permissions: Permissions | null;
   /** Shows the system's prompt. */

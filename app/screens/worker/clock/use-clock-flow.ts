@@ -3,7 +3,6 @@ import { createStore, useStore } from 'zustand';
 import type { ClockEventType, Fix } from '@shiftlark/core/attendance/types';
 import { verifyLocation, type Doubt } from '@shiftlark/core/attendance/verification';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
-import { useClock } from '../../../api/clock';
 import type { ShiftView } from '../../../api/shifts';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
@@ -43,7 +42,6 @@ interface ClockFlow {
 export function useClockFlow(shift: ShiftView, type: ClockEventType): ClockFlow {
   const { device, clock, work } = useSession();
   const navigation = useAppNavigation();
-  const writeEvent = useClock();
   // A stray touch must neither end a shift nor reopen one that has ended.
   const asksFirst = type === 'out' || (type === 'in' && shift.stints.length > 0);
   const tap = (): Step => ({ name: 'locating', tappedAtMs: device.now() });
@@ -58,7 +56,7 @@ export function useClockFlow(shift: ShiftView, type: ClockEventType): ClockFlow 
     const leftShift = type === 'in' && working && working.id !== shift.id ? working : null;
     const atMs = timeOf(attempt);
     try {
-      const eventId = await writeEvent({ ...attempt, shift, type, overrideReason: reason });
+      const eventId = await work.clock({ ...attempt, shift, type, overrideReason: reason });
       setStep({ name: 'done', clocked: { eventId, atMs, reason, leftShift } });
       device.system.pulse('success');
     } catch {
