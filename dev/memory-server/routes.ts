@@ -12,7 +12,7 @@ import { idParams } from '../../backend/src/http/params';
 import type { InputSchema } from '../../backend/src/http/route';
 import { readDelivery, readJson, validate } from '../../backend/src/middleware/input';
 import { discardFiles, receiveFiles, requireFile } from '../../backend/src/middleware/uploads';
-import { rangeQuery } from '../../backend/src/routes/rota/range-query';
+import { rangeQuery } from '../../backend/src/services/rota/page-range';
 import { prepareImage } from '../../backend/src/services/team/image';
 import { judge, listShifts, storePoints } from './attendance';
 import { makeIssue, makePhoto } from './proof';

@@ -1,4 +1,4 @@
-import { text } from '@shiftlark/core/fields';
+import { text, uuid } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
 import { number, object, type Schema } from 'yup';
 import { invalid } from './errors';
@@ -17,6 +17,9 @@ export interface PageQuery {
   cursor?: string;
   limit: number;
 }
+
+/** The sort key of a list in alphabetical order. */
+export const nameCursor = object({ name: text({ min: 0, max: 1000 }), id: uuid() });
 
 /** The sort key of the last row already sent, or undefined on the first page. */
 export function readCursor<Key>(cursor: string | undefined, keySchema: Schema<Key>): Key | undefined {

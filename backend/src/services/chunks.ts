@@ -4,10 +4,13 @@ const ITEMS_PER_STATEMENT = 500;
 const TURN_MS = 4;
 
 /** Splits bulk work so that no statement is large, and other requests are served between statements. */
-export async function* inChunks<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
+export async function* inChunks<Item>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+  size = ITEMS_PER_STATEMENT,
+): AsyncGenerator<Item[]> {
   let chunk: Item[] = [];
   for await (const item of items) {
-    if (chunk.push(item) < ITEMS_PER_STATEMENT) continue;
+    if (chunk.push(item) < size) continue;
     yield chunk;
     chunk = [];
   }

@@ -5,9 +5,9 @@ import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
 import { copyWeek } from '../../services/rota/copy-week';
 import { createShift, updateShift } from '../../services/rota/edit';
+import { rangeQuery } from '../../services/rota/page-range';
 import { getRotaShift, pageRotaShifts } from '../../services/rota/read';
 import { readRotaWeek } from '../../services/rota/week';
-import { rangeQuery } from './range-query';
 
 export const employerShiftRoutes: Route[] = [
   route({

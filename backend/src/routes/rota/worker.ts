@@ -3,9 +3,9 @@ import { taskTickSchema } from '@shiftlark/core/rota/schemas';
 import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
 import { writtenReply } from '../../http/written';
+import { rangeQuery } from '../../services/rota/page-range';
 import { readSchedule, readWorkerShift } from '../../services/rota/schedule';
 import { tickTask } from '../../services/rota/ticks';
-import { rangeQuery } from './range-query';
 
 export const workerShiftRoutes: Route[] = [
   route({

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { invitationMail } from '../../mail/account-mails';
 import type { Recipient } from '../../mail/compose';
 import { queueMail } from '../../mail/queue';
+import { inChunks } from '../chunks';
 import { lockPeople } from './people';
 import { getWorkspace } from './workspaces';
 
@@ -20,10 +21,8 @@ export function invitePeople(ctx: Context, workspaceId: string, userIds?: string
        returning id, email, first_name as "firstName", language`,
       [workspaceId, userIds, tx.now()],
     );
-    for (let start = 0; start < invited.length; start += MAILS_AT_ONCE) {
-      const mails = invited
-        .slice(start, start + MAILS_AT_ONCE)
-        .map((person) => invitationMail(person, workspace));
+    for await (const people of inChunks(invited, MAILS_AT_ONCE)) {
+      const mails = people.map((person) => invitationMail(person, workspace));
       await queueMail(tx, mails);
     }
     tx.live.changed({ adminsOf: workspaceId }, 'person', null);

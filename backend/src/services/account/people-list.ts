@@ -4,8 +4,7 @@ import type { Page } from '@shiftlark/core/http';
 import type { Context } from '../../context';
 import { containing } from '../../db/database';
 import { notFound } from '../../http/errors';
-import { readCursor, toPage, type PageQuery } from '../../http/paging';
-import { nameCursor } from './name-cursor';
+import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import { sessionCutoffs } from './sessions';
 import { USER_COLUMNS } from './users';
 

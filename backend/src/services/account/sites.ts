@@ -6,12 +6,9 @@ import type { Context } from '../../context';
 import { containing } from '../../db/database';
 import { patchRow } from '../../db/patch';
 import { notFound } from '../../http/errors';
-import { readCursor, toPage, type PageQuery } from '../../http/paging';
-import { nameCursor } from './name-cursor';
-import { SITE_COLUMNS } from './site-columns';
+import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
+import { EMPLOYER_SITE_COLUMNS } from './site-columns';
 import { getWorkspace } from './workspaces';
-
-const COLUMNS = `${SITE_COLUMNS}, s.task_titles as "taskTitles"`;
 
 async function defaultRadiusM(ctx: Context, workspaceId: string): Promise<number> {
   return (await getWorkspace(ctx, workspaceId)).geofenceDefaultM;
@@ -24,7 +21,7 @@ export async function listSites(
 ): Promise<Page<EmployerSite>> {
   const after = readCursor(query.cursor, nameCursor);
   const sites = await ctx.db.rows<EmployerSite>(
-    `select ${COLUMNS} from sites s
+    `select ${EMPLOYER_SITE_COLUMNS} from sites s
      where s.workspace_id = $1 and ($2::text is null or s.name || ' ' || s.address ilike $2)
        and ($3::text is null or (lower(s.name), s.id) > (lower($3), $4))
      order by lower(s.name), s.id limit $5`,
@@ -35,7 +32,7 @@ export async function listSites(
 
 export async function getSite(ctx: Context, workspaceId: string, siteId: string): Promise<EmployerSite> {
   const site = await ctx.db.first<EmployerSite>(
-    `select ${COLUMNS} from sites s where s.workspace_id = $1 and s.id = $2`,
+    `select ${EMPLOYER_SITE_COLUMNS} from sites s where s.workspace_id = $1 and s.id = $2`,
     [workspaceId, siteId],
   );
   if (!site) throw notFound('site');
@@ -47,7 +44,7 @@ export async function createSite(ctx: Context, workspaceId: string, input: SiteI
   const radiusM = input.radiusM ?? (await defaultRadiusM(ctx, workspaceId));
   const site = await ctx.db.one<EmployerSite>(
     `insert into sites as s (workspace_id, name, address, lat, lng, radius_m, access_notes, task_titles)
-     values ($1, $2, $3, $4, $5, $6, $7, $8) returning ${COLUMNS}`,
+     values ($1, $2, $3, $4, $5, $6, $7, $8) returning ${EMPLOYER_SITE_COLUMNS}`,
     [workspaceId, name, address, lat, lng, radiusM, accessNotes, taskTitles],
   );
   ctx.live.changed({ adminsOf: workspaceId }, 'site', site.id);

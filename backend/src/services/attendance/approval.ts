@@ -7,6 +7,7 @@ import { notFound } from '../../http/errors';
 import type { Caller } from '../../http/route';
 import type { Written } from '../../http/written';
 import { createAlerts } from '../alerts/create-alerts';
+import { inChunks } from '../chunks';
 import { lockLedgers } from './ledger-write';
 import { WEEK_FACTS } from './week-queries';
 import type { Worker } from './workers';
@@ -107,8 +108,7 @@ export async function approveWeek(ctx: Context, by: Caller, input: ApprovalInput
   if (known.count < userIds.length) throw notFound('person');
 
   const results: ApprovalResult[] = [];
-  for (let from = 0; from < userIds.length; from += PEOPLE_PER_TRANSACTION) {
-    const some = userIds.slice(from, from + PEOPLE_PER_TRANSACTION);
+  for await (const some of inChunks(userIds, PEOPLE_PER_TRANSACTION)) {
     results.push(await ctx.transaction((tx) => approveTogether(tx, by, input.weekStart, some)));
   }
   return {

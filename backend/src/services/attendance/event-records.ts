@@ -1,7 +1,7 @@
 import { automaticOuts, presentEvent } from '@shiftlark/core/attendance/flags';
 import { effectiveMsOf, type LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
-import { countWorkedTime, type WorkedTime } from '@shiftlark/core/attendance/worked-time';
+import type { WorkedTime } from '@shiftlark/core/attendance/worked-time';
 import type { Context } from '../../context';
 import { batched } from '../../db/batched';
 import { prepared } from '../../db/database';
@@ -33,27 +33,4 @@ export async function readClockEvents(
     ...judged.map((event) => presentEvent(event, events, time)),
     ...automaticOuts(userId, shiftId, time),
   ].sort((a, b) => effectiveMsOf(a) - effectiveMsOf(b));
-}
-
-interface CrewMemberRow {
-  userId: string;
-  shiftId: string;
-  events: LedgerEntry[];
-  nearby: LedgerEntry[][];
-}
-
-/** Everyone's events on these shifts. The caller has checked that the shifts are its workspace's. */
-export async function listShiftClockEvents(ctx: Context, shiftIds: readonly string[]): Promise<ClockEvent[]> {
-  const rows = await ctx.db.rows<CrewMemberRow>(
-    `select a.user_id as "userId", a.shift_id as "shiftId", a.events,
-       (select json_agg(events) from attendance
-        where user_id = a.user_id and reach_until >= a.reach_from and reach_from <= a.reach_until) as nearby
-     from attendance a where a.shift_id = any($1)`,
-    [shiftIds],
-  );
-  const nowMs = ctx.now().getTime();
-  const events = await Promise.all(
-    rows.map((row) => readClockEvents(ctx, row.userId, row, countWorkedTime(row.nearby.flat(), nowMs))),
-  );
-  return events.flat();
 }

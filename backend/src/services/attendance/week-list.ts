@@ -9,13 +9,11 @@ import {
   weekStatus,
   type WeekFacts,
 } from '@shiftlark/core/attendance/week';
-import { text, uuid } from '@shiftlark/core/fields';
 import type { Instant, LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
-import { object } from 'yup';
 import type { Context } from '../../context';
 import { containing } from '../../db/database';
-import { readCursor, toPage, type PageQuery } from '../../http/paging';
+import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
 import { WEEK_FACTS, WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
 
@@ -32,8 +30,6 @@ interface PersonRow
   /** They pass the search and come after the cursor. */
   wanted: boolean;
 }
-
-const nameCursor = object({ name: text({ min: 0, max: 1000 }), id: uuid() });
 
 /** Everyone with hours, pay or a shift in the week: someone who missed theirs may have had no working phone. */
 function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: WeekQuery): Promise<PersonRow[]> {

@@ -2,9 +2,9 @@ import type { BoardEntry, BoardShift } from '@shiftlark/core/board/types';
 import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import { dayBounds, localDateOf } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
+import { isoText } from '../../db/sql';
 import type { Caller } from '../../http/route';
 import { getRotaShift } from '../rota/read';
-import { isoText } from '../rota/shift-sql';
 
 /** The crew includes anyone who was taken off the shift and has clocked on it all the same. */
 const ENTRIES = `

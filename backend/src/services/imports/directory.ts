@@ -2,7 +2,7 @@ import type { Role } from '@shiftlark/core/account/types';
 import type { Site } from '@shiftlark/core/rota/types';
 import type { Context } from '../../context';
 import { quote } from '../../tables/problems';
-import { SITE_COLUMNS } from '../account/site-columns';
+import { EMPLOYER_SITE_COLUMNS } from '../account/site-columns';
 
 export interface KnownPerson {
   id: string;
@@ -27,10 +27,7 @@ export function readPeople(ctx: Context, workspaceId: string): Promise<KnownPers
 }
 
 export function readSites(ctx: Context, workspaceId: string): Promise<KnownSite[]> {
-  return ctx.db.rows(
-    `select ${SITE_COLUMNS}, s.task_titles as "taskTitles" from sites s where s.workspace_id = $1`,
-    [workspaceId],
-  );
+  return ctx.db.rows(`select ${EMPLOYER_SITE_COLUMNS} from sites s where s.workspace_id = $1`, [workspaceId]);
 }
 
 export function fullName({ firstName, lastName }: KnownPerson): string {

@@ -4,6 +4,7 @@ import { stringify, type Options } from 'csv-stringify/sync';
 import type { Context } from '../../context';
 import { conflict } from '../../http/errors';
 import type { Download } from '../../http/route';
+import { inChunks } from '../chunks';
 import { LAYOUTS } from './layouts';
 import type { Layout, PayRun } from './layouts/layout';
 import { readPayLines, readPayRun } from './pay-run';
@@ -22,8 +23,7 @@ async function* writeParts(ctx: Context, layout: Layout, run: PayRun, bom: boole
   yield stringify([layout.header], { ...options, bom });
 
   const peoplePerPart = Math.ceil(TIMESHEETS_PER_PART / run.weeks.length);
-  for (let from = 0; from < run.payees.length; from += peoplePerPart) {
-    const payees = run.payees.slice(from, from + peoplePerPart);
+  for await (const payees of inChunks(run.payees, peoplePerPart)) {
     const lines = await readPayLines(
       ctx,
       run,

@@ -3,7 +3,7 @@ import type { LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import { PROOF_LIMITS } from '@shiftlark/core/limits';
 import { visitsOnShift, type Visit } from '@shiftlark/core/reports/visits';
 import type { Shift, Site } from '@shiftlark/core/rota/types';
-import type { Photo } from '@shiftlark/core/team/types';
+import { WORK_PHOTO_KINDS, type Photo } from '@shiftlark/core/team/types';
 import type { Period } from '@shiftlark/core/time/period';
 import { dayBounds, localDateOf, toInstant, toMs } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
@@ -29,7 +29,7 @@ export interface Proof extends Period {
 
 type ShiftRow = Pick<Shift, 'id' | 'siteId' | 'start' | 'end' | 'tasks'>;
 
-const SHOWN_PHOTO = `deleted_at is null and kind in ('before', 'after')`;
+const SHOWN_PHOTO = `deleted_at is null and kind = any('{${WORK_PHOTO_KINDS.join()}}')`;
 
 const READ_SHIFTS = `
   select id, site_id as "siteId", starts_at as start, ends_at as "end", tasks

@@ -1,6 +1,7 @@
 import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { Evidence, Visit } from '@shiftlark/core/reports/visits';
 import type { Task } from '@shiftlark/core/rota/types';
+import { WORK_PHOTO_KINDS } from '@shiftlark/core/team/types';
 import type { ColorToken } from '@shiftlark/core/theme/palette';
 import { formatDate, formatMinutes, formatTimeRange } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
@@ -127,7 +128,7 @@ async function drawTasks(section: Section): Promise<void> {
 
 async function drawPhotos(section: Section): Promise<void> {
   const { sheet, shift, loadPhoto } = section;
-  const columns = ['before', 'after'].map((kind) => shift.photos.filter((photo) => photo.kind === kind));
+  const columns = WORK_PHOTO_KINDS.map((kind) => shift.photos.filter((photo) => photo.kind === kind));
   const labels: Labels = [
     ['Before', columnX(0)],
     ['After', columnX(1)],

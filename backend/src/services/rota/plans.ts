@@ -4,9 +4,10 @@ import { retitleTasks, type ShiftPlan } from '@shiftlark/core/rota/plan';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { v7 as timeOrderedUuid } from 'uuid';
 import type { Context } from '../../context';
+import { epochMs } from '../../db/sql';
 import { inChunks } from '../chunks';
 import { DETAIL_SQL } from './detail-columns';
-import { ASSIGNEE_IDS, epochMs } from './shift-sql';
+import { ASSIGNEE_IDS } from './shift-sql';
 
 /** The workspace whose rota is being changed. A `Caller` is one. */
 export interface Workplace {

@@ -1,19 +1,13 @@
 import type { Page } from '@shiftlark/core/http';
 import type { RotaShift } from '@shiftlark/core/rota/types';
 import type { Context } from '../../context';
+import { isoText } from '../../db/sql';
 import { notFound } from '../../http/errors';
 import { toPage } from '../../http/paging';
 import type { Caller } from '../../http/route';
-import { CREW_STATE_JOIN } from '../attendance/crew-state';
-import {
-  CREW_STATE_COLUMNS,
-  isoText,
-  pageRange,
-  shiftPieces,
-  shiftTexts,
-  type RangeQuery,
-  type ShiftRow,
-} from './shift-sql';
+import { CREW_STATE_COLUMNS, CREW_STATE_JOIN } from '../attendance/crew-state';
+import { pageRange, type RangeQuery } from './page-range';
+import { shiftPieces, shiftTexts, type ShiftRow } from './shift-sql';
 
 const EMPLOYER_COLUMNS = `
   (select json_build_object('weekdays', weekdays, 'everyWeeks', every_weeks, 'until', last_date)

@@ -5,15 +5,10 @@ import { prepared } from '../../db/database';
 import { notFound } from '../../http/errors';
 import { toPage } from '../../http/paging';
 import type { Caller } from '../../http/route';
-import { CREW_STATE_JOIN } from '../attendance/crew-state';
-import {
-  CREW_STATE_COLUMNS,
-  pageRange,
-  shiftPieces,
-  shiftTexts,
-  type RangeQuery,
-  type ShiftRow,
-} from './shift-sql';
+import { CREW_STATE_COLUMNS, CREW_STATE_JOIN } from '../attendance/crew-state';
+import { pageRange, type RangeQuery } from './page-range';
+import { checkOversees, HOLDS_SHIFT, seesShift, viewer } from './shift-access';
+import { shiftPieces, shiftTexts, type ShiftRow } from './shift-sql';
 
 interface ScheduleRow extends ShiftRow {
   visible: boolean;
@@ -28,22 +23,16 @@ const SCHEDULE_COLUMNS = `
   case when a.shift_id is not null and a.fetched_at is null
     then json_build_object('shiftId', s.id, 'changedAt', a.changed_at) end as unfetched`;
 
-/** A shift stays with someone who was taken off it after clocking on it. */
-function isTheirs(assignment: string): string {
-  return `(${assignment}.removed_at is null or coalesce((
-    select true from attendance where shift_id = ${assignment}.shift_id and user_id = ${assignment}.user_id), false))`;
-}
-
 // A shift that was taken away is selected until the phone has fetched a schedule without it.
 const SELECT_SCHEDULES = prepared(`
   select wanted.slot, a.visible, ${SCHEDULE_COLUMNS}
   from json_to_recordset($1) as wanted(
     slot int, "userId" uuid, "callerId" uuid, start timestamptz, id uuid, "end" timestamptz, "limit" int)
   cross join lateral (
-    select a.shift_id, a.starts_at, a.changed_at, a.fetched_at, ${isTheirs('a')} as visible
+    select a.shift_id, a.starts_at, a.changed_at, a.fetched_at, ${HOLDS_SHIFT} as visible
     from shift_assignments a
     where a.user_id = wanted."userId" and a.starts_at >= wanted.start and a.starts_at < wanted."end"
-      and (a.starts_at > wanted.start or a.shift_id > wanted.id) and (a.fetched_at is null or ${isTheirs('a')})
+      and (a.starts_at > wanted.start or a.shift_id > wanted.id) and (a.fetched_at is null or ${HOLDS_SHIFT})
     order by a.starts_at, a.shift_id limit wanted."limit" + 1
   ) a
   cross join lateral (select * from shifts where id = a.shift_id limit 1) s
@@ -79,14 +68,6 @@ async function markFetched(ctx: Context, user: Caller, rows: ScheduleRow[]): Pro
   for (const { id } of marked) ctx.live.changed({ adminsOf: user.workspaceId }, 'shift', id);
 }
 
-async function assertOversees(ctx: Context, user: Caller, userId: string): Promise<void> {
-  const person = await ctx.db.first(
-    'select id from users where id = $1 and workspace_id = $2 and (supervisor_id = $3 or $4)',
-    [userId, user.workspaceId, user.id, user.isAdmin],
-  );
-  if (!person) throw notFound('person');
-}
-
 /** A `Page<WorkerShift>` in pieces of JSON: the caller's shifts or, with `userId`, those of someone on their team. */
 export async function readSchedule(
   ctx: Context,
@@ -94,7 +75,7 @@ export async function readSchedule(
   query: RangeQuery & { userId?: string },
 ): Promise<string[]> {
   const { userId = user.id, limit } = query;
-  if (userId !== user.id) await assertOversees(ctx, user, userId);
+  if (userId !== user.id) await checkOversees(ctx, user, userId);
   const rows = await loadSchedule(ctx, {
     ...pageRange(query, user.timezone),
     userId,
@@ -113,19 +94,16 @@ export async function readSchedule(
 }
 
 const SELECT_SHIFT = prepared(`
-  select ${SCHEDULE_COLUMNS}, $4 or exists (
-    select from shift_assignments member join users u on u.id = member.user_id
-    where member.shift_id = s.id and $3 in (u.id, u.supervisor_id) and ${isTheirs('member')}
-  ) as visible
+  select ${SCHEDULE_COLUMNS}, ${seesShift('s.id')} as visible
   from shifts s
-  left join shift_assignments a on a.shift_id = s.id and a.user_id = $3
-  left join attendance own on own.shift_id = s.id and own.user_id = $3
+  left join shift_assignments a on a.shift_id = s.id and a.user_id = $1
+  left join attendance own on own.shift_id = s.id and own.user_id = $1
   ${CREW_STATE_JOIN}
-  where s.id = $1 and s.workspace_id = $2`);
+  where s.id = $4 and s.workspace_id = $2`);
 
 /** A `WorkerShift` as JSON text. */
 export async function readWorkerShift(ctx: Context, user: Caller, id: string): Promise<string> {
-  const row = await ctx.db.first<ScheduleRow>(SELECT_SHIFT, [id, user.workspaceId, user.id, user.isAdmin]);
+  const row = await ctx.db.first<ScheduleRow>(SELECT_SHIFT, [...viewer(user), id]);
   if (row) await markFetched(ctx, user, [row]);
   if (!row?.visible) throw notFound('shift');
   return shiftPieces(row, ctx.now().getTime()).join('');

@@ -1,29 +1,10 @@
 import { crewStatus, type CrewState } from '@shiftlark/core/attendance/status';
-import { instant, uuid } from '@shiftlark/core/fields';
-import { addDays } from '@shiftlark/core/time/calendar';
-import type { Instant, LocalDate } from '@shiftlark/core/time/types';
-import { localToInstant } from '@shiftlark/core/time/zone';
-import { object } from 'yup';
-import { invalid } from '../../http/errors';
-import { readCursor, type PageQuery } from '../../http/paging';
+import { isoText } from '../../db/sql';
 import { SITE_COLUMNS } from '../account/site-columns';
 import { DETAIL_SQL } from './detail-columns';
 
-export function epochMs(column: string): string {
-  return `(date_part('epoch', ${column}) * 1000)::bigint`;
-}
-
-export function isoText(column: string): string {
-  return `to_char(${column} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 export const ASSIGNEE_IDS =
   'array(select user_id from shift_assignments where shift_id = s.id and removed_at is null order by user_id)';
-
-/** Core's `CrewState`, from `shifts s` and `CREW_STATE_JOIN`. */
-export const CREW_STATE_COLUMNS = `
-  s.cancelled_at is not null as cancelled, ${epochMs('s.ends_at')} as "endMs",
-  crew.started, ${epochMs('crew.open_until')} as "openUntilMs"`;
 
 /**
  * A `Shift` less its status, as JSON text, so that a schedule passes through the server unparsed. What people
@@ -57,29 +38,4 @@ export function shiftPieces(row: ShiftRow, nowMs: number): string[] {
     row.tasks,
     `,${row.words.slice(1)}`,
   ];
-}
-
-export interface RangeQuery extends PageQuery {
-  from?: LocalDate;
-  to?: LocalDate;
-}
-
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-const cursorKey = object({ start: instant(), id: uuid() });
-
-/** A page holds the shifts that sort after (`start`, `id`) and start before `end`. */
-export function pageRange(
-  { from, to, cursor }: RangeQuery,
-  zone: string,
-): { start: Instant; id: string; end: Instant } {
-  if (from && to && to < from) throw invalid({ to: 'This must not be before `from`.' });
-  const after = readCursor(cursor, cursorKey) ?? {
-    start: from ? localToInstant(from, '00:00', zone) : '-infinity',
-    id: LOWEST_ID,
-  };
-  return {
-    start: after.start,
-    id: after.id,
-    end: to ? localToInstant(addDays(to, 1), '00:00', zone) : 'infinity',
-  };
 }

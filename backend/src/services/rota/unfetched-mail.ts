@@ -3,8 +3,8 @@ import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import type { Instant } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
+import { isoText } from '../../db/sql';
 import { queueShiftNotices } from '../../mail/shift-notices';
-import { isoText } from './shift-sql';
 
 interface Facts {
   siteName: string;

@@ -8,10 +8,11 @@ import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { DAY_MS } from '@shiftlark/core/time/units';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
-import { CREW_STATE_JOIN } from '../attendance/crew-state';
+import { epochMs } from '../../db/sql';
+import { CREW_STATE_COLUMNS, CREW_STATE_JOIN } from '../attendance/crew-state';
 import type { Workplace } from './plans';
 import { fillSeries } from './series';
-import { ASSIGNEE_IDS, CREW_STATE_COLUMNS, epochMs } from './shift-sql';
+import { ASSIGNEE_IDS } from './shift-sql';
 
 type CardRow = CrewState &
   Bounds &

@@ -5,10 +5,10 @@ import type { Issue } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
 import { notFound } from '../../http/errors';
 import type { Written } from '../../http/written';
+import { findOwnShift, shiftWatchers, viewer } from '../rota/shift-access';
 import { findIssueRecipient } from './colleagues';
 import { HANDLES_ISSUE, issuesById } from './issues';
 import { appendMessage, startThread } from './message-writes';
-import { findOwnShift, shiftWatchers, viewer } from './shift-access';
 import { takeTurn } from './take-turn';
 import { directConversation } from './thread-access';
 

@@ -6,8 +6,8 @@ import type { Issue } from '@shiftlark/core/team/types';
 import { object } from 'yup';
 import type { Context } from '../../context';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
+import { checkSeesShift, viewer } from '../rota/shift-access';
 import { photosById } from './photos';
-import { checkSeesShift, viewer } from './shift-access';
 
 type IssueRow = Omit<Issue, 'photos'> & { position: number };
 

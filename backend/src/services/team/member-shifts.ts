@@ -1,17 +1,15 @@
 import { crewStatus } from '@shiftlark/core/attendance/status';
-import { instant, uuid } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
 import type { ReviewedShift } from '@shiftlark/core/team/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import { dayBounds, localDateOf, toMs } from '@shiftlark/core/time/zone';
-import { object } from 'yup';
 import type { Context } from '../../context';
-import { notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
+import { shiftCursor } from '../rota/page-range';
 import { getShiftsById } from '../rota/read';
+import { checkOversees, HOLDS_SHIFT } from '../rota/shift-access';
 import { photosOfShifts } from './photos';
-import { HOLDS_SHIFT, viewer } from './shift-access';
 
 interface Held {
   id: string;
@@ -20,8 +18,6 @@ interface Held {
   openUntil: Instant | null;
 }
 
-const shiftCursor = object({ start: instant(), id: uuid() });
-
 /** Today's and earlier, the latest first. Each shift's status is this person's own attendance. */
 export async function listMemberShifts(
   ctx: Context,
@@ -29,11 +25,7 @@ export async function listMemberShifts(
   memberId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReviewedShift>> {
-  const member = await ctx.db.first(
-    'select from users where id = $4 and workspace_id = $2 and ($3 or supervisor_id = $1)',
-    [...viewer(user), memberId],
-  );
-  if (!member) throw notFound('person');
+  await checkOversees(ctx, user, memberId);
 
   const nowMs = ctx.now().getTime();
   const today = localDateOf(nowMs, user.timezone);

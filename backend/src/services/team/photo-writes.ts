@@ -8,9 +8,9 @@ import { ConnectionError } from '../../db/errors';
 import { conflict, notFound } from '../../http/errors';
 import type { Written } from '../../http/written';
 import { isShiftApproved } from '../attendance/photo-lock';
+import { findOwnShift, shiftWatchers } from '../rota/shift-access';
 import { prepareImage, type PreparedImage } from './image';
 import { PHOTOS, type PhotoFiles } from './photos';
-import { findOwnShift, shiftWatchers } from './shift-access';
 import { takeTurn } from './take-turn';
 import { CONVERSATIONS, findConversation, type Conversation } from './thread-access';
 

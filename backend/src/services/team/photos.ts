@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/database';
 import { notFound } from '../../http/errors';
 import { isShiftApproved } from '../attendance/photo-lock';
-import { checkSeesShift, seesShift, viewer } from './shift-access';
+import { checkSeesShift, seesShift, viewer } from '../rota/shift-access';
 import { CONVERSATIONS } from './thread-access';
 
 export const PHOTOS = `

@@ -10,7 +10,7 @@ import type { TeamMemberStatus } from '@shiftlark/core/team/types';
 import type { Instant } from '@shiftlark/core/time/types';
 import { batched } from '../../db/batched';
 import { prepared } from '../../db/database';
-import { isoText } from '../rota/shift-sql';
+import { isoText } from '../../db/sql';
 
 type Row = { supervisorId: string; userId: string; displayName: string } & (
   | { attended: null }

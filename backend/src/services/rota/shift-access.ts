@@ -9,7 +9,7 @@ export function viewer(user: User): unknown[] {
 
 /** True while the assignment `a` still counts: a shift stays with anyone who has clocked on it. */
 export const HOLDS_SHIFT = `(a.removed_at is null
-  or exists (select from attendance held where held.shift_id = a.shift_id and held.user_id = a.user_id))`;
+  or coalesce((select true from attendance where shift_id = a.shift_id and user_id = a.user_id), false))`;
 
 /** True for an administrator, the shift's crew and their supervisors. The statement checks the workspace. */
 export function seesShift(shiftIdColumn: string): string {
@@ -24,6 +24,15 @@ export async function checkSeesShift(ctx: Context, user: User, shiftId: string):
     [...viewer(user), shiftId],
   );
   if (!shift) throw notFound('shift');
+}
+
+/** Someone's shifts are open to their supervisor and to the administrators. */
+export async function checkOversees(ctx: Context, user: User, personId: string): Promise<void> {
+  const person = await ctx.db.first(
+    'select from users where id = $4 and workspace_id = $2 and ($3 or supervisor_id = $1)',
+    [...viewer(user), personId],
+  );
+  if (!person) throw notFound('person');
 }
 
 /** A shift since taken from the worker is found too: they may have worked it with no signal. */
