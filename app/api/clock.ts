@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
+import { useAtNow } from '../hooks/use-now';
 import { runningMs } from '@shiftlark/core/attendance/worked-time';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { isWaiting } from '../outbox/delivery';
 import type { Failure } from '../outbox/types';
-import { useAtNow, useSession } from '../store/hooks';
+import { useSession } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
 import { dutyAt } from '../store/work';
 import { useUpcomingShifts, type ShiftView } from './shifts';

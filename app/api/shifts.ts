@@ -1,19 +1,20 @@
 import { detailsOf } from '@shiftlark/core/rota/details';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useNow } from '../hooks/use-now';
 import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import { ownStatus } from '@shiftlark/core/attendance/status';
 import { countWorkedTime, timeOnShift, type Stint } from '@shiftlark/core/attendance/worked-time';
-import type { ShiftStatus, WorkerShift } from '@shiftlark/core/rota/types';
+import type { Shift, ShiftStatus, WorkerShift } from '@shiftlark/core/rota/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { localDateOf, weekStartOf } from '@shiftlark/core/time/zone';
-import { useNow, useSession, useZone } from '../store/hooks';
+import { useSession, useZone } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
 import { timeOnDuty, type Work } from '../store/work';
+import { layTapsOver } from '../store/work-overlay';
 import { defineQuery, type ServerQuery } from '../sync/queries';
 import { byStart, SHIFT_SUBJECTS, type Schedule } from '../sync/schedule';
-import { layTapsOver } from '../sync/work-writes';
 import { errorCode } from './errors';
 import { useSaved, withData, type Loaded } from './hooks';
 
@@ -161,4 +162,10 @@ export function useShiftUpdated(id: string, onUpdated: () => void): void {
 
 export function useTickTask(): Work['tick'] {
   return useSession().work.tick;
+}
+
+/** Cancelled, or taken from this worker, which comes to the same for them. */
+export function useIsWithdrawn(shift: Shift | undefined): boolean {
+  const { userId } = useSession();
+  return shift !== undefined && (shift.status === 'cancelled' || !shift.assigneeIds.includes(userId));
 }

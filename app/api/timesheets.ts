@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useNow } from '../hooks/use-now';
 import { untappedEvent } from '@shiftlark/core/attendance/flags';
 import type { CorrectionRequestInput } from '@shiftlark/core/attendance/schemas';
 import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
@@ -9,7 +10,7 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { weekStartOf } from '@shiftlark/core/time/zone';
 import { defineWrite } from '../outbox/writes';
-import { useNow, useSession, useZone } from '../store/hooks';
+import { useSession, useZone } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
 import type { ServerQuery } from '../sync/queries';
 import { useQueued, useSaved, useStamp, useWrite, withData, type Loaded } from './hooks';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { SECOND_MS } from '@shiftlark/core/time/units';
-import { useNow, useRuntime } from '../store/hooks';
+import { useRuntime } from '../store/hooks';
+import { useNow } from './use-now';
 
 /** Counts down from the moment that it is first used. */
 export function useCountdown(lengthMs: number): { secondsLeft: number; restart: () => void } {

@@ -12,7 +12,8 @@ import {
 import type { LocalDate, Moment } from '@shiftlark/core/time/types';
 import { localDateOf, localTimeOf } from '@shiftlark/core/time/zone';
 import { pickLanguage } from '../i18n';
-import { useAtNow, useRuntime, useZone } from '../store/hooks';
+import { useRuntime, useZone } from '../store/hooks';
+import { useAtNow } from './use-now';
 
 const METRES_PER_KM = 1000;
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;

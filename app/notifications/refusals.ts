@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../device';
 import type { Queued } from '../outbox/types';
+import { clockEventWrite } from '../outbox/work-writes';
 import type { SessionBase } from '../store/session';
 import { ignore } from '../sync/flow';
-import { clockEventWrite } from '../sync/work-writes';
 import { channelOf } from './channels';
 import { wordFailure } from './failure-words';
 

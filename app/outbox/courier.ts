@@ -1,6 +1,7 @@
 import type { Api } from '../api/client';
 import type { Device } from '../device';
-import { coalesced, createBackoff, ignore } from '../sync/flow';
+import { createBackoff } from '../sync/backoff';
+import { coalesced, ignore } from '../sync/flow';
 import { deliver, firstWaiting, type Outcome, type Parcel, type Setback } from './delivery';
 import type { ItemTable } from './item-table';
 import { nextRouteBatch } from './route-batches';

@@ -8,11 +8,11 @@ import { createFakePhone } from '../../dev/stand-ins/phone';
 import { createApi } from '../api/client';
 import { NotSavedError } from '../api/errors';
 import { createServerClock } from '../store/server-clock';
-import { clockEventWrite } from '../sync/work-writes';
 import { openOutbox } from './outbox';
 import { routePointsWrite } from './route-batches';
 import { issueWrite, photoWrite } from './team-writes';
 import { countUnsent } from './unsent';
+import { clockEventWrite } from './work-writes';
 
 const at = (time: string) => `2027-02-03T${time}:00.000Z`;
 

@@ -1,9 +1,9 @@
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import type { Session } from '../store/session';
-import type { ClockTap } from '../sync/work-writes';
 import type { Outbox } from './outbox';
 import type { SavedPoints } from './route-batches';
 import { LANE_OF_KIND, type Failure, type ItemState, type Queued, type WriteKind } from './types';
+import type { ClockTap } from './work-writes';
 
 /** These wait by design or without the worker's doing, so a notice that counted them would never go away. */
 const QUIET_KINDS: readonly WriteKind[] = ['route_points', 'thread_read', 'alerts_read', 'preferences'];

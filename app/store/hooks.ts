@@ -1,11 +1,9 @@
-import { use, useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { Account, Branding } from '@shiftlark/core/account/types';
-import { SECOND_MS } from '@shiftlark/core/time/units';
-import type { NotificationTarget, Unsubscribe } from '../device';
+import type { NotificationTarget } from '../device';
 import type { Runtime } from '../runtime';
 import type { AccountState } from './account';
 import type { AuthActions, AuthState } from './auth';
@@ -71,47 +69,6 @@ export function usePreferences(): Preferences {
 export function useConnection(): { online: boolean; syncedAtMs: number | null } {
   const online = useStore(useRuntime().connection, (connection) => connection.online);
   return { online, syncedAtMs: useAccountIfAny()?.syncedAtMs ?? null };
-}
-
-/** Calls back at each interval while the screen can be seen, and makes up for missed ones when it next can be. */
-function useTicks(everyMs: number): (listen: () => void) => Unsubscribe {
-  const { lifecycle } = useRuntime().device;
-  const navigation = use(NavigationContext);
-  return useCallback(
-    (listen) => {
-      let isBehind = false;
-      const tick = (): void => {
-        isBehind = !lifecycle.isOnScreen() || navigation?.isFocused() === false;
-        if (!isBehind) listen();
-      };
-      const timer = setInterval(tick, everyMs);
-      const stopOnReturn = lifecycle.onScreenChange(tick);
-      const stopOnFocus = navigation?.addListener('focus', () => isBehind && tick());
-      return () => {
-        clearInterval(timer);
-        stopOnReturn();
-        stopOnFocus?.();
-      };
-    },
-    [everyMs, lifecycle, navigation],
-  );
-}
-
-/** The server's time, read again at each interval and whenever the screen comes back into sight. */
-export function useNow(everyMs: number = SECOND_MS): number {
-  const { clock } = useRuntime();
-  const onTick = useTicks(everyMs);
-  const [nowMs, setNowMs] = useState(() => clock.now());
-  useEffect(() => onTick(() => setNowMs(clock.now())), [clock, onTick]);
-  return nowMs;
-}
-
-/** What follows from the server's time, right to the second. It redraws its caller only when the answer changes. */
-export function useAtNow<Answer extends string | number | boolean | null>(
-  answerAt: (nowMs: number) => Answer,
-): Answer {
-  const { clock } = useRuntime();
-  return useSyncExternalStore(useTicks(SECOND_MS), () => answerAt(clock.now()));
 }
 
 export function useRefresh(): { refreshing: boolean; refresh: () => void } {

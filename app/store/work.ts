@@ -11,11 +11,12 @@ import {
 import type { Task, WorkerShift } from '@shiftlark/core/rota/types';
 import { toInstant, weekStartOf } from '@shiftlark/core/time/zone';
 import type { Queued } from '../outbox/types';
+import { clockEventWrite, taskTickWrite } from '../outbox/work-writes';
 import { onAbort } from '../sync/flow';
 import { optionsOf, type ServerQuery } from '../sync/queries';
 import { byStart, createScheduleQuery, SCHEDULE_KEY, type Schedule } from '../sync/schedule';
-import { clockEventWrite, layTapsOver, taskTickWrite, type Taps } from '../sync/work-writes';
 import type { SessionBase } from './session';
+import { layTapsOver, type Taps } from './work-overlay';
 
 export interface WorkState {
   /** The saved schedule with the outbox laid over it. */

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { coalesced, createBackoff } from './flow';
+import { createBackoff } from './backoff';
+import { coalesced } from './flow';
 
 test('retries wait twice as long each time, up to a minute, and no two phones wait alike', () => {
   vi.useFakeTimers({ now: 0 });

@@ -1,8 +1,3 @@
-import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
-
-const FIRST_WAIT_MS = SECOND_MS;
-const LONGEST_WAIT_MS = MINUTE_MS;
-
 /** For a failure that costs nothing, because the next sync or launch does the same work again. */
 export function ignore(): void {
   return undefined;
@@ -68,42 +63,4 @@ export function onAbort(signal: AbortSignal, ...cleanUps: (() => void)[]): void 
     cleanUpsOf.set(signal, cleanUps);
     signal.addEventListener('abort', cleanUpAll);
   }
-}
-
-interface Backoff {
-  /** Arranges one more try, unless one is already due. */
-  schedule(atLeastMs?: number): void;
-  isWaiting(): boolean;
-  cancel(): void;
-  /** Makes the next wait a short one again. */
-  reset(): void;
-}
-
-/** Waits double each time, and vary so that a whole workforce does not come back in the same second. */
-export function createBackoff(retry: () => unknown, signal: AbortSignal): Backoff {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let waitMs = FIRST_WAIT_MS;
-
-  function cancel(): void {
-    clearTimeout(timer);
-    timer = undefined;
-  }
-  onAbort(signal, cancel);
-
-  return {
-    schedule(atLeastMs = 0) {
-      if (timer !== undefined || signal.aborted) return;
-      const delayMs = Math.min(atLeastMs, LONGEST_WAIT_MS) + (waitMs * (1 + Math.random())) / 2;
-      waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
-      timer = setTimeout(() => {
-        timer = undefined;
-        retry();
-      }, delayMs);
-    },
-    isWaiting: () => timer !== undefined,
-    cancel,
-    reset() {
-      waitMs = FIRST_WAIT_MS;
-    },
-  };
 }

@@ -1,7 +1,8 @@
 import { io, type Socket } from 'socket.io-client';
+import { createBackoff } from './backoff';
 import type { LiveEvents } from '@shiftlark/core/live';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
-import { createBackoff, ignore, onAbort } from './flow';
+import { ignore, onAbort } from './flow';
 
 /** The server pings every 25 s. */
 const SILENCE_MS = MINUTE_MS;

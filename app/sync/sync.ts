@@ -1,7 +1,8 @@
 import type { Alert } from '@shiftlark/core/alerts/types';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import type { SessionBase } from '../store/session';
-import { coalesced, createBackoff, ignore, onAbort, waitAtMost } from './flow';
+import { createBackoff } from './backoff';
+import { coalesced, ignore, onAbort, waitAtMost } from './flow';
 import { PREFETCHED, prefetches } from './prefetches';
 import { touches, type Subject } from './queries';
 import { createSocket } from './socket';

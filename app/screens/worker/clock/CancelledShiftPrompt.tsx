@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Shift } from '@shiftlark/core/rota/types';
 import { useWorkingShift } from '../../../api/clock';
+import { useIsWithdrawn } from '../../../api/shifts';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useClockAction, useIsWithdrawn } from './ClockBar';
+import { useClockAction } from './use-clock-action';
 
 function Prompt({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();

@@ -1,36 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clockInOpensAtMs, clockInWindow } from '@shiftlark/core/attendance/clock-in';
-import type { ClockEventType } from '@shiftlark/core/attendance/types';
-import type { Shift } from '@shiftlark/core/rota/types';
 import { useWorkingShift, type ClockStatus } from '../../../api/clock';
-import type { ShiftView } from '../../../api/shifts';
+import { useIsWithdrawn, type ShiftView } from '../../../api/shifts';
 import { Button, type Action } from '../../../components/Button';
 import { useFormats } from '../../../hooks/formats';
-import { useAppNavigation } from '../../../navigation/routes';
-import { useAtNow, useSession } from '../../../store/hooks';
+import { useAtNow } from '../../../hooks/use-now';
+import { useSession } from '../../../store/hooks';
 import { expectedServerMs } from '../../../store/server-clock';
-import { CLOCK_ICONS } from './clock-icons';
-
-/** Cancelled, or taken from this worker, which comes to the same for them. */
-export function useIsWithdrawn(shift: Shift | undefined): boolean {
-  const { userId } = useSession();
-  return shift !== undefined && (shift.status === 'cancelled' || !shift.assigneeIds.includes(userId));
-}
-
-export function useClockAction(shiftId: string, type: ClockEventType): Action {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return {
-    label: t(`clock.action.${type}`),
-    icon: CLOCK_ICONS[type],
-    onPress: () => navigation.navigate('Clock', { shiftId, type }),
-  };
-}
-
-export function useBreakAction({ shift, breakSinceMs }: ClockStatus): Action {
-  return useClockAction(shift.id, breakSinceMs === null ? 'break_start' : 'break_end');
-}
+import { useBreakAction, useClockAction } from './use-clock-action';
 
 export function BreakButton({ status }: { status: ClockStatus }): ReactElement {
   return <Button variant="secondary" {...useBreakAction(status)} />;

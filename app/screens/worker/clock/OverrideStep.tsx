@@ -19,7 +19,7 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/announcement';
 import { useFormats } from '../../../hooks/formats';
 import { useLeaveGuard } from '../../../hooks/leave-guard';
-import { useNow } from '../../../store/hooks';
+import { useNow } from '../../../hooks/use-now';
 import { useTheme } from '../../../theme/theme';
 import { CLOCK_ICONS } from './clock-icons';
 

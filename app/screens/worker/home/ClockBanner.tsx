@@ -11,7 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/formats';
 import { useTheme } from '../../../theme/theme';
-import { useBreakAction } from '../clock/ClockBar';
+import { useBreakAction } from '../clock/use-clock-action';
 
 function Working({ status }: { status: ClockStatus }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,8 @@ import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { CompanyLogo } from '../../../components/CompanyLogo';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/formats';
-import { useAccount, useNow, useWorkspaceLogo } from '../../../store/hooks';
+import { useNow } from '../../../hooks/use-now';
+import { useAccount, useWorkspaceLogo } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
 
 function partOfDay(time: LocalTime): 'morning' | 'afternoon' | 'evening' {

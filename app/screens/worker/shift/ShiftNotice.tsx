@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import type { Shift } from '@shiftlark/core/rota/types';
 import { useWorkingShift } from '../../../api/clock';
+import { useIsWithdrawn } from '../../../api/shifts';
 import { Notice } from '../../../components/Notice';
-import { useAtNow } from '../../../store/hooks';
-import { useIsWithdrawn } from '../clock/ClockBar';
+import { useAtNow } from '../../../hooks/use-now';
 
 /** What a worker should know before they press this shift's clock bar. */
 export function ShiftNotice({ shift }: { shift: Shift }): ReactElement | null {

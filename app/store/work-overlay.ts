@@ -1,43 +1,12 @@
 import { stintCutoffMs } from '@shiftlark/core/attendance/clock-in';
-import type { ClockEventRequest } from '@shiftlark/core/attendance/schemas';
 import type { LedgerEvent } from '@shiftlark/core/attendance/types';
 import { verifyLocation } from '@shiftlark/core/attendance/verification';
-import type { Task, TaskTick, WorkerShift } from '@shiftlark/core/rota/types';
-import type { Instant } from '@shiftlark/core/time/types';
+import type { Task, WorkerShift } from '@shiftlark/core/rota/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Queued } from '../outbox/types';
-import { defineWrite } from '../outbox/writes';
-import { expectedServerMs } from '../store/server-clock';
-import { oncePerObject } from './flow';
-
-export interface ClockTap extends ClockEventRequest {
-  /** The shift as the worker saw it, so that they can finish it even if it leaves their schedule. */
-  shift: WorkerShift;
-  /** The stint that was open at the tap, and its last event's time. The tap follows that, whatever the clock says. */
-  stint?: { clockInId: string; lastEventMs: number };
-}
-
-export const clockEventWrite = defineWrite<ClockTap>({
-  kind: 'clock_event',
-  request: ({ shift, stint, ...body }) => ({ path: '/clock-events', body }),
-  changes: ({ shiftId }) => [
-    { resource: 'shift', id: shiftId },
-    { resource: 'timesheet', id: null },
-  ],
-  label: ({ shift }) => shift.site.name,
-});
-
-interface TaskTap extends TaskTick {
-  deviceAt: Instant;
-  title: string;
-}
-
-export const taskTickWrite = defineWrite<TaskTap>({
-  kind: 'task_tick',
-  request: ({ title, ...body }) => ({ path: '/task-ticks', body }),
-  changes: ({ shiftId }) => [{ resource: 'shift', id: shiftId }],
-  label: ({ title }) => title,
-});
+import type { ClockTap, TaskTap } from '../outbox/work-writes';
+import { expectedServerMs } from './server-clock';
+import { oncePerObject } from '../sync/flow';
 
 /** The event as the server stored it or, until it has, as the phone expects it to. */
 function toLedgerEvent({ payload, state, reply }: Queued<ClockTap>): LedgerEvent {
