@@ -2,6 +2,7 @@ import type { Person } from '@shiftlark/core/account/employer-types';
 import type { PersonInput, PersonPatch } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
 import type { Context } from '../../context';
+import { advisoryLock } from '../../db/locks';
 import { patchRow } from '../../db/patch';
 import { conflict } from '../../http/errors';
 import { revokeKeysOf } from './api-keys';
@@ -15,7 +16,7 @@ const supervises = (user: User): boolean => user.active && user.role === 'superv
 
 /** Makes changes to one workspace's people take turns, so that two cannot each pass a check that both break. */
 export async function lockPeople(tx: Context, workspaceId: string): Promise<void> {
-  await tx.db.run(`select pg_advisory_xact_lock(hashtextextended('people ' || $1, 0))`, [workspaceId]);
+  await advisoryLock(tx, 'people', workspaceId);
 }
 
 function announce(ctx: Context, person: User, others: (string | null)[] = []): void {

@@ -4,6 +4,7 @@ import { retitleTasks, type ShiftPlan } from '@shiftlark/core/rota/plan';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { v7 as timeOrderedUuid } from 'uuid';
 import type { Context } from '../../context';
+import { advisoryLock } from '../../db/locks';
 import { epochMs } from '../../db/sql';
 import { inChunks } from '../chunks';
 import { DETAIL_SQL } from './detail-columns';
@@ -57,7 +58,7 @@ export function revisePlan(
  * so no clock-in waits for it.
  */
 export async function lockRota(tx: Context, workspaceId: string): Promise<void> {
-  await tx.db.run(`select pg_advisory_xact_lock(hashtextextended('rota:' || $1, 0))`, [workspaceId]);
+  await advisoryLock(tx, 'rota', workspaceId);
 }
 
 export function readPlans(ctx: Context, workspaceId: string, ids: string[]): Promise<StoredPlan[]> {
