@@ -5,7 +5,7 @@ import { postgresUrl, SetupProblem } from './settings';
 /** The comment by which we know a database as ours, and so as safe to seed or drop. */
 const OUR_MARK = 'Made by Shiftlark for development or tests';
 
-export interface OwnDatabase {
+interface OwnDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 /** Brightwell Cleaning, an invented firm in Manchester. */
-import { DEMO_SUPERVISOR, DEMO_WORKER } from './logins';
+import { DEMO_WORKER } from './logins';
 
 export const FIRM = { name: 'Brightwell Cleaning', timezone: 'Europe/London', primaryColor: '#0F766E' };
 
@@ -55,7 +55,7 @@ export const SITES = {
   },
 };
 
-export type SiteKey = keyof typeof SITES;
+type SiteKey = keyof typeof SITES;
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
 

@@ -1,6 +1,6 @@
 export const DEMO_COMPANY_CODE = 'BRIGHT';
 
-export interface DemoLogin {
+interface DemoLogin {
   name: string;
   email: string;
   role: 'worker' | 'supervisor' | 'administrator';

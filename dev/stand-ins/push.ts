@@ -24,7 +24,7 @@ export const SCRIPTS: Record<string, Script> = {
   }),
 };
 
-export interface ScriptedPush {
+interface ScriptedPush {
   /** Delivers scripted alerts beside those from the app's own socket. */
   gateway: Device['push'];
   /** The session that the app has registered, if any. */

@@ -12,7 +12,7 @@ export const PERMISSION_NAMES = ['location', 'background', 'camera', 'notificati
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** What the worker, the weather and the Settings app decide. */
-export interface Conditions {
+interface Conditions {
   platform: Device['platform'];
   /** `on_site` is wherever `site` is. */
   position: Coordinates | 'on_site';
@@ -39,7 +39,7 @@ export interface Conditions {
 }
 
 /** What the app has left with the system. */
-export interface Traces {
+interface Traces {
   route: RouteUpdates | null;
   /** A registered route yields nothing if location was off at its start, or once a kill has cut it off. */
   routeRunning: boolean;

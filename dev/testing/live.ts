@@ -3,7 +3,7 @@ import type { Alert } from '@shiftlark/core/alerts/types';
 import type { Change, LiveEvents } from '@shiftlark/core/live';
 import type { Client } from './client';
 
-export interface Heard {
+interface Heard {
   socket: Socket<LiveEvents>;
   changes: Change[];
   alerts: Alert[];

@@ -7,7 +7,7 @@ import { StoryClock } from './clock';
 import { foundCompany, type Company, type CompanyDetails, type Stage } from './company';
 import { makeSurroundings, type Surroundings } from './surroundings';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   env?: Environment;
   /** Off unless asked for: a test calls a job's `run` at the moment that its story needs. */
   runJobs?: boolean;

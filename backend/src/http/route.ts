@@ -63,7 +63,7 @@ export interface Reply {
   file?: Download;
 }
 
-export interface RouteRequest<
+interface RouteRequest<
   Who = Caller | null,
   Params = unknown,
   Query = unknown,

@@ -25,7 +25,7 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     requireTLS: !isLoopback,
-    // A relay on this machine often offers STARTTLS with a certificate that nobody signed.
+    // A local relay often offers STARTTLS with a certificate that nobody signed.
     ignoreTLS: isLoopback,
     dnsTimeout: STEP_TIMEOUT_MS,
     connectionTimeout: STEP_TIMEOUT_MS,

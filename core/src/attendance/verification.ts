@@ -9,14 +9,14 @@ const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 export const FIX_DEADLINE_MS = 20 * SECOND_MS;
 
 /** A `Fix`, or the same fields of a clock event. */
-export interface Reading {
+interface Reading {
   lat?: number | null;
   lng?: number | null;
   accuracyM?: number | null;
   mockDetected?: boolean;
 }
 
-export interface Position extends Coordinates {
+interface Position extends Coordinates {
   accuracyM: number;
 }
 

@@ -5,7 +5,7 @@ const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 const MIN_SPAN_M = 40;
 const MAX_SCALE_BAR_PX = 100;
 
-export interface Offset {
+interface Offset {
   eastM: number;
   northM: number;
 }
@@ -18,7 +18,7 @@ export interface Pixel {
 /** A place that a map must show, with the circle around it if it has one. */
 export type MapFeature = Coordinates & { radiusM?: number };
 
-export interface MapFrame {
+interface MapFrame {
   toPixel(point: Coordinates): Pixel;
   pixelsPerM: number;
   /** A round distance and its length on screen, for a scale bar or the step of a grid. */

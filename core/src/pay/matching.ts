@@ -6,7 +6,7 @@ interface SheetRow {
   payrollId: string;
 }
 
-export interface Matching<Row, File> {
+interface Matching<Row, File> {
   matches: { row: Row; file: File; payee: Payee }[];
   unmatched: Unmatched[];
 }

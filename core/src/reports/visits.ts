@@ -5,7 +5,7 @@ import { toInstant } from '../time/zone';
 
 export type Evidence = 'verified' | 'unverified' | 'entered';
 
-export interface Sighting {
+interface Sighting {
   at: Instant;
   evidence: Evidence;
 }

@@ -6,7 +6,7 @@ import { changesBetween, type ShiftPlan } from './plan';
 export const MAIL_WITHIN_MS = 48 * HOUR_MS;
 export const MAIL_AFTER_MS = 10 * MINUTE_MS;
 
-export type NoticeType = 'shift_new' | 'shift_changed' | 'shift_cancelled';
+type NoticeType = 'shift_new' | 'shift_changed' | 'shift_cancelled';
 
 /** What one person is to be told about `count` shifts, of which `shift` is the earliest. */
 export interface Notice {

@@ -22,7 +22,7 @@ export interface Attended {
 }
 
 /** A shift that the person has not clocked in to. */
-export type Awaited = ShiftTimes & { siteName: string };
+type Awaited = ShiftTimes & { siteName: string };
 
 /** One person's shifts within the horizon. */
 export interface MemberDay {

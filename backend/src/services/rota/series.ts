@@ -136,7 +136,7 @@ export async function topUpSeries(ctx: Context): Promise<void> {
   for (const workplace of workplaces) await fillSeries(ctx, workplace, wanted);
 }
 
-export interface SeriesChange {
+interface SeriesChange {
   duty: Partial<Duty>;
   span?: ClockSpan;
   repeat?: Repeat;
