@@ -24,18 +24,6 @@ export function shouldKeepFix(fix: TimedPoint, lastKept: TimedPoint | null): boo
   return !lastKept || fix.atMs - lastKept.atMs >= KEEP_AFTER_MS || haversineM(lastKept, fix) >= KEEP_AFTER_M;
 }
 
-/** The fixes worth keeping, of some that are in order of time and follow `lastKept`. */
-export function thinRoute<Point extends TimedPoint>(
-  fixes: readonly Point[],
-  lastKept: TimedPoint | null = null,
-): Point[] {
-  const kept: Point[] = [];
-  for (const fix of fixes) {
-    if (shouldKeepFix(fix, kept.at(-1) ?? lastKept)) kept.push(fix);
-  }
-  return kept;
-}
-
 function stintSpans(events: readonly LedgerEvent[], shiftId: string, nowMs: number): Bounds[] {
   const time = countWorkedTime(events, nowMs);
   const { stints } = timeOnShift(time, shiftId);
