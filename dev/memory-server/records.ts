@@ -2,22 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { User, Workspace } from '@shiftlark/core/account/types';
 import type { TrackPoint } from '@shiftlark/core/attendance/route';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
+import type { PayDocument } from '@shiftlark/core/pay/types';
+import { BLANK_DETAILS } from '@shiftlark/core/rota/details';
 import type { Shift, Site } from '@shiftlark/core/rota/types';
 import type { Issue, Photo } from '@shiftlark/core/team/types';
 import { DEFAULT_BRAND_COLOR } from '@shiftlark/core/theme/brand';
-import type { Instant, LocalDate } from '@shiftlark/core/time/types';
+import type { Instant } from '@shiftlark/core/time/types';
 import { utcOffsetMinutes } from '@shiftlark/core/time/zone';
 import { notFound } from '../../backend/src/http/errors';
 import { USUAL_SITE } from '../testing/company';
 
-export interface PayFigures {
-  kind: 'payslip' | 'summary' | 'receipt';
-  periodStart: LocalDate;
-  periodEnd: LocalDate;
-  gross: string;
-  net: string;
-  currency: string;
-}
+export type PayFigures = Omit<PayDocument, 'id' | 'userId' | 'fileKey' | 'issuedAt'>;
 
 interface Owned {
   id: string;
@@ -45,7 +40,7 @@ export class Records {
   readonly routePoints = new Map<string, TrackPoint>();
   readonly photos = new Map<string, Photo>();
   readonly issues = new Map<string, Issue>();
-  readonly payDocuments: (Owned & PayFigures & { fileKey: string; issuedAt: Instant })[] = [];
+  readonly payDocuments: PayDocument[] = [];
   readonly deletionRequests = new Map<string, Owned & { createdAt: Instant; status: 'pending' }>();
   private readonly site: Site;
 
@@ -100,7 +95,7 @@ export class Records {
       siteId: this.site.id,
       site: this.site,
       assigneeIds: crew.map(({ id }) => id),
-      instructions: '',
+      ...BLANK_DETAILS,
       tasks: [],
       status: 'scheduled',
       updatedAt: this.now().toISOString(),
