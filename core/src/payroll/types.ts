@@ -18,14 +18,21 @@ export interface PayLine {
   weekMinutesBefore: number | null;
 }
 
-/** Someone's unapproved week: one in the period, or an earlier one in which an adjustment waits. */
+/** Someone's week with time that is in no file: it is unapproved, or has changed since it was approved. */
 export interface LeftOutWeek {
   userId: string;
   displayName: string;
   weekStart: LocalDate;
+  /** 0 for a change since approval, whose minutes depend on the decision. */
   minutes: number;
   /** `no_hours` is a shift with nothing recorded: an absence, or a phone that has yet to find a signal. */
-  reason: 'blocked' | 'not_approved' | 'no_hours' | 'earlier_adjustment';
+  reason:
+    | 'blocked'
+    | 'not_approved'
+    | 'no_hours'
+    | 'earlier_adjustment'
+    | 'earlier_hours'
+    | 'changed_since_approval';
   blockers: Blocker[];
 }
 

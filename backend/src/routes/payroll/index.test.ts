@@ -125,6 +125,27 @@ test('Helen is told who is left out, and why', async () => {
   expect(await payrollRows(office, 'standard', WEEK)).toMatchObject([{ first_name: 'Amara' }]);
 });
 
+test('next payday names the week that was never approved, and a leaver’s late hours', async () => {
+  const { work, works, office, amara } = await payday();
+  await works(work.dana, '09:00', '12:00');
+  await works(amara, '09:00', '17:00');
+  await work.approve();
+  await works(amara, 'Sat 09:00', 'Sat 11:00');
+  await succeed(office.patch(`/employer/people/${amara.id}`, { active: false }));
+
+  const next = `/employer/payroll-export/summary?from=${NEXT_WEEK}&to=${NEXT_WEEK}`;
+  expect(await succeed(office.get(next))).toMatchObject({
+    leftOutCount: 2,
+    leftOut: [
+      { userId: work.dana.id, weekStart: WEEK, reason: 'earlier_hours', minutes: 180 },
+      { userId: amara.id, weekStart: WEEK, reason: 'changed_since_approval', blockers: ['after_approval'] },
+    ],
+  });
+  expect(await succeed(office.get(`/employer/timesheets?weekStart=${WEEK}`))).toMatchObject({
+    items: [{ changedSinceApproval: true }, { changedSinceApproval: false }],
+  });
+});
+
 test('a file that the payroll system could not match to people is refused', async () => {
   const { work, works, office, amara } = await payday({ adpCompanyCode: null });
   const refusal = async (layout: string) => {

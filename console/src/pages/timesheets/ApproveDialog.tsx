@@ -9,6 +9,23 @@ import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Facts } from '../../kit/Facts';
 import { Notice } from '../../kit/Notice';
 import { toast, toastProblem } from '../../kit/Toasts';
+import { unclockedShiftsOf } from './columns';
+
+const MOST_NAMED = 5;
+
+function UnclockedNotice({ rows }: { rows: readonly TimesheetRow[] }): ReactElement | null {
+  const unclocked = rows.filter((row) => unclockedShiftsOf(row) > 0);
+  if (unclocked.length === 0) return null;
+  const names = unclocked.slice(0, MOST_NAMED).map((row) => row.displayName);
+  if (unclocked.length > MOST_NAMED) names.push(`${unclocked.length - MOST_NAMED} more`);
+  return (
+    <Notice tone="warn">
+      <strong>{countOf(sumOf(unclocked, unclockedShiftsOf), 'shift has', 'shifts have')} no clock-in</strong>{' '}
+      and will not be paid: {new Intl.ListFormat('en-GB').format(names)}. If it was not an absence, add the
+      missing time first.
+    </Notice>
+  );
+}
 
 interface ApproveDialogProps {
   weekStart: LocalDate;
@@ -47,9 +64,10 @@ export function ApproveDialog({ weekStart, rows, onClose }: ApproveDialogProps):
         An approved week never changes. Time that arrives later comes to you as an exception, to be paid in
         the next open week.
       </p>
+      <UnclockedNotice rows={rows} />
       {!isOver && (
         <Notice tone="warn">
-          This week is not over yet. That also goes for any shift still to be worked in it.
+          This week is not over yet. Each shift still to be worked in it will come to you as an exception.
         </Notice>
       )}
     </ConfirmDialog>

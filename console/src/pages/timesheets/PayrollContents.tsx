@@ -20,6 +20,8 @@ const CAUSES = {
   not_approved: 'Ready to approve',
   no_hours: 'Had a shift, but no hours arrived',
   earlier_adjustment: 'An adjustment in an earlier week',
+  earlier_hours: 'An earlier week was never approved',
+  changed_since_approval: 'A change after approval waits for you',
 };
 
 function causeOf({ reason, blockers }: LeftOutWeek): string {
@@ -30,18 +32,27 @@ function LeftOut({ leftOut, leftOutCount }: PayrollSummary): ReactElement {
   return (
     <Section title="Left out">
       <Notice tone="warn">
-        {countOf(leftOutCount, 'timesheet is', 'timesheets are')} not approved, and so not in the file.
+        {countOf(leftOutCount, 'timesheet has', 'timesheets have')} time that is not approved, and so not in
+        the file.
+        {leftOut.some(({ reason }) => reason.startsWith('earlier')) &&
+          ' An earlier week is paid by approving it and downloading that week’s file again. Take only the new rows from it.'}
       </Notice>
       <ul aria-label="Left out" className="divide-y">
         {leftOut.map((week) => (
           <li key={week.weekStart + week.userId}>
             <Link
-              to={`?week=${week.weekStart}&person=${week.userId}`}
+              to={
+                week.reason === 'changed_since_approval'
+                  ? `/exceptions?person=${week.userId}`
+                  : `?week=${week.weekStart}&person=${week.userId}`
+              }
               className="-mx-2 flex items-center justify-between gap-3 rounded-lg p-2 hover:bg-field"
             >
               <PersonLines name={week.displayName} detail={causeOf(week)} />{' '}
               <span className="shrink-0 text-right tabular-nums">
-                <span className="block font-semibold">{formatMinutes(week.minutes)}</span>{' '}
+                <span className="block font-semibold">
+                  {week.reason === 'changed_since_approval' ? 'To decide' : formatMinutes(week.minutes)}
+                </span>{' '}
                 <span className="block text-caption text-secondary">{formatWeek(week.weekStart)}</span>
               </span>
             </Link>

@@ -6,7 +6,7 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { thumbsUpOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { sumOf } from '../../format';
+import { countOf, sumOf } from '../../format';
 import { CONCERN_NAMES } from '../../hours/words';
 import { Chip, type ChipLook } from '../../kit/Chip';
 import { PersonLines } from '../../kit/Lines';
@@ -19,33 +19,60 @@ export const READINESS_LOOKS: Record<Readiness, ChipLook> = {
   approved: statusLook('approved'),
 };
 
-function Standing({ row, weekStart }: { row: TimesheetRow; weekStart: LocalDate }): ReactElement {
+export const unclockedShiftsOf = (row: TimesheetRow): number => sumOf(row.days, (day) => day.unclockedShifts);
+
+/** What the office should know about a week, and where to go if it calls for action. */
+function concernOf(row: TimesheetRow, weekStart: LocalDate): { text: string; to?: string } {
   const { userId, readiness, blockers } = row;
+  const [week, exceptions] = [`?week=${weekStart}&person=${userId}`, `/exceptions?person=${userId}`];
+  const named = (concerns: (keyof typeof CONCERN_NAMES)[]): string =>
+    concerns.map((concern) => CONCERN_NAMES[concern]).join(', ');
+  if (readiness === 'approved')
+    return { text: named(row.changedSinceApproval ? ['after_approval'] : []), to: exceptions };
+  if (readiness === 'blocked')
+    return {
+      text: named(blockers),
+      to: blockers.every((blocker) => blocker === 'open_stint') ? week : exceptions,
+    };
+  const unclocked = unclockedShiftsOf(row);
+  return unclocked > 0
+    ? { text: `${countOf(unclocked, 'shift')} not clocked`, to: week }
+    : { text: named(row.flags) };
+}
+
+function Standing({ row, weekStart }: { row: TimesheetRow; weekStart: LocalDate }): ReactElement {
   const look =
-    readiness === 'ready' && row.status === 'submitted'
+    row.readiness === 'ready' && row.status === 'submitted'
       ? statusLook('submitted')
-      : READINESS_LOOKS[readiness];
-  const concerns = (readiness === 'ready' ? row.flags : blockers)
-    .map((concern) => CONCERN_NAMES[concern])
-    .join(', ');
-  const cause = blockers.every((blocker) => blocker === 'open_stint')
-    ? `?week=${weekStart}&person=${userId}`
-    : `/exceptions?person=${userId}`;
+      : READINESS_LOOKS[row.readiness];
+  const { text, to } = concernOf(row, weekStart);
   return (
     <>
       <Chip {...look} />
-      {concerns && (
-        <span title={concerns} className="mt-0.5 block truncate text-caption text-secondary">
-          {readiness === 'blocked' ? (
-            <Link to={cause} className="link focus-visible:-outline-offset-2">
-              {concerns}
+      {text && (
+        <span title={text} className="mt-0.5 block truncate text-caption text-secondary">
+          {to ? (
+            <Link to={to} className="link focus-visible:-outline-offset-2">
+              {text}
             </Link>
           ) : (
-            concerns
+            text
           )}
         </span>
       )}
     </>
+  );
+}
+
+function Unclocked({ minutes }: { minutes: number }): ReactElement {
+  return (
+    <span
+      title="A shift has no clock-in"
+      className="-mr-1 rounded bg-warn-tint px-1 py-0.5 font-semibold text-warn-ink"
+    >
+      {formatMinutes(minutes)}
+      <span className="sr-only">, a shift has no clock-in</span>
+    </span>
   );
 }
 
@@ -66,6 +93,8 @@ export function weekColumns(weekStart: LocalDate, rows: readonly TimesheetRow[])
       align: 'right',
       className: 'w-11 px-0 max-xl:whitespace-pre-line max-xl:text-caption xl:w-16',
       cell: (row) => {
+        if (row.readiness !== 'approved' && row.days[day]?.unclockedShifts)
+          return <Unclocked minutes={minutesOf(row)} />;
         const gapMinutes = sumOf(row.days[day]?.gaps ?? [], (gap) => gap.minutes);
         return <Hours minutes={minutesOf(row)} note={gapMinutes > 0 && `gap ${formatMinutes(gapMinutes)}`} />;
       },
