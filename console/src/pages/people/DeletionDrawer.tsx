@@ -13,7 +13,7 @@ import { Section } from '../../kit/Section';
 import { toast } from '../../kit/Toasts';
 
 const ERASED = [
-  'Their name and e-mail address, also where others wrote them',
+  'Their name and e-mail address, also where others wrote them in full',
   'Their routes, and where they clocked in and out',
   'Their messages and chat photos, and the words of their issue reports, captions and reasons',
   'Their sign-ins and alerts, and their place on coming shifts',
@@ -70,6 +70,7 @@ export function DeletionDrawer({ request, askedOn, onClose }: DeletionDrawerProp
   const kept = [
     `Their hours and pay documents, under ${payrollId ? `payroll ID ${payrollId}` : 'a payroll ID that is made for them'}`,
     'The photos that they took of sites',
+    'A first name or surname on its own in what others wrote, since it may mean someone else',
   ];
 
   async function erase(): Promise<void> {
