@@ -132,7 +132,7 @@ function locate(
     const unknown = chosen.find((header) => placeOf(header) < 0);
     if (unknown !== undefined) return `The file has no column headed ${quote(unknown)}.`;
     if (required && chosen.length === 0)
-      return `No column is headed ${quote(name)}. Add one, or say which column it is.`;
+      return `No column is headed ${quote(name)}. Add one, or give that header to the column that holds it.`;
     if (chosen.length > 1 && !parts)
       return `${chosen.length} columns could be ${quote(name)}. Keep or choose one.`;
     return null;

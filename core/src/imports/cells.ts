@@ -35,6 +35,11 @@ export function parseTime(text: string): LocalTime | null {
   return `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
 }
 
+/** "9" to "5" is far more often a day's work than twenty hours. A leading zero, or AM, says that it is not. */
+export function mayMeanAfternoon(endText: string, start: LocalTime, end: LocalTime): boolean {
+  return /^[1-9]([:.]\d\d)?$/.test(endText) && end < start && start < '13:00';
+}
+
 export function splitList(text: string, separator: RegExp = /[;|\n]/): string[] {
   return text
     .split(separator)

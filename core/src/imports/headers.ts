@@ -14,16 +14,15 @@ export function labelHeaders(cells: readonly string[]): string[] {
 
 /** Which of a row's cells are the headers of which columns. A header that appears twice is given twice. */
 export function matchHeaders(cells: readonly string[], columns: readonly Column[]): Mapping {
-  const keys = cells.map(headerKey);
   const labels = labelHeaders(cells);
-  const headed = (names: readonly string[]): string[] => {
-    const wanted = new Set<string | undefined>(names.map(headerKey));
-    return labels.filter((_, index) => wanted.has(keys[index]));
-  };
   return Object.fromEntries(
-    columns.map(({ name, synonyms, parts = [] }) => {
+    columns.map(({ name, synonyms, parts = [], numbered }) => {
+      const keys = cells.map((cell) =>
+        numbered ? headerKey(cell).replace(/\d{1,2}$/, '') : headerKey(cell),
+      );
       const best = [name, ...synonyms].find((candidate) => keys.includes(headerKey(candidate)));
-      return [name, headed(best ? [best] : parts)];
+      const wanted = new Set<string | undefined>((best ? [best] : parts).map(headerKey));
+      return [name, labels.filter((_, index) => wanted.has(keys[index]))];
     }),
   );
 }

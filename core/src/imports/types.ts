@@ -13,6 +13,8 @@ export interface Column<Name extends string = string> {
   synonyms: readonly string[];
   /** Headers that each hold a piece of the value. Only a column that has these can be joined from several. */
   parts?: readonly string[];
+  /** "Worker", "Worker 2" and "Worker 3" are all read, and joined. It needs `parts`, if only an empty list. */
+  numbered?: boolean;
 }
 
 /** For each of our columns, the headers of the file that fill it. */

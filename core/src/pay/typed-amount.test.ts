@@ -15,6 +15,7 @@ test.each([
   ['(£12.00)', 'GBP', '-12.00'],
   ['-£12', 'GBP', '-12.00'],
   ['.5', 'GBP', '0.50'],
+  ['£ -', 'GBP', '0.00'],
   ['1.234.567', 'EUR', '1234567.00'],
   ['12,34,567.00', 'INR', '1234567.00'],
   ['4 200,10 zł', 'PLN', '4200.10'],
@@ -31,4 +32,14 @@ test.each([
   ['', 'GBP', 'not_an_amount'],
 ])('“%s” in %s is %s', (text, code, result) => {
   expect(read(text, code)).toBe(result);
+});
+
+test.each([
+  ['2,100', ['980.25'], { amount: '2100.00' }],
+  ['2.100', ['1.284,50'], { amount: '2100.00' }],
+  ['2.100', ['980.25'], { fault: 'ambiguous' }],
+  ['2,100', ['980.25', '901,10'], { fault: 'ambiguous' }],
+  ['2,100', ['1,750', '900'], { fault: 'ambiguous' }],
+])('“%s” on a sheet with %j is %j', (text, neighbours, reading) => {
+  expect(amountReader(CURRENCIES.get('GBP')!, neighbours)(text)).toEqual(reading);
 });

@@ -16,15 +16,23 @@ function symbolOf(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'):
   return parts.find(({ type }) => type === 'currency')?.value.toUpperCase() ?? currency;
 }
 
+/** The mark that groups thousands, if all the amounts that have pence or cents agree on the other one. */
+function thousandsMarkOf(amounts: readonly string[]): string | undefined {
+  const marks = new Set(amounts.flatMap((text) => /\d([.,])\d\d?(?![\d.,])/.exec(text)?.[1] ?? []));
+  if (marks.size !== 1) return undefined;
+  return marks.has('.') ? ',' : '.';
+}
+
 /**
  * Reads amounts as people and spreadsheets write them: "1234.5", "£1,234.50", "1.234,50 GBP" or "(12.00)". Another
- * currency's sign is refused, and so is "1,234" where it could be either a thousand or one and a bit.
+ * currency's sign is refused, and so is "1,234" unless the `neighbours` on its sheet show what a comma means.
  */
-export function amountReader({
-  code,
-  decimals,
-}: Currency): (text: string) => { amount: Amount } | { fault: AmountFault } {
+export function amountReader(
+  { code, decimals }: Currency,
+  neighbours: readonly string[] = [],
+): (text: string) => { amount: Amount } | { fault: AmountFault } {
   const signs = [code, symbolOf(code, 'symbol'), symbolOf(code, 'narrowSymbol')];
+  const thousandsMark = thousandsMarkOf(neighbours);
 
   return (text) => {
     if (text.length > LONGEST_AMOUNT) return { fault: 'not_an_amount' };
@@ -33,12 +41,15 @@ export function amountReader({
       .replace(signs.find((sign) => plain.includes(sign)) ?? '', '')
       .trim()
       .replace(/^\((.*)\)$|^[−–](.*)$|^(.+)-$/, '-$1$2$3');
+    // An accountant's zero.
+    if (signed === '-') return { amount: withDecimals('0', decimals) };
     const unsigned = signed.replace(/^[+-]/, '').trim();
     const isDoubtful = THOUSANDS_OR_DECIMALS.test(unsigned);
-    const isSettled = decimals === 0 || (decimals === 3 && unsigned.includes('.'));
+    const isGrouped = decimals === 0 || (thousandsMark !== undefined && unsigned.includes(thousandsMark));
+    const isSettled = isGrouped || (decimals === 3 && unsigned.includes('.'));
     if (isDoubtful && !isSettled) return { fault: 'ambiguous' };
 
-    const digits = isDoubtful && decimals === 0 ? unsigned.replace(/\D/, '') : unsigned;
+    const digits = isDoubtful && isGrouped ? unsigned.replace(/\D/, '') : unsigned;
     const [, whole, , typedFraction = ''] = NUMBER.exec(digits.replace(/^[.,]/, '0.')) ?? [];
     if (!whole) return { fault: 'not_an_amount' };
     const fraction = typedFraction.replace(/0+$/, '');

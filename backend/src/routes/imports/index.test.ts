@@ -195,6 +195,29 @@ test('a name that fits two sites, or no one, is an error', async () => {
   ]);
 });
 
+test('a rota as an office types it: a column for each worker, no accents, and a full stop too many', async () => {
+  const { company, send, wrongCells } = await office();
+  await company.addSite({ name: 'St Mary’s' });
+  await succeed(send('people', PEOPLE + 'jose@example.com,José,Núñez,Cleaner,n/a,'));
+  const header = 'Date,Start,End,Site,Cleaner,Cleaner 2\n';
+  const { preview } = await succeed(
+    send(
+      'shifts?dryRun=true',
+      header + `15/03/2027,9,5pm,St. Mary's,"Okafor, Amara + Helen Marsh",Jose Nunez`,
+    ),
+  );
+  expect(preview?.[0]?.cells.slice(1, 5)).toEqual([
+    '09:00',
+    '17:00',
+    'St Mary’s',
+    'Amara Okafor; Helen Marsh; José Núñez',
+  ]);
+  const rows = ['15/03/2027,9,5,Harbour House,,', '15/03/2027,22:00,6:00,Harbour House,,'];
+  expect(await wrongCells('shifts', header + rows.join('\n'))).toEqual([
+    '2 end: “5” could be that afternoon or the next morning. Add AM or PM.',
+  ]);
+});
+
 test('a file that cannot be read is refused with its cause', async () => {
   const { send } = await office();
   const sound = workbook({ Sites: [['name']] });

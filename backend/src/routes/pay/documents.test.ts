@@ -197,6 +197,22 @@ test('a doubtful file stops the run, or is left out when the office says to go o
   });
 });
 
+test.each(['Total,,"£2,500.25","£2,185.60"', ',Totals,2500.25,2185.60'])(
+  'a payroll report is read as it was printed, down to %s',
+  async (total) => {
+    const { sendRun } = await firm();
+    const sheet = [
+      'Works No.,Employee,Gross Pay (£),Net Pay (£)',
+      '00101,Amara Okafor,"£1,520","£1,284.50"',
+      '00100,Dana Whitfield,£980.25,£901.10',
+      total,
+      'Printed on 3 June,,,',
+    ];
+    const { body } = await sendRun('?dryRun=true', sheet.join('\n'), { '00101.pdf': PDF, '00100.pdf': PDF });
+    expect(body).toMatchObject({ unmatched: [], lines: [{ gross: '1520.00' }, { gross: '980.25' }] });
+  },
+);
+
 test('each amount that cannot be read exactly is named by its row and column', async () => {
   const { sendRun } = await firm();
   const sheet = 'payroll id,gross,net,currency\n00101,"1,520",9,GBP\n00100,20,1702.335,EUR';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { personSchema } from '@shiftlark/core/account/schemas';
-import { ROLES } from '@shiftlark/core/account/types';
+import { ROLES, type Role } from '@shiftlark/core/account/types';
 import { oneLine } from '@shiftlark/core/imports/cells';
 import { headerKey, nameIndex, nameKey } from '@shiftlark/core/imports/names';
 import { quote, type Problems } from '../../tables/problems';
@@ -17,6 +17,13 @@ interface PersonEntry extends Entry {
 type ByEmail<Item> = Map<string, Item>;
 
 const COLUMN_OF_FIELD = { firstName: 'first name', lastName: 'last name', payrollId: 'payroll id' };
+
+const ROLE_NAMES: Record<Role, string[]> = {
+  operative: ['operative', 'cleaning operative', 'cleaner'],
+  supervisor: ['supervisor', 'cleaning supervisor'],
+};
+const ROLE_BY_KEY = new Map(ROLES.flatMap((role) => ROLE_NAMES[role].map((name) => [headerKey(name), role])));
+const NOBODY = /^(\p{Pd}*|n\/a|none)$/iu;
 
 function valuesOf(person: KnownPerson): Record<string, unknown> {
   const { firstName, lastName, role, supervisorId, payrollId } = person;
@@ -36,9 +43,7 @@ async function readEntries(
   const entries: ByEmail<PersonEntry> = new Map();
   for await (const { row, cells } of paced(rows)) {
     const known = stored.get(cells.email.toLowerCase());
-    const role = cells.role
-      ? ROLES.find((each) => headerKey(each) === headerKey(cells.role))
-      : (known?.role ?? 'operative');
+    const role = cells.role ? ROLE_BY_KEY.get(headerKey(cells.role)) : (known?.role ?? 'operative');
     const person: KnownPerson = {
       id: known?.id ?? randomUUID(),
       email: cells.email.toLowerCase(),
@@ -54,7 +59,8 @@ async function readEntries(
       ...person,
       role: role ?? cells.role,
     });
-    const entry: PersonEntry = { row, outcome: 'created', person, supervisorName: cells.supervisor };
+    const supervisorName = NOBODY.test(cells.supervisor) ? '' : cells.supervisor;
+    const entry: PersonEntry = { row, outcome: 'created', person, supervisorName };
     keepOnce(entries, person.email || person.id, entry, problems, 'e-mail', (each) => ({
       ...valuesOf(each.person),
       supervisor: nameKey(each.supervisorName),

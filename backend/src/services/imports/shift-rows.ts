@@ -1,5 +1,5 @@
 import { text } from '@shiftlark/core/fields';
-import { parseTime, splitList } from '@shiftlark/core/imports/cells';
+import { mayMeanAfternoon, parseTime, splitList } from '@shiftlark/core/imports/cells';
 import { nameIndex } from '@shiftlark/core/imports/names';
 import { LIMITS } from '@shiftlark/core/limits';
 import { spanBetween, spanOn } from '@shiftlark/core/rota/clock-span';
@@ -55,11 +55,21 @@ export async function shiftReader(
     return problems.add(row, 'site', message);
   }
 
+  const isKnown = (name: string): boolean => people.find(name).length > 0;
+
+  /** A comma separates two people, unless it is the one in "Okafor, Amara". */
+  function splitNames(list: string): string[] {
+    const names: string[] = [];
+    for (const piece of splitList(list, /[,&/]| \+ | and /)) {
+      const last = names.at(-1);
+      if (last && !isKnown(last) && isKnown(last + piece)) names[names.length - 1] = `${last}, ${piece}`;
+      else names.push(piece);
+    }
+    return names;
+  }
+
   function readCrew({ row, cells }: ShiftRow): KnownPerson[] | undefined {
-    // A comma separates two people, unless it is the one in "Okafor, Amara".
-    const names = splitList(cells.workers).flatMap((name) =>
-      people.find(name).length > 0 ? name : splitList(name, /[,&/]| and /),
-    );
+    const names = splitList(cells.workers).flatMap((name) => (isKnown(name) ? name : splitNames(name)));
     if (names.length > LIMITS.assigneesPerShift) {
       return problems.add(row, 'workers', `A shift has at most ${LIMITS.assigneesPerShift} people.`);
     }
@@ -84,6 +94,13 @@ export async function shiftReader(
     const date = readDate(shiftRow);
     const [start, end] = [readTime(shiftRow, 'start'), readTime(shiftRow, 'end')];
     if (start && start === end) problems.add(row, 'end', 'The end is the same as the start.');
+    if (start && end && mayMeanAfternoon(cells.end, start, end)) {
+      problems.add(
+        row,
+        'end',
+        `${quote(cells.end)} could be that afternoon or the next morning. Add AM or PM.`,
+      );
+    }
     const site = readSite(shiftRow);
     const crew = readCrew(shiftRow);
     const instructions = cells.instructions
