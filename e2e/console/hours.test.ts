@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { moveBy } from '@shiftlark/core/geo/projection';
+import { CONSOLE_HEADERS } from '@shiftlark/core/http';
 import { succeed } from '../../dev/testing/client';
 import type { Person } from '../../dev/testing/company';
 import { expectAccessible } from '../support/accessibility';
+import { mailedCode } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
 const WEEK = '2027-05-31';
@@ -105,4 +107,61 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     workedMinutes: 200,
     shifts: [{ corrections: [{ byName: 'Helen Marsh', reason: 'The alarm was set at 21:20' }] }],
   });
+});
+
+test('what Helen is typing outlasts a phone that settles the exception, and the end of her session', async ({
+  company,
+  scene,
+  server,
+}) => {
+  const ioana = await company.hire('Ioana Popescu');
+  const shift = await company.addShift([ioana], { start: at('18:00'), end: at('21:00') });
+  await succeed(ioana.clock(shift, 'in', { deviceAt: at('18:00') }));
+  const page = await scene.console(company.admin, '/exceptions');
+  const button = (name: string) => page.getByRole('button', { name, exact: true }).last();
+  await page.getByRole('row', { name: 'Ioana Popescu' }).getByRole('button').click();
+  await button('Correct').click();
+  await page.getByLabel('Reason').fill('The alarm was set at 21:20');
+
+  await succeed(ioana.clock(shift, 'out', { deviceAt: at('21:05') }));
+  await button('Use these').click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  const clockOut = page.getByRole('group', { name: 'Clock-out' }).getByLabel('Clock-out', { exact: true });
+  await expect(clockOut).toHaveValue('21:05');
+  await clockOut.fill('21:20');
+
+  await scene.pass(1);
+  await page.request.post('/auth/sign-out', { headers: CONSOLE_HEADERS, failOnStatusCode: true });
+  await page
+    .getByRole('dialog', { name: 'You were signed out' })
+    .getByLabel('Work email')
+    .fill(company.admin.email);
+  const code = await mailedCode(server.inbox, company.admin.email, () => page.keyboard.press('Enter'));
+  await page.getByLabel('Sign-in code').fill(code);
+  await button('Save correction').click();
+  await expect(page.getByText('Corrected to 3:20')).toBeVisible();
+  expect(await succeed(ioana.get(`/timesheets/${WEEK}`))).toMatchObject({
+    shifts: [{ corrections: [{ reason: 'The alarm was set at 21:20' }] }],
+  });
+});
+
+test('Helen is warned of a shift with no clock-in, and of its hours when they arrive after approval', async ({
+  company,
+  scene,
+}) => {
+  const tom = await company.hire('Tom Reilly');
+  const shift = await company.addShift([tom], { start: at('09:00'), end: at('17:00') });
+  const page = await scene.console(company.admin, `/timesheets?week=${WEEK}`);
+  await page.getByRole('link', { name: '1 shift not clocked' }).click();
+  await page.getByRole('button', { name: 'Approve week' }).click();
+  const question = page.getByRole('dialog', { name: 'Approve 1 timesheet?' });
+  await expect(question).toContainText('1 shift has no clock-in and will not be paid: Tom Reilly');
+  await question.getByRole('button', { name: 'Approve' }).click();
+  await expect(page.getByText('Approved by Helen Marsh')).toBeVisible();
+
+  await succeed(tom.clock(shift, 'in', { deviceAt: at('09:00') }));
+  await succeed(tom.clock(shift, 'out', { deviceAt: at('17:00') }));
+  await page.goto('/console/timesheets?payroll=file');
+  await page.getByRole('link', { name: 'Tom Reilly A change after approval waits for you' }).click();
+  await expect(page.getByRole('row', { name: 'Tom Reilly' })).toContainText(/Changed after approval.*8:00/);
 });

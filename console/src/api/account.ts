@@ -2,11 +2,17 @@ import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
 import type { Account, SignInChallenge } from '@shiftlark/core/account/types';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { create } from 'zustand';
 import { get, http, send } from './client';
 import { isSignedOut } from './errors';
+import { socketHeadStart } from './live';
 import { queryClient } from './query-client';
+import { hasUnsavedWork } from './unsaved-work';
 
 const SESSION_KEY = 'session';
+
+/** True while a page with unsaved work waits behind the sign-in, because its session has ended. */
+export const useIsInterrupted = create<boolean>(() => false);
 
 /** Nothing that one person loaded is left for the next person at this computer. */
 function setSession(account: Account | null): void {
@@ -15,7 +21,10 @@ function setSession(account: Account | null): void {
 }
 
 http.interceptors.response.use(undefined, (error: unknown) => {
-  if (isSignedOut(error)) setSession(null);
+  if (isSignedOut(error)) {
+    useIsInterrupted.setState(hasUnsavedWork());
+    if (!hasUnsavedWork()) setSession(null);
+  }
   throw error;
 });
 
@@ -24,10 +33,12 @@ export function useSession(): UseQueryResult<Account | null> {
   return useQuery({
     queryKey: [SESSION_KEY],
     queryFn: () =>
-      get<Account>('/me').catch((error: unknown) => {
-        if (isSignedOut(error)) return null;
-        throw error;
-      }),
+      get<Account>('/me')
+        .catch((error: unknown) => {
+          if (isSignedOut(error) && !hasUnsavedWork()) return null;
+          throw error;
+        })
+        .finally(() => socketHeadStart),
     meta: { shows: ['workspace', 'person'] },
   });
 }
@@ -37,7 +48,11 @@ export function requestSignInCode(lookup: Lookup): Promise<SignInChallenge> {
 }
 
 export async function signIn(proof: Verification): Promise<void> {
-  setSession(await send<Account>('post', '/auth/console', proof));
+  const account = await send<Account>('post', '/auth/console', proof);
+  const isBack = queryClient.getQueryData<Account | null>([SESSION_KEY])?.user.id === account.user.id;
+  if (isBack) void queryClient.invalidateQueries();
+  else setSession(account);
+  useIsInterrupted.setState(false);
 }
 
 export async function signOut(): Promise<void> {

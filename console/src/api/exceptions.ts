@@ -7,21 +7,28 @@ import type {
 import { EXCEPTIONS_PER_DECISION } from '@shiftlark/core/attendance/schemas';
 import {
   keepPreviousData,
+  useInfiniteQuery,
   useMutation,
-  useQuery,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
-import { get, send } from './client';
+import { get, inChunks, send } from './client';
 
-/** The oldest ones, as many as can be decided in one go. The next move up as these are decided. */
 export function useExceptions(filter: {
   kind?: ExceptionKind;
   userId?: string;
-}): UseQueryResult<ExceptionPage> {
-  return useQuery({
+}): UseInfiniteQueryResult<Omit<ExceptionPage, 'nextCursor'>> {
+  return useInfiniteQuery({
     queryKey: ['exceptions', filter],
-    queryFn: () => get<ExceptionPage>('/employer/exceptions', { ...filter, limit: EXCEPTIONS_PER_DECISION }),
+    queryFn: ({ pageParam }) =>
+      get<ExceptionPage>('/employer/exceptions', {
+        ...filter,
+        cursor: pageParam,
+        limit: EXCEPTIONS_PER_DECISION,
+      }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => ({ items: pages.flatMap((page) => page.items), counts: pages[0]?.counts ?? {} }),
     placeholderData: keepPreviousData,
     meta: { shows: ['exception', 'timesheet', 'person'] },
   });
@@ -31,12 +38,16 @@ export function useDecide(
   verdict: Verdict,
 ): UseMutationResult<BulkDecision, Error, { ids: string[]; reason: string }> {
   return useMutation({
-    mutationFn: (decision) =>
-      send<BulkDecision>(
-        'post',
-        `/employer/exceptions/${verdict === 'accepted' ? 'accept' : 'decline'}`,
-        decision,
-      ),
+    async mutationFn({ ids: all, reason }) {
+      const url = `/employer/exceptions/${verdict === 'accepted' ? 'accept' : 'decline'}`;
+      const results = await inChunks(all, EXCEPTIONS_PER_DECISION, (ids) =>
+        send<BulkDecision>('post', url, { ids, reason }),
+      );
+      return {
+        decided: results.flatMap((result) => result.decided),
+        failed: results.flatMap((result) => result.failed),
+      };
+    },
     meta: { changes: ['exception', 'timesheet'] },
   });
 }

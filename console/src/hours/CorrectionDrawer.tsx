@@ -10,7 +10,8 @@ import {
   type TimeLine,
 } from '@shiftlark/core/attendance/correction-form';
 import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
-import type { ClockEventType, ShiftTimes } from '@shiftlark/core/attendance/types';
+import type { ClockEvent, ClockEventType, ShiftTimes } from '@shiftlark/core/attendance/types';
+import { counts } from '@shiftlark/core/attendance/worked-time';
 import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
 import { addOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +25,7 @@ import { TextAreaField, TextField } from '../kit/Fields';
 import { FormDrawer } from '../kit/Form';
 import { Notice } from '../kit/Notice';
 import { toast } from '../kit/Toasts';
+import { EventList } from './EventList';
 import { EVENT_NAMES } from './words';
 
 interface CorrectionDrawerProps {
@@ -32,6 +34,13 @@ interface CorrectionDrawerProps {
   shift: ShiftTimes & { id: string };
   onClose: () => void;
 }
+
+const countedIds = (events: ClockEvent[]): string =>
+  events
+    .filter(counts)
+    .map(({ id }) => id)
+    .sort()
+    .join();
 
 export function CorrectionDrawer({
   personName,
@@ -42,22 +51,27 @@ export function CorrectionDrawer({
   const zone = useZone();
   const nowMs = useNow();
   const correct = useCorrect();
+  const latest = timesheet.clockEvents.filter((event) => event.shiftId === shift.id);
   // Saving again after a lost reply must not correct twice, and an event that arrives meanwhile must not be voided unseen.
-  const [{ id, events }] = useState(() => ({
-    id: newId(),
-    events: timesheet.clockEvents.filter((event) => event.shiftId === shift.id),
-  }));
+  const [{ id, events }, setBasis] = useState(() => ({ id: newId(), events: latest }));
   const form = useForm({
     resolver: yupResolver(correctionFormSchema),
     defaultValues: { reason: '', lines: startingLines(events, shift, zone, nowMs) },
   });
   const { control } = form;
-  const { touchedFields } = form.formState;
-  const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
+  const { touchedFields, isSubmitting } = form.formState;
+  const { fields, append, insert, remove, replace } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
   const countOfType = (type: ClockEventType): number => fields.filter((line) => line.type === type).length;
   const nextType = countOfType('in') > countOfType('out') ? 'out' : 'in';
+
+  const isOvertaken = countedIds(latest) !== countedIds(events) && !isSubmitting;
+
+  function startAgain(): void {
+    setBasis({ id: newId(), events: latest });
+    replace(startingLines(latest, shift, zone, nowMs));
+  }
 
   function outcome(): string {
     if (!lines.every((line) => timeLineSchema.isValidSync(line))) return '–';
@@ -84,7 +98,9 @@ export function CorrectionDrawer({
       reason: values.reason,
       ...change,
     });
-    toast(`Corrected to ${formatMinutes(decision.minutesAfter)}. ${personName} has been told.`);
+    const waits = timesheet.status === 'approved' && decision.minutesAfter !== decision.minutesBefore;
+    const next = waits ? 'Accept the difference under Exceptions to pay it.' : `${personName} has been told.`;
+    toast(`Corrected to ${formatMinutes(decision.minutesAfter)}. ${next}`);
     onClose();
   }
 
@@ -105,9 +121,17 @@ export function CorrectionDrawer({
     >
       {timesheet.status === 'approved' && (
         <Notice tone="info">
-          This week is approved and will not change. Any difference goes to the next open week as an
-          adjustment.
+          This week is approved and will not change. Any difference appears under Exceptions: accept it there,
+          and it is paid in the next open week.
         </Notice>
+      )}
+      {isOvertaken && (
+        <>
+          <Notice tone="warn" action={<Button size="small" label="Use these" onClick={startAgain} />}>
+            This shift’s times have changed since you began. They are now:
+          </Notice>
+          <EventList events={latest.filter(counts)} shiftStart={shift.start} />
+        </>
       )}
       {fields.map((line, index) => (
         <div

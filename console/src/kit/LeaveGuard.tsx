@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { NavigationType, useBeforeUnload, useBlocker } from 'react-router';
+import { useUnsavedWork } from '../api/unsaved-work';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
@@ -27,6 +28,7 @@ function askBeforeUnload(event: BeforeUnloadEvent): void {
 /** While mounted, asks before Back, a link to another page, a reload or closing the tab. */
 export function LeaveGuard(): ReactElement | null {
   useBeforeUnload(askBeforeUnload);
+  useUnsavedWork();
   const blocker = useBlocker(
     ({ currentLocation, nextLocation, historyAction }) =>
       historyAction === NavigationType.Pop || currentLocation.pathname !== nextLocation.pathname,

@@ -6,9 +6,15 @@ import { create } from 'zustand';
 /** The open modals, the topmost last. */
 export const useModals = create<{ open: HTMLDialogElement[] }>(() => ({ open: [] }));
 
+const PLACEMENTS = {
+  side: 'justify-end',
+  centre: 'items-center justify-center p-6',
+  cover: '*:flex-1 *:overflow-y-auto',
+};
+
 interface ModalProps {
   labelledBy: string;
-  placement: 'side' | 'centre';
+  placement: keyof typeof PLACEMENTS;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -55,7 +61,7 @@ export function Modal({ labelledBy, placement, onDismiss, children }: ModalProps
       }}
       className={clsx(
         'fixed inset-0 m-0 size-full max-h-none max-w-none overflow-clip bg-transparent text-text backdrop:bg-scrim/40 open:flex',
-        placement === 'side' ? 'justify-end' : 'items-center justify-center p-6',
+        PLACEMENTS[placement],
       )}
     >
       {children}

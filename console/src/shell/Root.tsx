@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { AccountContext, useSession } from '../api/account';
+import { AccountContext, useIsInterrupted, useSession } from '../api/account';
 import { QueryState } from '../kit/QueryState';
 import { Toasts } from '../kit/Toasts';
-import { SignInPage } from '../pages/sign-in/SignInPage';
+import { SignInAgain, SignInPage } from '../pages/sign-in/SignInPage';
 import { NotAnAdministrator } from './DeadEnds';
 import { Shell } from './Shell';
 
 /** Sign-in takes the place of whichever page was asked for, so a link still leads there afterwards. */
 export function Root(): ReactElement {
+  const isInterrupted = useIsInterrupted();
   return (
     <>
       <QueryState query={useSession()}>
@@ -21,6 +22,7 @@ export function Root(): ReactElement {
           );
         }}
       </QueryState>
+      {isInterrupted && <SignInAgain />}
       <Toasts />
     </>
   );

@@ -2,7 +2,7 @@ import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Exception, Verdict } from '@shiftlark/core/attendance/exception-types';
 import { formatDateTime, formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
 import { checkmarkOutline, closeOutline, createOutline } from 'ionicons/icons';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useZone } from '../../api/account';
 import { useTimesheet } from '../../api/timesheets';
@@ -14,6 +14,7 @@ import { TimeChanges } from '../../hours/TimeChanges';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
 import { Drawer } from '../../kit/Drawer';
+import { QueryState } from '../../kit/QueryState';
 import { Section } from '../../kit/Section';
 import { KIND_WORDS, kindLook, minutesIf, storyOf } from './words';
 
@@ -36,14 +37,19 @@ function Outcome({ verdict, exception }: { verdict: Verdict; exception: Exceptio
 interface ExceptionDrawerProps {
   exception: Exception;
   onDecide: (verdict: Verdict) => void;
+  onCorrect: () => void;
   onClose: () => void;
 }
 
-export function ExceptionDrawer({ exception, onDecide, onClose }: ExceptionDrawerProps): ReactElement {
+export function ExceptionDrawer({
+  exception,
+  onDecide,
+  onCorrect,
+  onClose,
+}: ExceptionDrawerProps): ReactElement {
   const { userId, userName, shiftId, shift, site, weekStart, clockEvents, request } = exception;
   const zone = useZone();
   const timesheet = useTimesheet(weekStart, userId).data;
-  const [correcting, setCorrecting] = useState(false);
   return (
     <Drawer
       title={userName}
@@ -51,13 +57,7 @@ export function ExceptionDrawer({ exception, onDecide, onClose }: ExceptionDrawe
       onClose={onClose}
       footer={
         <>
-          <Button
-            label="Correct"
-            icon={createOutline}
-            className="mr-auto"
-            busy={correcting && !timesheet}
-            onClick={() => setCorrecting(true)}
-          />
+          <Button label="Correct" icon={createOutline} className="mr-auto" onClick={onCorrect} />
           <Button label="Decline" icon={closeOutline} onClick={() => onDecide('declined')} />
           <Button
             label="Accept"
@@ -100,14 +100,24 @@ export function ExceptionDrawer({ exception, onDecide, onClose }: ExceptionDrawe
           See the whole week
         </Link>
       </p>
-      {correcting && timesheet && (
+    </Drawer>
+  );
+}
+
+export function ExceptionCorrection({
+  exception: { userId, userName, shiftId, shift, weekStart },
+  onClose,
+}: Pick<ExceptionDrawerProps, 'exception' | 'onClose'>): ReactElement {
+  return (
+    <QueryState query={useTimesheet(weekStart, userId)}>
+      {(timesheet) => (
         <CorrectionDrawer
           personName={userName}
           timesheet={timesheet}
           shift={{ ...shift, id: shiftId }}
-          onClose={() => setCorrecting(false)}
+          onClose={onClose}
         />
       )}
-    </Drawer>
+    </QueryState>
   );
 }

@@ -2,7 +2,6 @@ import {
   EXCEPTION_KINDS,
   type Exception,
   type ExceptionKind,
-  type ExceptionPage,
   type Verdict,
 } from '@shiftlark/core/attendance/exception-types';
 import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
@@ -26,7 +25,7 @@ import { QueryState } from '../../kit/QueryState';
 import { SelectionBar } from '../../kit/SelectionBar';
 import { Table, type Column } from '../../kit/Table';
 import { DecisionDialog, type Deciding } from './DecisionDialog';
-import { ExceptionDrawer } from './ExceptionDrawer';
+import { ExceptionCorrection, ExceptionDrawer } from './ExceptionDrawer';
 import { kindLook, minutesIf } from './words';
 
 /** The worker's own words, where there are any. */
@@ -50,14 +49,16 @@ function outcomeColumn(verdict: Verdict): Column<Exception> {
   };
 }
 
-function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all' }): ReactElement {
+function Queue({ items, kind }: { items: Exception[]; kind: ExceptionKind | 'all' }): ReactElement {
   const zone = useZone();
   const drawer = useUrlDrawer('exception');
-  const selection = useSelection(page.items.map(({ id }) => id));
+  const selection = useSelection(items.map(({ id }) => id));
   const [deciding, setDeciding] = useState<Deciding | null>(null);
-  const opened = page.items.find(({ id }) => id === drawer.id);
+  // Held here, so that what is being typed stays when a colleague or a phone settles the exception.
+  const [correcting, setCorrecting] = useState<Exception | null>(null);
+  const opened = items.find(({ id }) => id === drawer.id);
   const decideSelected = (verdict: Verdict): void =>
-    setDeciding({ verdict, exceptions: page.items.filter(({ id }) => selection.has(id)) });
+    setDeciding({ verdict, exceptions: items.filter(({ id }) => selection.has(id)) });
 
   const columns: Column<Exception>[] = [
     {
@@ -105,7 +106,7 @@ function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all
       <Table
         label="Exceptions"
         columns={columns}
-        rows={page.items}
+        rows={items}
         rowId={({ id }) => id}
         rowName={(exception) => `${exception.userName}, ${CONCERN_NAMES[exception.kind]}`}
         selection={selection}
@@ -119,19 +120,16 @@ function Queue({ page, kind }: { page: ExceptionPage; kind: ExceptionKind | 'all
           />
         }
       />
-      {page.nextCursor && (
-        <p className="text-center text-secondary">
-          These are the oldest {page.items.length}. The next ones appear as you decide these.
-        </p>
-      )}
       {opened && (
         <ExceptionDrawer
           key={opened.id}
           exception={opened}
           onDecide={(verdict) => setDeciding({ verdict, exceptions: [opened] })}
+          onCorrect={() => setCorrecting(opened)}
           onClose={drawer.close}
         />
       )}
+      {correcting && <ExceptionCorrection exception={correcting} onClose={() => setCorrecting(null)} />}
       {deciding && (
         <DecisionDialog {...deciding} onDecided={drawer.close} onClose={() => setDeciding(null)} />
       )}
@@ -172,7 +170,15 @@ export function ExceptionsPage(): ReactElement {
           onChange={setKind}
         />
       )}
-      <QueryState query={query}>{(page) => <Queue page={page} kind={kind} />}</QueryState>
+      <QueryState query={query}>{({ items }) => <Queue items={items} kind={kind} />}</QueryState>
+      {query.hasNextPage && (
+        <Button
+          label="Show more"
+          className="self-center"
+          busy={query.isFetchingNextPage}
+          onClick={() => void query.fetchNextPage()}
+        />
+      )}
     </Page>
   );
 }

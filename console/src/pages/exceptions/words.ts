@@ -84,6 +84,8 @@ const CLAIM_STORIES: Record<ClaimCause, string> = {
 };
 
 export function storyOf({ kind, clockEvents, eventIds }: Exception): string {
+  if (kind === 'automatic' && clockEvents.some(({ id, type }) => type === 'out' && eventIds.includes(id)))
+    return 'Clocked out only after the shift had been ended automatically. To pay up to that clock-out, choose Correct and remove the earlier one.';
   const cause =
     kind === 'claim' &&
     clockEvents.find((event) => eventIds.includes(event.id) && event.claimCause)?.claimCause;

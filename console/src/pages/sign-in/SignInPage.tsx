@@ -1,12 +1,14 @@
 import type { Lookup } from '@shiftlark/core/account/schemas';
 import type { SignInChallenge } from '@shiftlark/core/account/types';
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { requestSignInCode } from '../../api/account';
+import { Modal } from '../../kit/Modal';
+import { Notice } from '../../kit/Notice';
 import logo from '../../logo.svg';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
-export function SignInPage(): ReactElement {
+export function SignInPage({ notice }: { notice?: ReactNode }): ReactElement {
   const [sent, setSent] = useState<(SignInChallenge & { lookup: Lookup }) | null>(null);
   const send = async (lookup: Lookup): Promise<void> =>
     setSent({ ...(await requestSignInCode(lookup)), lookup });
@@ -17,6 +19,7 @@ export function SignInPage(): ReactElement {
         <img src={logo} alt="" className="size-12 rounded-full ring-4 ring-info/20" />
         Shiftlark
       </p>
+      {notice}
       <div className="w-[25rem] max-w-full rounded-2xl bg-card p-8 shadow-xl">
         {sent?.challengeId ? (
           <CodeStep
@@ -35,5 +38,23 @@ export function SignInPage(): ReactElement {
         Looking for your own shifts? Use the Shiftlark app on your phone.
       </p>
     </main>
+  );
+}
+
+/** Covers the page, which stays as it was for the same person and is cleared for anyone else. */
+export function SignInAgain(): ReactElement {
+  const id = useId();
+  return (
+    <Modal labelledBy={id} placement="cover" onDismiss={() => undefined}>
+      <SignInPage
+        notice={
+          <div id={id} className="w-[25rem] max-w-full">
+            <Notice tone="info">
+              You were signed out. Sign in again, and what you typed will still be there.
+            </Notice>
+          </div>
+        }
+      />
+    </Modal>
   );
 }
