@@ -9,6 +9,7 @@ import {
   latitude,
   list,
   longitude,
+  monday,
   text,
   uuid,
 } from '../fields';
