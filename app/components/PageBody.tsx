@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from '../hooks/keyboard';
+import { useAndroidKeyboardCover, useKeyboardOpen } from '../hooks/keyboard';
 import { useTheme } from '../theme/theme';
 import { PageScroll } from './PageScroll';
 
@@ -37,13 +37,17 @@ export function PageBody({
   const homeBar = useSafeAreaInsets().bottom;
   const inTabs = useInTabs();
   const keyboardOpen = useKeyboardOpen();
+  const keyboardCover = useAndroidKeyboardCover();
   const unpinned = useTheme().largeText && scroll;
   const pinnedSecondary = unpinned ? null : secondary;
   const hasButtons = Boolean(footer) || Boolean(pinnedSecondary);
   const clearance = inTabs || keyboardOpen ? 0 : homeBar;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+      style={{ flex: 1, paddingBottom: keyboardCover }}
+    >
       <View className="flex-1" style={{ paddingBottom: hasButtons ? 0 : clearance }}>
         {scroll ? (
           <PageScroll refreshControl={refreshControl}>
