@@ -15,6 +15,7 @@ function Gap(): ReactElement {
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
+      tabIndex={0}
       contentContainerStyle={GUTTERS}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={STAY_AT_TOP}

@@ -17,7 +17,7 @@ export function OfflineBanner(): ReactElement | null {
       aria-live="polite"
       className="flex-row flex-wrap items-center justify-center gap-x-2 bg-warn-tint px-2 py-1.5"
     >
-      <Icon name="cloud-offline" size={18} color="warnInk" />
+      <Icon inline name="cloud-offline" size={18} color="warnInk" />
       <Text variant="caption" weight="bold" color="warnInk">
         {t('status.offline')}
       </Text>

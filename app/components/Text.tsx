@@ -30,6 +30,7 @@ export function Text({
         ...(weight && { fontWeight: WEIGHTS[weight] }),
         ...(tabular && { fontVariant: ['tabular-nums'] }),
         color: colors[color],
+        minWidth: 0,
         maxWidth: '100%',
       }}
       {...props}

@@ -22,7 +22,7 @@ export const signIn = {
   codeIncomplete: 'Enter all 6 digits.',
   submit: 'Sign in',
   resend: 'Resend code',
-  resendIn: 'Resend code in {{seconds}} s',
+  resendIn: 'Resend code in {{seconds}}\u00a0s',
   resent: 'We sent a new code',
   loadingCompany: 'Getting your shifts ready',
   waitSeconds: 'Please wait {{seconds}} s, then try again.',

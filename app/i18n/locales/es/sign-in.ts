@@ -24,7 +24,7 @@ export const signIn: Translation<'es'>['signIn'] = {
   codeIncomplete: 'Escribe las 6 cifras.',
   submit: 'Iniciar sesión',
   resend: 'Reenviar código',
-  resendIn: 'Reenviar código en {{seconds}} s',
+  resendIn: 'Reenviar código en {{seconds}}\u00a0s',
   resent: 'Hemos enviado otro código',
   loadingCompany: 'Preparando tus turnos',
   waitSeconds: 'Espera {{seconds}} s y vuelve a intentarlo.',

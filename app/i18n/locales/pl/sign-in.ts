@@ -24,7 +24,7 @@ export const signIn: Translation<'pl'>['signIn'] = {
   codeIncomplete: 'Wpisz wszystkie 6 cyfr.',
   submit: 'Zaloguj się',
   resend: 'Wyślij nowy kod',
-  resendIn: 'Nowy kod za {{seconds}} s',
+  resendIn: 'Nowy kod za {{seconds}}\u00a0s',
   resent: 'Wysłaliśmy nowy kod',
   loadingCompany: 'Przygotowujemy Twój grafik',
   waitSeconds: 'Poczekaj {{seconds}} s i spróbuj ponownie.',

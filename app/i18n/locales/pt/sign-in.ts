@@ -24,7 +24,7 @@ export const signIn: Translation<'pt'>['signIn'] = {
   codeIncomplete: 'Escreva os 6 dígitos.',
   submit: 'Iniciar sessão',
   resend: 'Reenviar código',
-  resendIn: 'Reenviar daqui a {{seconds}} s',
+  resendIn: 'Reenviar daqui a {{seconds}}\u00a0s',
   resent: 'Enviámos um novo código',
   loadingCompany: 'A preparar os seus turnos',
   waitSeconds: 'Aguarde {{seconds}} s e tente de novo.',

@@ -24,7 +24,7 @@ export const signIn: Translation<'ro'>['signIn'] = {
   codeIncomplete: 'Scrie toate cele 6 cifre.',
   submit: 'Conectează-te',
   resend: 'Retrimite codul',
-  resendIn: 'Retrimite codul în {{seconds}} s',
+  resendIn: 'Retrimite codul în {{seconds}}\u00a0s',
   resent: 'Am trimis un cod nou',
   loadingCompany: 'Îți pregătim turele',
   waitSeconds: 'Așteaptă {{seconds}} s, apoi încearcă din nou.',

@@ -38,7 +38,7 @@ function Stamp({ message, ink }: { message: MessageView; ink: ColorToken }): Rea
       </Text>
       {message.senderId === userId && (
         <>
-          <Icon name={DELIVERY_ICONS[message.delivery]} size={16} color={ink} />
+          <Icon inline name={DELIVERY_ICONS[message.delivery]} size={16} color={ink} />
           <Text variant="caption" color={ink}>
             {t(`chat.delivery.${message.delivery}`)}
           </Text>

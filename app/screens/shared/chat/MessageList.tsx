@@ -48,6 +48,7 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={entries}
       keyExtractor={({ message }) => message.id}
       getItemType={({ message }) => (message.issue ? 'issue' : 'bubble')}

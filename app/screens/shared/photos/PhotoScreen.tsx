@@ -40,7 +40,7 @@ export function PhotoScreen(): ReactElement {
         label: t(zoomed ? 'common.zoomOut' : 'common.zoomIn'),
         onPress: () => setZoomed(!zoomed),
       }}
-      secondary={photo.userId === userId && <DeletePhoto photo={photo} />}
+      footer={photo.userId === userId && <DeletePhoto photo={photo} />}
     >
       <ScrollView horizontal tabIndex={0} className="-mx-4 -mt-4 shrink-0 grow-0">
         <View className="bg-idle-tint" style={{ width, height: (width * photo.height) / photo.width }}>

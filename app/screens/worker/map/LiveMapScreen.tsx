@@ -74,7 +74,7 @@ function LiveMap({ site }: { site: Site }): ReactElement {
         />
       )}
       <View>
-        <Text role="heading" variant="title">
+        <Text role="heading" aria-level={1} variant="title">
           {site.name}
         </Text>
         <Text variant="caption" color="secondary">

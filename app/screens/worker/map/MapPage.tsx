@@ -56,7 +56,7 @@ export function MapPage({ pill, footer, children, ...map }: MapPageProps): React
         {largeText && pill}
         {children}
       </ScrollView>
-      {Boolean(footer) && <View className="px-4 pb-3">{footer}</View>}
+      {Boolean(footer) && <View className="border-t border-divider px-4 py-2.5">{footer}</View>}
     </View>
   );
 }

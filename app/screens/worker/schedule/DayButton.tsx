@@ -5,6 +5,8 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/formats';
+import { useTheme } from '../../../theme/theme';
+import { typeStyle } from '../../../theme/type';
 
 interface DayButtonProps {
   date: LocalDate;
@@ -28,6 +30,7 @@ export function DayButton({
   const { t } = useTranslation();
   const formats = useFormats();
   const day = formats.date(date, 'dayLong');
+  const side = typeStyle('body', useTheme().textScale).lineHeight;
   const restingColor = hasWork ? 'text' : 'secondary';
   return (
     <Touchable
@@ -38,6 +41,7 @@ export function DayButton({
       {children}
       <View
         className={`min-h-8 min-w-8 items-center justify-center rounded-full ${isToday ? 'bg-brand-fill' : ''}`}
+        style={{ width: side }}
       >
         <Text
           weight={hasWork || isToday ? 'bold' : 'regular'}
