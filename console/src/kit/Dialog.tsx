@@ -12,7 +12,7 @@ export function Dialog({ title, footer, onClose, children }: DialogProps): React
   const titleId = useId();
   return (
     <Modal labelledBy={titleId} placement="centre" onDismiss={onClose}>
-      <div className="max-h-full w-[30rem] overflow-y-auto rounded-2xl bg-card shadow-2xl motion-safe:animate-rise">
+      <div className="max-h-full w-[30rem] overflow-y-auto rounded-2xl border bg-card shadow-2xl motion-safe:animate-rise">
         <h2 id={titleId} className="px-6 pb-3 pt-6 text-xl font-bold">
           {title}
         </h2>

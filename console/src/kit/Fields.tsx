@@ -78,7 +78,12 @@ export function SelectField<Values extends FieldValues, Checked>(
     <FieldFrame {...words} error={fieldState.error?.message}>
       {(aria) => (
         <div className="relative">
-          <select className="input appearance-none pr-9" {...aria} {...field} value={field.value ?? ''}>
+          <select
+            className="input appearance-none truncate pr-9"
+            {...aria}
+            {...field}
+            value={field.value ?? ''}
+          >
             {options.map((option) => (
               <option key={option.value} value={option.value}>
                 {option.label}

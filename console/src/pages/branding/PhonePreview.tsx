@@ -51,7 +51,7 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
       <div
         aria-hidden
         style={cssVariables(paletteFor(scheme, company.primaryColor))}
-        className="flex h-[650px] w-[340px] flex-col overflow-hidden rounded-[2.1rem] bg-page text-base text-text [zoom:0.74]"
+        className="flex h-[690px] w-[340px] flex-col overflow-hidden rounded-[2.1rem] bg-page text-base text-text [zoom:0.74]"
       >
         <div className="flex items-center gap-3 bg-gradient-to-b from-card to-page px-4 pb-4 pt-8">
           <CompanyMark company={company} size={52} />
@@ -64,15 +64,18 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
           <p className="flex items-center gap-3 rounded-xl bg-idle-tint p-4 font-semibold text-idle-ink">
             <Icon icon={stopCircleOutline} size={24} /> Not clocked in
           </p>
-          <div className="card p-4">
-            <div className="flex items-center justify-between border-b pb-3">
-              <div>
-                <p className="text-sm font-semibold text-brand-text">Next shift · Tomorrow</p>
-                <p className="text-2xl font-bold tabular-nums">06:00–09:00</p>
+          <div className="card shrink-0 overflow-hidden">
+            <div className="bg-brand-fill px-4 py-3 text-on-brand">
+              <div className="flex items-start justify-between">
+                <div>
+                  <p className="text-sm">Next shift</p>
+                  <p className="text-lg font-semibold leading-6">Tomorrow</p>
+                </div>
+                <StatusChip status="scheduled" />
               </div>
-              <StatusChip status="scheduled" />
+              <p className="text-4xl font-bold tabular-nums">06:00–09:00</p>
             </div>
-            <div className="flex items-center gap-3 pt-3">
+            <div className="flex items-center gap-3 px-4 py-3">
               <IconCircle icon={businessOutline} />
               <div>
                 <p className="font-semibold">Riverside Offices</p>

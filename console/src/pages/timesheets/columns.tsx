@@ -50,7 +50,10 @@ function Standing({ row, weekStart }: { row: TimesheetRow; weekStart: LocalDate 
     <>
       <Chip {...look} />
       {text && (
-        <span title={text} className="mt-0.5 block truncate text-caption text-secondary">
+        <span
+          title={text}
+          className="mt-0.5 block text-caption text-secondary max-lg:whitespace-normal lg:truncate"
+        >
           {to ? (
             <Link to={to} className="link focus-visible:-outline-offset-2">
               {text}
