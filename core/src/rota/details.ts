@@ -22,10 +22,9 @@ export const BLANK_DETAILS: ShiftDetails = {
 export const DETAIL_NAMES = Object.keys(BLANK_DETAILS) as (keyof ShiftDetails)[];
 
 /** The details that `source` gives, without its other fields. */
-export function detailsOf<Source extends Partial<ShiftDetails>>(
-  source: Source,
-): Pick<Source, keyof ShiftDetails> {
-  const details: Partial<Source> = {};
-  for (const name of DETAIL_NAMES) if (source[name] !== undefined) details[name] = source[name];
-  return details as Pick<Source, keyof ShiftDetails>;
+export function detailsOf(source: ShiftDetails): ShiftDetails;
+export function detailsOf(source: Partial<ShiftDetails>): Partial<ShiftDetails>;
+export function detailsOf(source: Partial<ShiftDetails>): Partial<ShiftDetails> {
+  const given = DETAIL_NAMES.filter((name) => source[name] !== undefined);
+  return Object.fromEntries(given.map((name) => [name, source[name]]));
 }
