@@ -1,5 +1,6 @@
 import type { User } from '@shiftlark/core/account/types';
 import type { Context } from '../../context';
+import { TEXT_DETAIL_COLUMNS } from '../rota/detail-columns';
 
 // What colleagues and the office wrote stays theirs, and loses only the erased person's full name and e-mail. A first
 // name or a surname alone is left: "Mark the wet floor" and "Ask Will at reception" could never be put back.
@@ -38,8 +39,8 @@ const PLACES: [table: string, scope: string, fields: Field[]][] = [
   ['clock_events', byColleague('user_id'), [text('override_reason')]],
   ['correction_requests', byColleague('user_id'), [text('reason')]],
   ['decisions', byColleague('user_id'), [text('reason')]],
-  ['shifts', IN_WORKSPACE, [text('instructions'), TASKS]],
-  ['shift_series', IN_WORKSPACE, [text('instructions'), texts('task_titles')]],
+  ['shifts', IN_WORKSPACE, [...TEXT_DETAIL_COLUMNS.map(text), TASKS]],
+  ['shift_series', IN_WORKSPACE, [...TEXT_DETAIL_COLUMNS.map(text), texts('task_titles')]],
   ['sites', IN_WORKSPACE, [text('access_notes'), texts('task_titles')]],
   ['api_keys', IN_WORKSPACE, [text('name')]],
 ];
