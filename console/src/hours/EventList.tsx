@@ -1,9 +1,8 @@
 import { isAutomatic } from '@shiftlark/core/attendance/correction-form';
 import { eventStanding, type EventStanding } from '@shiftlark/core/attendance/evidence';
-import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { ClockEvent } from '@shiftlark/core/attendance/types';
 import { doubtAboutReading } from '@shiftlark/core/attendance/verification';
-import { formatDateTime } from '@shiftlark/core/time/format';
+import { formatDateTime, timeInShift } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import clsx from 'clsx';
 import { createOutline } from 'ionicons/icons';

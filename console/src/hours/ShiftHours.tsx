@@ -1,7 +1,6 @@
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import type { Timesheet, TimesheetShift } from '@shiftlark/core/attendance/timesheet-types';
-import { formatDateTime, formatMinutes } from '@shiftlark/core/time/format';
+import { formatDateTime, formatDifference, formatMinutes } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import { createOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';

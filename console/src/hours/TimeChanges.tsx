@@ -1,6 +1,6 @@
 import { changedTimes } from '@shiftlark/core/attendance/evidence';
-import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { EventDraft } from '@shiftlark/core/attendance/types';
+import { timeInShift } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { ReactElement } from 'react';
 import { useZone } from '../api/account';

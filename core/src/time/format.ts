@@ -56,13 +56,21 @@ export function formatDateTime(moment: Moment, zone: string, language: Language 
   return `${formatDate(localDateOf(moment, zone), 'day', language)}, ${localTimeOf(moment, zone)}`;
 }
 
+/** A time within a shift, with its day when that is not the day the shift starts. */
+export function timeInShift(
+  moment: Moment,
+  shiftStart: Moment,
+  zone: string,
+  language: Language = 'en',
+): string {
+  const date = localDateOf(moment, zone);
+  const time = localTimeOf(moment, zone);
+  return date === localDateOf(shiftStart, zone) ? time : `${time} (${formatDate(date, 'weekday', language)})`;
+}
+
 /** "09:00–17:00". An end on another day is named: "22:00–06:00 (Fri)". */
 export function formatTimeRange(start: Moment, end: Moment, zone: string, language: Language = 'en'): string {
-  const times = `${localTimeOf(start, zone)}–${localTimeOf(end, zone)}`;
-  const endDate = localDateOf(end, zone);
-  return endDate === localDateOf(start, zone)
-    ? times
-    : `${times} (${formatDate(endDate, 'weekday', language)})`;
+  return `${localTimeOf(start, zone)}–${timeInShift(end, start, zone, language)}`;
 }
 
 /** "Thu 7 Jan, 09:00–17:00" */
@@ -84,4 +92,9 @@ export function formatMinutes(minutes: number): string {
 /** Whole minutes as hours with two decimals: 7:20 is "7.33". */
 export function formatDecimalHours(minutes: number): string {
   return (minutes / 60).toFixed(2);
+}
+
+/** "+0:30" or "-1:15" */
+export function formatDifference(minutes: number): string {
+  return `${minutes > 0 ? '+' : ''}${formatMinutes(minutes)}`;
 }

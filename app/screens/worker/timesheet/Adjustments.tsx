@@ -1,7 +1,7 @@
+import { formatDifference } from '@shiftlark/core/time/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Adjustment } from '@shiftlark/core/attendance/timesheet-types';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';

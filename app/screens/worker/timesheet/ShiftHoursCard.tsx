@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDifference } from '@shiftlark/core/attendance/format';
-import { formatMinutes } from '@shiftlark/core/time/format';
+import { formatDifference, formatMinutes } from '@shiftlark/core/time/format';
 import type { ShiftHours, WeekView } from '../../../api/timesheet-overlay';
 import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import { statusOfWeek } from '@shiftlark/core/theme/statuses';
-import { formatMinutes } from '@shiftlark/core/time/format';
+import { formatDifference, formatMinutes } from '@shiftlark/core/time/format';
 import type { WeekView } from '../../../api/timesheet-overlay';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';

@@ -1,5 +1,5 @@
-import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { ShiftTimes } from '@shiftlark/core/attendance/types';
+import { timeInShift } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import { useLanguage } from '../../../hooks/formats';
 import { useZone } from '../../../store/hooks';

@@ -1,9 +1,8 @@
-import { timeInShift } from '@shiftlark/core/attendance/format';
 import type { Evidence, Visit } from '@shiftlark/core/reports/visits';
 import type { Task } from '@shiftlark/core/rota/types';
 import { WORK_PHOTO_KINDS } from '@shiftlark/core/team/types';
 import type { ColorToken } from '@shiftlark/core/theme/palette';
-import { formatDate, formatMinutes, formatTimeRange } from '@shiftlark/core/time/format';
+import { formatDate, formatMinutes, formatTimeRange, timeInShift } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import { localDateOf } from '@shiftlark/core/time/zone';
 import type { ProofPhoto, ProofShift } from './proof';

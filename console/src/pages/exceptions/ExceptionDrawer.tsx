@@ -1,6 +1,10 @@
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Exception, Verdict } from '@shiftlark/core/attendance/exception-types';
-import { formatDateTime, formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
+import {
+  formatDateTime,
+  formatDateTimeRange,
+  formatDifference,
+  formatMinutes,
+} from '@shiftlark/core/time/format';
 import { checkmarkOutline, closeOutline, createOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';

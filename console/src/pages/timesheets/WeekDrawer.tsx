@@ -1,4 +1,3 @@
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import type {
   Adjustment,
   ShiftGap,
@@ -8,7 +7,13 @@ import type {
 } from '@shiftlark/core/attendance/timesheet-types';
 import { statusOfWeek } from '@shiftlark/core/theme/statuses';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
-import { formatDate, formatDateTime, formatMinutes, formatTimeRange } from '@shiftlark/core/time/format';
+import {
+  formatDate,
+  formatDateTime,
+  formatDifference,
+  formatMinutes,
+  formatTimeRange,
+} from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import {
   checkmarkOutline,

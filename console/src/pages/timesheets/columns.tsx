@@ -1,7 +1,6 @@
-import { formatDifference } from '@shiftlark/core/attendance/format';
 import type { Readiness, TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
-import { formatDate, formatMinutes } from '@shiftlark/core/time/format';
+import { formatDate, formatDifference, formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { thumbsUpOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
