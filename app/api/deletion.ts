@@ -1,4 +1,4 @@
-import type { DeletionRequest } from '@shiftlark/core/pay/types';
+import type { DeletionRequest } from '@shiftlark/core/deletion/types';
 import type { Moment } from '@shiftlark/core/time/types';
 import { isWaiting } from '../outbox/delivery';
 import type { Identified } from '../outbox/types';

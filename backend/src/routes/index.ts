@@ -3,6 +3,7 @@ import { accountRoutes } from './account';
 import { alertsRoutes } from './alerts';
 import { attendanceRoutes } from './attendance';
 import { boardRoutes } from './board';
+import { deletionRoutes } from './deletion';
 import { importsRoutes } from './imports';
 import { payRoutes } from './pay';
 import { payrollRoutes } from './payroll';
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...teamRoutes,
   ...boardRoutes,
   ...payRoutes,
+  ...deletionRoutes,
   ...payrollRoutes,
   ...reportsRoutes,
   ...systemRoutes(() => routes),

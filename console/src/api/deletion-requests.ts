@@ -1,4 +1,4 @@
-import type { DeletionCase } from '@shiftlark/core/pay/types';
+import type { DeletionCase } from '@shiftlark/core/deletion/types';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { getAll, send } from './client';
 

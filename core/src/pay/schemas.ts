@@ -50,5 +50,3 @@ export const payDocumentSchema = payRunSchema.shape({ userId: uuid(), gross: amo
 export type PayDocumentInput = InferType<typeof payDocumentSchema>;
 
 export const withdrawalSchema = object({ ids: list(uuid(), { min: 1, max: DOCUMENTS_PER_WITHDRAWAL }) });
-
-export const deletionRequestSchema = object({ id: uuid() });

@@ -4,10 +4,10 @@ import type { IssuedDocument, IssuedPage, PayDocument, PayKind, PayPeriod } from
 import { object } from 'yup';
 import type { Context } from '../../context';
 import { containing } from '../../db/database';
+import { releasingFiles } from '../../files/removal';
 import { notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
-import { releasingFiles } from './file-removal';
 
 /** The select list for `pay_documents d`. */
 export const DOCUMENT_COLUMNS = `d.id, d.user_id as "userId", d.kind, d.period_start as "periodStart",

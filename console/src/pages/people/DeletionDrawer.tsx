@@ -1,4 +1,4 @@
-import type { DeletionCase } from '@shiftlark/core/pay/types';
+import type { DeletionCase } from '@shiftlark/core/deletion/types';
 import { archiveOutline, trashOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';

@@ -1,4 +1,4 @@
-import type { DeletionCase } from '@shiftlark/core/pay/types';
+import type { DeletionCase } from '@shiftlark/core/deletion/types';
 import { formatDate } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import { localDateOf } from '@shiftlark/core/time/zone';

@@ -1,12 +1,14 @@
-import type { Context } from '../../context';
-import { queueJobs, type Job } from '../../jobs/job';
+import type { Context } from '../context';
+import { queueJobs, type Job } from '../jobs/job';
 
-export const removeFiles: Job<{ keys: string[] }> = {
+const removeFiles: Job<{ keys: string[] }> = {
   name: 'remove_files',
   async run(ctx, { keys }) {
     for (const key of keys) await ctx.files.remove(key);
   },
 };
+
+export const fileJobs: Job[] = [removeFiles];
 
 /**
  * Runs a transaction that gives the keys of the files it has let go of, and then removes them. The job commits with

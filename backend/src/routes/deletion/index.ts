@@ -1,4 +1,4 @@
-import { deletionRequestSchema } from '@shiftlark/core/pay/schemas';
+import { deletionRequestSchema } from '@shiftlark/core/deletion/schemas';
 import { pageQuery } from '../../http/paging';
 import { idParams } from '../../http/params';
 import { route, type Route } from '../../http/route';
@@ -8,7 +8,7 @@ import {
   listDeletionCases,
   listOwnRequests,
   requestDeletion,
-} from '../../services/pay/deletion-requests';
+} from '../../services/deletion/requests';
 
 export const deletionRoutes: Route[] = [
   route({

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { DeletionCase, DeletionRequest } from '@shiftlark/core/deletion/types';
 import type { Page } from '@shiftlark/core/http';
-import type { DeletionCase, DeletionRequest, IssuedPage } from '@shiftlark/core/pay/types';
+import type { IssuedPage } from '@shiftlark/core/pay/types';
 import { directThreadId } from '@shiftlark/core/team/threads';
 import type { Message } from '@shiftlark/core/team/types';
 import { afterAll, expect, test } from 'vitest';

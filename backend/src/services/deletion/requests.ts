@@ -1,8 +1,9 @@
+import type { DeletionCase, DeletionRequest } from '@shiftlark/core/deletion/types';
 import { flag, instant, uuid } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
-import type { DeletionCase, DeletionRequest } from '@shiftlark/core/pay/types';
 import { object } from 'yup';
 import type { Context } from '../../context';
+import { releasingFiles } from '../../files/removal';
 import { conflict, notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
@@ -10,7 +11,6 @@ import type { Written } from '../../http/written';
 import { readUnapprovedHours } from '../attendance/erasure';
 import { lockLedgers } from '../attendance/ledger-write';
 import { erasePerson } from './erase-person';
-import { releasingFiles } from './file-removal';
 
 type CaseRow = Omit<DeletionCase, 'waitsFor'>;
 

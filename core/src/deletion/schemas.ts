@@ -1,0 +1,4 @@
+import { object } from 'yup';
+import { uuid } from '../fields';
+
+export const deletionRequestSchema = object({ id: uuid() });
