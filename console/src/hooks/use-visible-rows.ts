@@ -3,6 +3,7 @@ import { useCallback, useState, type RefCallback } from 'react';
 
 /** Up to here every row is drawn, so that the browser's own Find and Print see them all. */
 const DRAW_ALL_UP_TO = 120;
+const DRAWN_BEYOND_VIEW_PX = 450;
 
 interface VisibleRows {
   /** For the element that holds the rows. */
@@ -35,7 +36,7 @@ export function useVisibleRows(
     count,
     enabled,
     estimateSize: () => rowHeightPx,
-    overscan: 10,
+    overscan: Math.round(DRAWN_BEYOND_VIEW_PX / rowHeightPx),
     scrollMargin: topPx,
   });
   if (!enabled)

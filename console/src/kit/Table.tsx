@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { MouseEvent, ReactElement, ReactNode } from 'react';
+import { memo, type MouseEvent, type ReactElement, type ReactNode, type RefCallback } from 'react';
 import type { Selection } from '../hooks/use-selection';
 import { useVisibleRows } from '../hooks/use-visible-rows';
 import { Checkbox } from './Checkbox';
@@ -34,6 +34,8 @@ interface TableProps<Row> {
   plain?: boolean;
   /** Past this many rows, only those in view are drawn. Lower it where each row is costly. */
   drawAllUpTo?: number;
+  /** About how tall a row is, where that is more than a line or two. */
+  rowHeightPx?: number;
 }
 
 function classesOf<Row>({ align = 'left', wideOnly, className }: Column<Row>): string {
@@ -44,12 +46,73 @@ function isOnControl({ target }: MouseEvent): boolean {
   return target instanceof Element && target.closest('a, button, label, input, select') !== null;
 }
 
+interface TableRowProps<Row> {
+  table: TableProps<Row>;
+  row: Row;
+  index: number;
+  measureRow: RefCallback<HTMLElement> | undefined;
+}
+
+function DrawnRow<Row>({ table, row, index, measureRow }: TableRowProps<Row>): ReactElement {
+  const { columns, rowId, rowName, onOpen, selection } = table;
+  const id = rowId(row);
+  return (
+    <tr
+      ref={measureRow}
+      data-index={index}
+      aria-rowindex={index + 2}
+      onClick={(event) => {
+        if (!onOpen || isOnControl(event)) return;
+        // The drawer hands focus back to whatever had it, which should be this row.
+        event.currentTarget.querySelector('button')?.focus({ preventScroll: true });
+        onOpen(row);
+      }}
+      className={clsx(
+        'h-[53px] border-t',
+        onOpen && 'cursor-pointer',
+        selection?.has(id) ? 'bg-brand-tint' : onOpen && 'hover:bg-field/60',
+      )}
+    >
+      {selection && (
+        <td>
+          {selection.allows(id) && (
+            <Checkbox
+              label={`Select ${rowName?.(row) ?? 'row'}`}
+              checked={selection.has(id)}
+              onChange={() => selection.toggle(id)}
+            />
+          )}
+        </td>
+      )}
+      {columns.map((column, position) => (
+        <td key={column.header} className={classesOf(column)}>
+          {onOpen && position === 0 ? (
+            <button
+              type="button"
+              aria-haspopup="dialog"
+              onClick={() => onOpen(row)}
+              className="block max-w-full truncate rounded-lg text-left"
+            >
+              {column.cell(row)}
+            </button>
+          ) : (
+            column.cell(row)
+          )}
+        </td>
+      ))}
+    </tr>
+  );
+}
+
+/** Scrolling draws only the rows that come into view. */
+const TableRow = memo(DrawnRow) as typeof DrawnRow;
+
 export function Table<Row>(props: TableProps<Row>): ReactElement {
-  const { label, columns, rows, rowId, rowName, onOpen, selection, empty, plain } = props;
+  const { label, columns, rows, rowId, selection, empty, plain } = props;
   // Only the page's own scrolling is followed, so a table inside something else draws every row.
   const { attachBody, measureRow, from, to, spaceAbovePx, spaceBelowPx } = useVisibleRows(
     plain ? 0 : rows.length,
-    ROW_HEIGHT_PX,
+    props.rowHeightPx ?? ROW_HEIGHT_PX,
     props.drawAllUpTo,
   );
   const frame = clsx('overflow-clip', plain ? 'rounded-xl border' : 'card max-md:overflow-x-auto');
@@ -84,56 +147,15 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
         </thead>
         <tbody ref={attachBody}>
           {spaceAbovePx > 0 && <tr aria-hidden style={{ height: spaceAbovePx }} />}
-          {(plain ? rows : rows.slice(from, to)).map((row, offset) => {
-            const id = rowId(row);
-            return (
-              <tr
-                key={id}
-                ref={measureRow}
-                data-index={from + offset}
-                aria-rowindex={from + offset + 2}
-                onClick={(event) => {
-                  if (!onOpen || isOnControl(event)) return;
-                  // The drawer hands focus back to whatever had it, which should be this row.
-                  event.currentTarget.querySelector('button')?.focus({ preventScroll: true });
-                  onOpen(row);
-                }}
-                className={clsx(
-                  'h-[53px] border-t',
-                  onOpen && 'cursor-pointer',
-                  selection?.has(id) ? 'bg-brand-tint' : onOpen && 'hover:bg-field/60',
-                )}
-              >
-                {selection && (
-                  <td>
-                    {selection.allows(id) && (
-                      <Checkbox
-                        label={`Select ${rowName?.(row) ?? 'row'}`}
-                        checked={selection.has(id)}
-                        onChange={() => selection.toggle(id)}
-                      />
-                    )}
-                  </td>
-                )}
-                {columns.map((column, position) => (
-                  <td key={column.header} className={classesOf(column)}>
-                    {onOpen && position === 0 ? (
-                      <button
-                        type="button"
-                        aria-haspopup="dialog"
-                        onClick={() => onOpen(row)}
-                        className="block max-w-full truncate rounded-lg text-left"
-                      >
-                        {column.cell(row)}
-                      </button>
-                    ) : (
-                      column.cell(row)
-                    )}
-                  </td>
-                ))}
-              </tr>
-            );
-          })}
+          {(plain ? rows : rows.slice(from, to)).map((row, offset) => (
+            <TableRow
+              key={rowId(row)}
+              table={props}
+              row={row}
+              index={from + offset}
+              measureRow={measureRow}
+            />
+          ))}
           {spaceBelowPx > 0 && <tr aria-hidden style={{ height: spaceBelowPx }} />}
         </tbody>
         {hasFooter && (

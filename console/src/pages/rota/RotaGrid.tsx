@@ -20,6 +20,7 @@ import { useNames, type Names } from './use-names';
 const CARDS_AT_FIRST = 6;
 /** A row holds dozens of cards, so far fewer are drawn at once than in other tables. */
 const ROWS_WITHOUT_WINDOW = 20;
+const ROW_HEIGHT_PX = 110;
 
 interface GridActions {
   onOpen: (shiftId: string) => void;
@@ -125,6 +126,7 @@ export function RotaGrid({ heading, weekStart, rows, empty, ...actions }: RotaGr
         rowId={({ id }) => id}
         empty={empty}
         drawAllUpTo={ROWS_WITHOUT_WINDOW}
+        rowHeightPx={ROW_HEIGHT_PX}
       />
     </div>
   );
