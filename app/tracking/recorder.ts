@@ -1,8 +1,9 @@
 import { isWithin, shouldKeepFix, type TimedPoint } from '@shiftlark/core/attendance/route';
 import type { Fix, RoutePointInput } from '@shiftlark/core/attendance/types';
 import { positionOf } from '@shiftlark/core/attendance/verification';
-import type { Span, WorkedTime } from '@shiftlark/core/attendance/worked-time';
+import type { WorkedTime } from '@shiftlark/core/attendance/worked-time';
 import { LIMITS } from '@shiftlark/core/limits';
+import type { Bounds } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import { routePointsWrite, type SavedPoints } from '../outbox/route-batches';
 import { storedRecord } from '../store/records';
@@ -11,7 +12,7 @@ import type { SessionBase } from '../store/session';
 import { timeOnDuty, type Work } from '../store/work';
 import { createTurns, ignore } from '../sync/flow';
 
-type StintSpan = Span & { shiftId: string; clockInId: string };
+type StintSpan = Bounds & { shiftId: string; clockInId: string };
 type KeptFix = TimedPoint & { clockInId: string };
 
 /** Newest first, so that a fix at the very moment of a change of shift belongs to the new one. */

@@ -1,7 +1,7 @@
 import type { Timesheet } from '@shiftlark/core/attendance/timesheet-types';
 import { formatMoney, fromMinorUnits } from '@shiftlark/core/pay/money';
 import type { PayKind, PayPeriod } from '@shiftlark/core/pay/types';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { addDays, DAYS_PER_WEEK, sundayOf } from '@shiftlark/core/time/calendar';
 import { formatDate, formatDateRange, formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { localToInstant } from '@shiftlark/core/time/zone';
@@ -84,7 +84,7 @@ async function payWeek(
   const net = gross - total(deductions.map(({ pence }) => pence));
   const wages = {
     periodStart: weekStart,
-    periodEnd: addDays(weekStart, DAYS_PER_WEEK - 1),
+    periodEnd: sundayOf(weekStart),
     minutes: workedMinutes,
     gross,
     net,

@@ -1,5 +1,5 @@
-import { toInstant, toMs, type Moment } from '@shiftlark/core/time/zone';
-import type { Instant } from '@shiftlark/core/time/types';
+import { toInstant, toMs } from '@shiftlark/core/time/zone';
+import type { Instant, Moment } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
 
 /** The clock that is handed to a server, so that a story can happen at any time. It starts at the true time. */

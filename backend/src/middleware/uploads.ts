@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { LIMITS, MB } from '@shiftlark/core/limits';
+import { sumOf } from '@shiftlark/core/lists';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { storageUnavailable } from '../files/file-store';
@@ -30,7 +31,7 @@ function explain(error: unknown, upload: Upload): ApiError {
 /** Streams the form's files to temporary ones, listed in the order of their fields. The text is left in `req.body`. */
 export async function receiveFiles(upload: Upload, req: Request, res: Response): Promise<UploadedFile[]> {
   const fields = fileFieldsOf(upload).map(([name, maxCount]) => ({ name, maxCount }));
-  const maxFiles = fields.reduce((sum, { maxCount }) => sum + maxCount, 0);
+  const maxFiles = sumOf(fields, ({ maxCount }) => maxCount);
   // multer reads a body to its end before it refuses it.
   if (Number(req.headers['content-length']) > maxFiles * upload.maxBytes + FORM_ALLOWANCE_BYTES)
     throw fileTooLarge(upload);

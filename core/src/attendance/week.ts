@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import { addDays, DAYS_PER_WEEK, daysOfWeek, mondayOf } from '../time/calendar';
 import type { Instant, LocalDate } from '../time/types';
 import { localDateOf } from '../time/zone';
@@ -93,7 +94,7 @@ export function spreadOverDays(
     const onDay = shifts.filter((_, index) => dates[index] === date);
     return {
       date,
-      minutes: onDay.reduce((sum, shift) => sum + shift.minutes, 0),
+      minutes: sumOf(onDay, (shift) => shift.minutes),
       gaps: gapsBetween(onDay),
       unclockedShifts: unclockedDates.filter((each) => each === date).length,
     };

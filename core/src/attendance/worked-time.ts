@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import type { Bounds } from '../time/types';
 import { MINUTE_MS } from '../time/units';
 import type { Flag, LedgerEvent } from './types';
@@ -56,7 +57,7 @@ export const counts = (event: LedgerEvent): boolean => !event.voided && !event.c
 export const asIfAccepted = (events: readonly LedgerEvent[]): LedgerEvent[] =>
   events.map((event) => ({ ...event, claim: false }));
 
-const lengthMs = (spans: Bounds[]): number => spans.reduce((sum, span) => sum + span.endMs - span.startMs, 0);
+const lengthMs = (spans: Bounds[]): number => sumOf(spans, (span) => span.endMs - span.startMs);
 
 /** A shift's part of the result, which is empty if nothing has ended on it. */
 export function timeOnShift(time: WorkedTime, shiftId: string): ShiftTime {
@@ -170,8 +171,8 @@ export function countWorkedTime(events: readonly LedgerEvent[], nowMs: number): 
   if (time.open && time.open.cutoffMs <= nowMs) endStint(time, time.open, time.open.cutoffMs, 'automatic');
 
   for (const tally of time.shifts.values()) {
-    tally.workedMinutes = toMinutes(tally.stints.reduce((sum, stint) => sum + stint.workedMs, 0));
-    tally.breakMinutes = toMinutes(tally.stints.reduce((sum, stint) => sum + stint.breakMs, 0));
+    tally.workedMinutes = toMinutes(sumOf(tally.stints, (stint) => stint.workedMs));
+    tally.breakMinutes = toMinutes(sumOf(tally.stints, (stint) => stint.breakMs));
   }
   return time;
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import { formatDecimalHours } from '../time/format';
 import type { LocalDate } from '../time/types';
 import type { PayLine } from './types';
@@ -6,7 +7,7 @@ type Lines = readonly Pick<PayLine, 'workedWeek' | 'minutes' | 'weekMinutesBefor
 
 export const decimalHours = (minutes: number): number => Number(formatDecimalHours(minutes));
 
-export const totalMinutes = (lines: Lines): number => lines.reduce((sum, line) => sum + line.minutes, 0);
+export const totalMinutes = (lines: Lines): number => sumOf(lines, (line) => line.minutes);
 
 /**
  * An adjustment carries the difference that it made to the overtime of the week in which it was worked. So a line's

@@ -5,6 +5,7 @@ import { unsettledMinutes } from '@shiftlark/core/attendance/questions';
 import type { Timesheet, TimesheetShift } from '@shiftlark/core/attendance/timesheet-types';
 import { dayInWeek, weekBlockers, weekStatus } from '@shiftlark/core/attendance/week';
 import { countWorkedTime, timeOnShift, type WorkedTime } from '@shiftlark/core/attendance/worked-time';
+import { sumOf } from '@shiftlark/core/lists';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
@@ -143,16 +144,13 @@ export async function getTimesheet(ctx: Context, worker: Worker, weekStart: Loca
     standings.map((standing) => readClockEvents(ctx, worker.id, standing, time)),
   );
   const adjustments = await listAdjustments(ctx, worker.workspaceId, worker.id, weekStart);
-  const minutes = [
-    ...shifts.map((shift) => shift.workedMinutes),
-    ...adjustments.map((adjustment) => adjustment.minutes),
-  ];
+  const shiftMinutes = sumOf(shifts, (shift) => shift.workedMinutes);
   return {
     id: derivedId(worker.id, weekStart),
     userId: worker.id,
     weekStart,
     status: weekStatus(week),
-    workedMinutes: minutes.reduce((sum, part) => sum + part, 0),
+    workedMinutes: shiftMinutes + sumOf(adjustments, (adjustment) => adjustment.minutes),
     shiftIds: standings.map((standing) => standing.shiftId),
     shifts,
     clockEvents: clockEvents.flat().sort((a, b) => effectiveMsOf(a) - effectiveMsOf(b)),

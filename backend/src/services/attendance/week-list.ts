@@ -15,7 +15,7 @@ import type { Context } from '../../context';
 import { containing } from '../../db/database';
 import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
-import { WEEK_FACTS, WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
+import { HAS_SHIFT, WEEK_FACTS, WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
 
 interface WeekQuery extends PageQuery {
   weekStart: LocalDate;
@@ -48,10 +48,7 @@ function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: Week
        select sum(minutes) as minutes, sum(minutes) filter (where decision_id is not null) as adjusted
        from pay_lines where workspace_id = $1 and paid_week = $2 and user_id = u.id) paid
      where u.workspace_id = $1 and (
-       worked.minutes is not null or paid.minutes is not null or (
-         select true from shift_assignments mine join shifts s on s.id = mine.shift_id
-         where mine.user_id = u.id and mine.starts_at >= $3 and mine.starts_at < $4
-           and mine.removed_at is null and s.cancelled_at is null limit 1))
+       worked.minutes is not null or paid.minutes is not null or ${HAS_SHIFT})
      order by lower(u.display_name), u.id`,
     [
       workspaceId,

@@ -15,6 +15,12 @@ export const WEEK_FACTS = `
       and (x.week_start = $2 or (select true from approvals where user_id = u.id and week_start = x.week_start))
   ) as "undecidedKinds"`;
 
+/** Whether `u` is due on a shift that starts from $3 and before $4. */
+export const HAS_SHIFT = `(
+  select true from shift_assignments mine join shifts s on s.id = mine.shift_id
+  where mine.user_id = u.id and mine.starts_at >= $3 and mine.starts_at < $4
+    and mine.removed_at is null and s.cancelled_at is null limit 1)`;
+
 export interface WorkedShiftRow extends WorkedShift {
   userId: string;
   shiftId: string;

@@ -1,5 +1,6 @@
 import { EXCEPTION_KINDS } from '@shiftlark/core/attendance/exception-types';
 import { blocksApproval, weekBlockers, type WeekFacts } from '@shiftlark/core/attendance/week';
+import { sumOf } from '@shiftlark/core/lists';
 import type { PayrollRequest } from '@shiftlark/core/payroll/schemas';
 import type { LeftOutWeek, PayrollSummary } from '@shiftlark/core/payroll/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
@@ -7,7 +8,7 @@ import { mondaysIn } from '@shiftlark/core/time/period';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
-import { WEEK_FACTS } from '../attendance/week-queries';
+import { HAS_SHIFT, WEEK_FACTS } from '../attendance/week-queries';
 import { LAYOUTS } from './layouts';
 import type { PayRun } from './layouts/layout';
 import { readPayRun } from './pay-run';
@@ -31,10 +32,7 @@ const READ_UNAPPROVED = `
     select sum(worked_minutes) as minutes from attendance where week_start = $2 and user_id = u.id) worked
   cross join lateral (
     select sum(minutes) as minutes from pay_lines where workspace_id = $1 and paid_week = $2 and user_id = u.id) adjusted
-  where worked.minutes is not null or adjusted.minutes is not null or (
-    select true from shift_assignments mine join shifts s on s.id = mine.shift_id
-    where mine.user_id = u.id and mine.starts_at >= $3 and mine.starts_at < $4
-      and mine.removed_at is null and s.cancelled_at is null limit 1)
+  where worked.minutes is not null or adjusted.minutes is not null or ${HAS_SHIFT}
   order by lower(unaccent(u.display_name)), u.id limit ${MOST_NAMED}`;
 
 /** An adjustment can land in a week off whose payroll has been run already, where nobody would look for it. */
@@ -136,7 +134,7 @@ export async function summarisePayroll(
   return {
     weeks: run.weeks,
     people: run.payees.length,
-    minutes: run.payees.reduce((sum, payee) => sum + payee.minutes, 0),
+    minutes: sumOf(run.payees, (payee) => payee.minutes),
     ...(await findLeftOut(ctx, run)),
     refusal: LAYOUTS[request.layout].refusal?.(run) ?? null,
   };

@@ -1,3 +1,4 @@
+import { sumOf } from '@shiftlark/core/lists';
 import { initialsOf } from '@shiftlark/core/theme/initials';
 import { formatDate, formatDateRange, formatMinutes } from '@shiftlark/core/time/format';
 import { localDateOf } from '@shiftlark/core/time/zone';
@@ -39,7 +40,7 @@ function figuresOf({ shifts }: Proof): [label: string, figure: string][] {
     items.length === 0 ? '–' : `${items.filter(isMet).length} of ${items.length}`;
   return [
     ['Shifts attended', share(shifts, (shift) => shift.visits.length > 0)],
-    ['Hours worked', formatMinutes(visits.reduce((sum, visit) => sum + (visit.minutes ?? 0), 0))],
+    ['Hours worked', formatMinutes(sumOf(visits, (visit) => visit.minutes ?? 0))],
     ['Arrivals verified', share(visits, (visit) => visit.arrived.evidence === 'verified')],
     [
       'Tasks done',

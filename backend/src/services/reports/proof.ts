@@ -1,6 +1,7 @@
 import type { Workspace } from '@shiftlark/core/account/types';
 import type { LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import { PROOF_LIMITS } from '@shiftlark/core/limits';
+import { sumOf } from '@shiftlark/core/lists';
 import { visitsOnShift, type Visit } from '@shiftlark/core/reports/visits';
 import type { Shift, Site } from '@shiftlark/core/rota/types';
 import { WORK_PHOTO_KINDS, type Photo } from '@shiftlark/core/team/types';
@@ -88,7 +89,7 @@ function checkSize(shifts: { lines: number; photos: number }[]): void {
   if (shifts.length === 0)
     throw unprocessable('nothing_to_report', 'No shift took place at this site in that period.');
   for (const part of ['shifts', 'photos', 'lines'] as const) {
-    const count = part === 'shifts' ? shifts.length : shifts.reduce((sum, shift) => sum + shift[part], 0);
+    const count = part === 'shifts' ? shifts.length : sumOf(shifts, (shift) => shift[part]);
     if (count <= PROOF_LIMITS[part]) continue;
     const things = part === 'lines' ? 'lines of tasks and times' : part;
     throw unprocessable(

@@ -1,6 +1,6 @@
 import { DETAIL_NAMES, shiftDetailsSchema, type ShiftDetails } from '@shiftlark/core/rota/details';
 
-// Each of core's `ShiftDetails` is a column of `shifts` and of `shift_series`. No statement names one itself.
+// Each of core's `ShiftDetails` is a column of `shifts` and of `shift_series`. The rota's SQL names none itself.
 
 const DETAILS = DETAIL_NAMES.map((name) => ({ name, column: name.replace(/[A-Z]/g, '_$&').toLowerCase() }));
 

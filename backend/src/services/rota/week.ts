@@ -3,7 +3,7 @@ import type { Page } from '@shiftlark/core/http';
 import { doubleBookings } from '@shiftlark/core/rota/double-booking';
 import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import type { RotaCard } from '@shiftlark/core/rota/types';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { sundayOf } from '@shiftlark/core/time/calendar';
 import type { Bounds, LocalDate } from '@shiftlark/core/time/types';
 import { DAY_MS } from '@shiftlark/core/time/units';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
@@ -52,7 +52,7 @@ export async function readRotaWeek(
   workplace: Workplace,
   weekStart: LocalDate,
 ): Promise<Page<RotaCard>> {
-  await fillSeries(ctx, workplace, addDays(weekStart, DAYS_PER_WEEK - 1));
+  await fillSeries(ctx, workplace, sundayOf(weekStart));
   const items = await readCards(ctx, workplace.workspaceId, weekBounds(weekStart, workplace.timezone));
   return { items, nextCursor: null };
 }
