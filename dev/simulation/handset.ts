@@ -100,9 +100,9 @@ export class Handset {
 
   /** Resolves once everything queued has had its try, and the phone has fetched what it can. */
   async sync(): Promise<void> {
-    const { outbox, resync } = this.session;
+    const { outbox, sync } = this.session;
     await outbox.flush();
-    await resync();
+    await sync.resync();
   }
 
   switchOff(): Promise<void> {
