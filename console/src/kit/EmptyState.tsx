@@ -9,13 +9,16 @@ interface EmptyStateProps {
   title: string;
   hint?: string;
   action?: ReactNode;
+  /** Makes the title the page's heading, where there is nothing else on it. */
+  wholePage?: boolean;
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, hint, action, wholePage }: EmptyStateProps): ReactElement {
+  const Title = wholePage ? 'h1' : 'p';
   return (
     <div className="flex flex-col items-center px-6 py-14 text-center">
       <Icon icon={icon} size={48} className="text-outline" />
-      <p className="mt-3 text-base font-semibold">{title}</p>
+      <Title className="mt-3 text-base font-semibold">{title}</Title>
       {hint && <p className="mt-1 max-w-md text-balance text-secondary">{hint}</p>}
       {action && <div className="mt-5 flex flex-wrap justify-center gap-2">{action}</div>}
     </div>

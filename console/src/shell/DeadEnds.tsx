@@ -8,6 +8,7 @@ import { toastError } from '../kit/Toasts';
 export function UnknownPage(): ReactElement {
   return (
     <EmptyState
+      wholePage
       icon={compassOutline}
       title="There is no page at this address"
       action={<LinkButton to="/" variant="primary" label="Go to the live board" />}
@@ -18,6 +19,7 @@ export function UnknownPage(): ReactElement {
 export function BrokenPage(): ReactElement {
   return (
     <EmptyState
+      wholePage
       icon={alertCircleOutline}
       title="This page could not be opened"
       hint="The connection may have dropped, or Shiftlark may just have been updated."
@@ -30,6 +32,7 @@ export function NotAnAdministrator(): ReactElement {
   return (
     <main className="grid min-h-dvh place-items-center">
       <EmptyState
+        wholePage
         icon={lockClosedOutline}
         title="You are no longer an administrator"
         hint="You can still use the Shiftlark app on your phone."
