@@ -3,6 +3,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { LIMITS } from '@shiftlark/core/limits';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { useKeptInView } from './PageScroll';
 import { Text } from './Text';
 
@@ -21,9 +22,7 @@ export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps
   const restingBorder = error ? 'border-bad-ink bg-card' : 'border-outline bg-card';
   return (
     <View ref={frame} className="gap-1.5">
-      <Text aria-hidden variant="caption" weight="semibold" color="label">
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       <View>
         <View aria-hidden className="flex-row gap-2">
           {Array.from({ length: LIMITS.signInCodeDigits }, (_, place) => (

@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from './EmptyState';
+import { FailedState } from './EmptyState';
 
 interface CrashBoundaryProps {
   onCrash: (error: unknown) => void;
@@ -12,11 +12,11 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-page">
-      <EmptyState
+      <FailedState
         icon="construct"
         title={t('common.crashed')}
         text={t('common.crashedAdvice')}
-        action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry }}
+        onRetry={onRetry}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,5 +31,15 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
         </View>
       )}
     </View>
+  );
+}
+
+export function FailedState({
+  onRetry,
+  ...state
+}: Omit<EmptyStateProps, 'action'> & { onRetry: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState {...state} action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry }} />
   );
 }

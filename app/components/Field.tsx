@@ -4,6 +4,7 @@ import { countCharacters } from '@shiftlark/core/fields';
 import { useTheme } from '../theme/theme';
 import { typeStyle } from '../theme/type';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { useKeptInView } from './PageScroll';
 import { InSheetContext } from './Sheet';
 import { Text } from './Text';
@@ -74,11 +75,7 @@ export function Field({
 
   return (
     <View ref={inSheet ? null : frame} className="gap-1.5">
-      {!hideLabel && (
-        <Text aria-hidden variant="caption" weight="semibold" color="label">
-          {label}
-        </Text>
-      )}
+      {!hideLabel && <FieldLabel label={label} />}
       {inSheet ? <views.SheetInput {...props} /> : <TextInput ref={ref} {...props} />}
       {hint !== undefined && error === undefined && (
         <Text variant="caption" color="secondary">

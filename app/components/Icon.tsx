@@ -48,3 +48,8 @@ export function IconCircle({ name, tone, size = 40 }: IconCircleProps): ReactEle
     </View>
   );
 }
+
+/** Ends a row or a card that opens another screen. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" size={20} color="muted" />;
+}

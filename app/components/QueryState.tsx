@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorCode } from '../api/errors';
 import type { Loaded } from '../api/hooks';
-import { EmptyState } from './EmptyState';
+import { EmptyState, FailedState } from './EmptyState';
 import { Spinner } from './Spinner';
 
 interface QueryStateProps<Data> {
@@ -29,11 +29,11 @@ export function Unloaded({ query }: { query: Loaded<unknown> }): ReactElement {
   }
   const cause = code === 'unreachable' ? 'notOnPhone' : 'loadFailed';
   return (
-    <EmptyState
+    <FailedState
       icon={cause === 'notOnPhone' ? 'cloud-offline' : 'alert-circle'}
       title={t(`common.${cause}`)}
       text={t(`common.${cause}Advice`)}
-      action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: () => query.refetch() }}
+      onRetry={() => query.refetch()}
     />
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@shiftlark/core/theme/tokens';
 import { useTheme } from '../theme/theme';
 import { Card } from './Card';
-import { Icon, IconCircle, type IconName } from './Icon';
+import { Chevron, IconCircle, type IconName } from './Icon';
 import { Mark, type MarkProps } from './Mark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,7 +47,7 @@ export function Row(props: RowProps): ReactElement {
       </View>
       {!largeText && Boolean(end) && <View className="max-w-[50%]">{end}</View>}
       {control && <Mark {...control} />}
-      {onPress && !control && !end && <Icon name="chevron-forward" size={20} color="muted" />}
+      {onPress && !control && !end && <Chevron />}
     </>
   );
   if (!onPress) {

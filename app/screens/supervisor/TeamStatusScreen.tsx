@@ -7,7 +7,7 @@ import { Across } from '../../components/Across';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
@@ -62,7 +62,7 @@ function MemberRow({ member, onPress }: { member: TeamMemberStatus; onPress: () 
         <Text weight="semibold">{member.displayName}</Text>
         <MemberStanding member={member} />
       </View>
-      <Icon name="chevron-forward" size={20} color="muted" />
+      <Chevron />
     </Card>
   );
 }

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { ColorToken } from '@shiftlark/core/theme/palette';
 import { STATUS_LOOKS } from '@shiftlark/core/theme/statuses';
 import type { Delivery, MessageView } from '../../../api/chat-overlay';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
-import { wordFailure } from '../../../notifications/failure-words';
 import { useSession } from '../../../store/hooks';
 import { PhotoTile } from '../photos/PhotoTile';
 import { IssueCard } from './IssueCard';
@@ -87,7 +87,7 @@ function Bubble({ message, namesSender }: MessageProps): ReactElement {
 }
 
 export function MessageItem({ message, namesSender }: MessageProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { issue, issueStep, failure } = message;
 
@@ -105,10 +105,8 @@ export function MessageItem({ message, namesSender }: MessageProps): ReactElemen
         <Bubble message={message} namesSender={namesSender} />
       )}
       {failure && (
-        <Notice
-          tone="bad"
-          icon="alert-circle"
-          text={wordFailure(i18n, failure)}
+        <FailureNotice
+          failure={failure}
           action={{ label: t('chat.resolveFailure'), onPress: () => navigation.navigate('Unsent') }}
         />
       )}

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { PhotoView } from '../../../api/photo-overlay';
 import { usePendingPhotos } from '../../../api/photos';
-import { Notice } from '../../../components/Notice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/formats';
 import { useTrySave } from '../../../hooks/saving';
 import { useParams } from '../../../navigation/routes';
-import { wordFailure } from '../../../notifications/failure-words';
 import { useSession } from '../../../store/hooks';
 import { DeletePhoto } from './DeletePhoto';
 import { PhotoImage } from './PhotoImage';
@@ -24,7 +23,7 @@ function useOpenedPhoto(): PhotoView {
 }
 
 export function PhotoScreen(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { userId, outbox } = useSession();
   const formats = useFormats();
   const trySave = useTrySave();
@@ -54,10 +53,8 @@ export function PhotoScreen(): ReactElement {
         </Text>
       </View>
       {photo.failure ? (
-        <Notice
-          tone="bad"
-          icon="alert-circle"
-          text={wordFailure(i18n, photo.failure)}
+        <FailureNotice
+          failure={photo.failure}
           action={{ label: t('common.tryAgain'), onPress: () => trySave(outbox.retry(photo.id)) }}
         />
       ) : (

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClockDelivery } from '../../../api/clock';
-import { Notice } from '../../../components/Notice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Text } from '../../../components/Text';
 import { StatusChip, ToneChip } from '../../../components/ToneChip';
-import { wordFailure } from '../../../notifications/failure-words';
 
 /** Where a clock event is now: on the phone, or with the employer. */
 export function Receipt({ eventId }: { eventId: string }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { state, failure } = useClockDelivery(eventId);
-  if (failure) return <Notice tone="bad" icon="alert-circle" text={wordFailure(i18n, failure)} />;
+  if (failure) return <FailureNotice failure={failure} />;
   return (
     <View aria-live="polite" className="flex-row flex-wrap items-center justify-center gap-2">
       {state === 'received' ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ShiftView } from '../../../api/shifts';
 import { Card } from '../../../components/Card';
-import { Icon, IconCircle } from '../../../components/Icon';
+import { Chevron, IconCircle } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/formats';
@@ -54,7 +54,7 @@ export function NextShiftCard({ shift, onPress }: { shift: ShiftView; onPress: (
             {shift.site.address}
           </Text>
         </View>
-        <Icon name="chevron-forward" size={20} color="muted" />
+        <Chevron />
       </View>
     </Card>
   );

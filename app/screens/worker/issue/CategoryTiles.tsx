@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ISSUE_CATEGORIES, type IssueCategory } from '@shiftlark/core/team/types';
 import { FieldError } from '../../../components/FieldError';
+import { FieldLabel } from '../../../components/FieldLabel';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -18,9 +19,7 @@ export function CategoryTiles({ value, onChange, error }: CategoryTilesProps): R
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <Text aria-hidden variant="caption" weight="semibold" color="label">
-        {t('issues.category')}
-      </Text>
+      <FieldLabel label={t('issues.category')} />
       <View role="radiogroup" aria-label={t('issues.category')} className="flex-row flex-wrap gap-2">
         {ISSUE_CATEGORIES.map((category) => {
           const chosen = category === value;

@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LIMITS } from '@shiftlark/core/limits';
 import type { Shift } from '@shiftlark/core/rota/types';
 import { issueFormSchema, type IssueForm } from '@shiftlark/core/team/schemas';
@@ -10,10 +9,10 @@ import { useIssueRecipient, useReportIssue } from '../../../api/issues';
 import { directTo } from '../../../api/messages';
 import { useShift } from '../../../api/shifts';
 import { Button } from '../../../components/Button';
-import { Pill } from '../../../components/ChoicePills';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
-import { QueryState } from '../../../components/QueryState';
+import { Phrases } from '../../../components/Phrases';
+import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useLeaveGuard } from '../../../hooks/leave-guard';
@@ -76,12 +75,10 @@ function ReportForm({ shift }: { shift: Shift }): ReactElement {
         error={formState.errors.description && t('issues.descriptionLength', LIMITS.issueDescription)}
       />
       {category.value && isBlank && (
-        <View className="flex-row flex-wrap gap-2">
-          {STARTERS.map((starter) => {
-            const phrase = t(`issues.starters.${category.value}.${starter}`);
-            return <Pill key={starter} label={phrase} onPress={() => description.onChange(`${phrase} `)} />;
-          })}
-        </View>
+        <Phrases
+          phrases={STARTERS.map((starter) => t(`issues.starters.${category.value}.${starter}`))}
+          onChoose={(phrase) => description.onChange(`${phrase} `)}
+        />
       )}
       <ReportPhotos
         shiftId={shift.id}
@@ -108,7 +105,7 @@ export function ReportIssueScreen(): ReactElement {
   if (known) return <ReportForm shift={known} />;
   return (
     <Screen title={t('issues.report')}>
-      <QueryState query={shift}>{() => null}</QueryState>
+      <Unloaded query={shift} />
     </Screen>
   );
 }

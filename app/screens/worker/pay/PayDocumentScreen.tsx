@@ -6,7 +6,7 @@ import type { PayDocument } from '@shiftlark/core/pay/types';
 import { usePayDocuments, usePayPdf, type PayPdf } from '../../../api/pay-documents';
 import { Across } from '../../../components/Across';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState, FailedState } from '../../../components/EmptyState';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Spinner } from '../../../components/Spinner';
@@ -52,11 +52,11 @@ function Download({ pdf: { failed, progress, downloadAgain } }: { pdf: PayPdf })
   if (failed) {
     const cause = online ? 'failed' : 'offline';
     return (
-      <EmptyState
+      <FailedState
         icon={online ? 'alert-circle' : 'cloud-offline'}
         title={t(`pay.pdf.${cause}`)}
         text={t(`pay.pdf.${cause}Advice`)}
-        action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: downloadAgain }}
+        onRetry={downloadAgain}
       />
     );
   }
@@ -127,11 +127,11 @@ function Reader({ document }: { document: PayDocument }): ReactElement {
         />
       )}
       {obstacle === 'unreadable' && (
-        <EmptyState
+        <FailedState
           icon="alert-circle"
           title={t('pay.pdf.unreadable')}
           text={t('pay.pdf.unreadableAdvice')}
-          action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: readAgain }}
+          onRetry={readAgain}
         />
       )}
     </Screen>

@@ -8,7 +8,7 @@ import { useWeekMinutes } from '../../../api/timesheets';
 import { Card } from '../../../components/Card';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon, IconCircle } from '../../../components/Icon';
+import { Chevron, IconCircle } from '../../../components/Icon';
 import { List } from '../../../components/List';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -36,7 +36,7 @@ function WeekCard(): ReactElement {
           {t('pay.openTimesheet')}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={20} color="muted" />
+      <Chevron />
     </Card>
   );
 }

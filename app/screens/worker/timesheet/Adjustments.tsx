@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Adjustment } from '@shiftlark/core/attendance/timesheet-types';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Chevron } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/formats';
@@ -39,7 +39,7 @@ export function Adjustments({ adjustments }: { adjustments: Adjustment[] }): Rea
               {t('timesheet.history.quote', { text: reason })}
             </Text>
           </View>
-          <Icon name="chevron-forward" size={20} color="muted" />
+          <Chevron />
         </Card>
       ))}
     </Section>

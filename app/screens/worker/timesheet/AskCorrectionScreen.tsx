@@ -9,11 +9,11 @@ import { formatMinutes } from '@shiftlark/core/time/format';
 import { useRequestCorrection, useShiftToCorrect, type ShiftToCorrect } from '../../../api/timesheets';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Pill } from '../../../components/ChoicePills';
 import { Fact } from '../../../components/Fact';
 import { Field } from '../../../components/Field';
 import { FieldError } from '../../../components/FieldError';
 import { Notice } from '../../../components/Notice';
+import { Phrases } from '../../../components/Phrases';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -130,12 +130,10 @@ function CorrectionForm({ shift }: { shift: ShiftToCorrect }): ReactElement {
         error={error && t(`clock.override.${error.type === 'max' ? 'tooLong' : 'tooShort'}`, LIMITS.reason)}
       />
       {reason.value.trim() === '' && (
-        <View className="flex-row flex-wrap gap-2">
-          {QUICK_REASONS.map((key) => {
-            const phrase = t(`timesheet.correction.reasons.${key}`);
-            return <Pill key={key} label={phrase} onPress={() => reason.onChange(phrase)} />;
-          })}
-        </View>
+        <Phrases
+          phrases={QUICK_REASONS.map((key) => t(`timesheet.correction.reasons.${key}`))}
+          onChoose={reason.onChange}
+        />
       )}
       {guard.sheet}
     </Screen>

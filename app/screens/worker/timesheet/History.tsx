@@ -5,12 +5,11 @@ import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { RequestView, ShiftHours } from '../../../api/timesheet-overlay';
-import { Notice } from '../../../components/Notice';
+import { FailureNotice } from '../../../components/FailureNotice';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/formats';
 import { useAppNavigation } from '../../../navigation/routes';
-import { wordFailure } from '../../../notifications/failure-words';
 import { Change, TimeChanges } from './TimeChanges';
 
 const PANEL = 'gap-1.5 rounded-field bg-page p-3';
@@ -65,7 +64,7 @@ function Ruling({ decision, shift }: { decision: Decision; shift: ShiftHours }):
 }
 
 function Request({ request, shift }: { request: RequestView; shift: ShiftHours }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { failure, decision } = request;
   return (
@@ -81,10 +80,8 @@ function Request({ request, shift }: { request: RequestView; shift: ShiftHours }
       />
       <Quote text={request.reason} />
       {failure && (
-        <Notice
-          tone="bad"
-          icon="alert-circle"
-          text={wordFailure(i18n, failure)}
+        <FailureNotice
+          failure={failure}
           action={{ label: t('unsent.review'), onPress: () => navigation.navigate('Unsent') }}
         />
       )}
