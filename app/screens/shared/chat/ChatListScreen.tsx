@@ -71,7 +71,7 @@ export function ChatListScreen(): ReactElement {
       }
     >
       {handlesIssues && (
-        <View className="px-4 pb-1 pt-3">
+        <View className="border-b border-divider px-4 py-2">
           <ChoicePills
             fill
             label={t('chat.filter')}

@@ -40,7 +40,7 @@ export function NewMessageScreen(): ReactElement {
 
   return (
     <Screen title={t('chat.newMessage')} scroll={false}>
-      <View className="px-4 pb-1 pt-3">
+      <View className="border-b border-divider px-4 py-3">
         <Field
           label={t('chat.search')}
           value={search}

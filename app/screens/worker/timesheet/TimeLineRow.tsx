@@ -47,7 +47,7 @@ interface TimeLineRowProps {
 
 export function TimeLineRow({ line, shift, onChange, onRemove }: TimeLineRowProps): ReactElement {
   const { t } = useTranslation();
-  const { views, dark } = useTheme();
+  const { views, dark, largeText } = useTheme();
   const formats = useFormats();
   const shiftClock = useShiftClock(shift);
   const zone = useZone();
@@ -61,6 +61,9 @@ export function TimeLineRow({ line, shift, onChange, onRemove }: TimeLineRowProp
   };
   const was = shift.events.find(({ id }) => id === line.eventId)?.effectiveAt;
   const isChanged = !was || formats.time(was) !== line.time || formats.dateOf(was) !== line.date;
+  const remove = (
+    <IconButton icon="trash" label={t('timesheet.correction.remove', { event })} onPress={onRemove} />
+  );
 
   function pick(value: string): void {
     if (picking === 'date') {
@@ -77,10 +80,11 @@ export function TimeLineRow({ line, shift, onChange, onRemove }: TimeLineRowProp
 
   return (
     <View className="gap-1.5 px-4 py-3">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="caption" weight="semibold" color="label">
           {event}
         </Text>
+        {largeText && remove}
         {was !== undefined && isChanged && (
           <Text variant="caption" color="secondary" tabular>
             {t('timesheet.correction.was', { time: shiftClock(was) })}
@@ -100,7 +104,7 @@ export function TimeLineRow({ line, shift, onChange, onRemove }: TimeLineRowProp
           marked={isChanged}
           onPress={() => setPicking('time')}
         />
-        <IconButton icon="trash" label={t('timesheet.correction.remove', { event })} onPress={onRemove} />
+        {!largeText && remove}
       </View>
       {picking && (
         <views.Picker
