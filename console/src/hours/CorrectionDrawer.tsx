@@ -2,9 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import {
   blankLine,
   changeOfTimes,
+  changesNothing,
   correctionFormSchema,
   likeliestDate,
   outcomeOf,
+  placeForBreak,
   startingLines,
   timeLineSchema,
   type TimeLine,
@@ -89,7 +91,7 @@ export function CorrectionDrawer({
 
   async function save(values: { reason: string; lines: TimeLine[] }): Promise<void> {
     const change = changeOfTimes(events, values.lines, zone);
-    if (change.voids.length + change.events.length === 0)
+    if (changesNothing(change))
       return form.setError('root', { message: 'Change, add or remove a time first.' });
     const decision = await correct.mutateAsync({
       id,
@@ -162,12 +164,7 @@ export function CorrectionDrawer({
           size="small"
           icon={addOutline}
           label="Add break"
-          onClick={() =>
-            insert(fields.at(-1)?.type === 'out' ? fields.length - 1 : fields.length, [
-              blank('break_start'),
-              blank('break_end'),
-            ])
-          }
+          onClick={() => insert(placeForBreak(fields), [blank('break_start'), blank('break_end')])}
         />
         <Button
           size="small"
