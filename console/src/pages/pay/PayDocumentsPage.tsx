@@ -10,6 +10,7 @@ import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
+import { ShowMore } from '../../kit/ShowMore';
 import { BatchDrawer } from './BatchDrawer';
 import { DocumentsTable } from './DocumentsTable';
 import { UploadDrawer } from './UploadDrawer';
@@ -93,14 +94,7 @@ export function PayDocumentsPage(): ReactElement {
           return (
             <>
               <DocumentsTable documents={items} empty={<NoDocuments isFiltered={periods.length > 0} />} />
-              {query.hasNextPage && (
-                <Button
-                  label="Show more"
-                  className="self-center"
-                  busy={query.isFetchingNextPage}
-                  onClick={() => void query.fetchNextPage()}
-                />
-              )}
+              <ShowMore query={query} />
               {upload.id === 'one' && <UploadDrawer {...form} />}
               {upload.id === 'run' && <BatchDrawer {...form} />}
             </>

@@ -3,7 +3,7 @@ import { formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { ReactElement } from 'react';
 import { useApprove } from '../../api/timesheets';
-import { countOf, countOfPeople, formatWeek, sumOf } from '../../format';
+import { countOf, countOfPeople, formatList, formatWeek, sumOf } from '../../format';
 import { useThisWeek } from '../../hooks/use-week';
 import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Facts } from '../../kit/Facts';
@@ -21,8 +21,7 @@ function UnclockedNotice({ rows }: { rows: readonly TimesheetRow[] }): ReactElem
   return (
     <Notice tone="warn">
       <strong>{countOf(sumOf(unclocked, unclockedShiftsOf), 'shift has', 'shifts have')} no clock-in</strong>{' '}
-      and will not be paid: {new Intl.ListFormat('en-GB').format(names)}. If it was not an absence, add the
-      missing time first.
+      and will not be paid: {formatList(names)}. If it was not an absence, add the missing time first.
     </Notice>
   );
 }
