@@ -4,6 +4,7 @@ import { CONSOLE_HEADERS } from '@shiftlark/core/http';
 import { succeed } from '../../dev/testing/client';
 import type { Person } from '../../dev/testing/company';
 import { expectAccessible } from '../support/accessibility';
+import { answer, press } from '../support/office';
 import { mailedCode } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
@@ -45,9 +46,8 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
   await succeed(tom.post('/correction-requests', { id: randomUUID(), shiftId: out.shiftId, ...later }));
 
   const page = await scene.console(company.admin, '/timesheets');
-  const button = (name: string) => page.getByRole('button', { name, exact: true }).last();
   const row = (name: string) => page.getByRole('row', { name });
-  await button('Previous week').click();
+  await press(page, 'Previous week');
   await expect(row('Ioana Popescu')).toContainText(/7:00.*Blocked/);
   await expect(row('Ioana Popescu').getByRole('checkbox')).toHaveCount(0);
   await expectAccessible(page);
@@ -58,21 +58,21 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     await expect(page.getByRole('group', { name: 'If you accept' })).toContainText('7:00');
     await expect(page.getByRole('group', { name: 'If you decline' })).toContainText('3:00');
     await expectAccessible(page);
-    await button('Correct').click();
+    await press(page, 'Correct');
     const clockOut = page.getByRole('group', { name: 'Clock-out' });
     await clockOut.getByLabel('Clock-out', { exact: true }).fill('21:20');
     await expect(clockOut.getByLabel('Date')).toHaveValue('2027-06-01');
     await expect(page.getByText('Hours on this shift 3:20')).toBeVisible();
     await page.getByLabel('Reason').fill('The alarm was set at 21:20');
-    await button('Save correction').click();
+    await press(page, 'Save correction');
     await expect(page.getByText('Nothing to decide')).toBeVisible();
   });
 
   await test.step('declining needs a reason, and the rest are accepted together', async () => {
-    await button('Show everyone').click();
+    await press(page, 'Show everyone');
     await row('Tom Reilly').getByRole('button').click();
     await expect(page.getByText('Clock-out from 17:00 to 17:45')).toBeVisible();
-    await button('Decline').click();
+    await press(page, 'Decline');
     await page.getByLabel('Reason').press('Enter');
     await expect(page.getByRole('alert')).toHaveText('This is required.');
     await page.getByLabel('Reason').fill('The building closed at five');
@@ -80,11 +80,8 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
     await page.getByLabel('Select all').check();
-    await button('Accept selected').click();
-    await page
-      .getByRole('dialog', { name: 'Accept 2 exceptions?' })
-      .getByRole('button', { name: 'Accept' })
-      .click();
+    await press(page, 'Accept selected');
+    await answer(page, 'Accept 2 exceptions?', 'Accept');
     await expect(page.getByText('Nothing to decide')).toBeVisible();
   });
 
@@ -96,9 +93,9 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await page.getByLabel('Select all').check();
-    await button('Approve selected').click();
+    await press(page, 'Approve selected');
     await expect(page.getByRole('dialog', { name: 'Approve 3 timesheets?' })).toContainText('16:35');
-    await button('Approve').click();
+    await answer(page, 'Approve 3 timesheets?', 'Approve');
     await expect(page.getByRole('button', { name: '3 Approved' })).toBeVisible();
   });
 
@@ -118,13 +115,12 @@ test('what Helen is typing outlasts a phone that settles the exception, and the 
   const shift = await company.addShift([ioana], { start: at('18:00'), end: at('21:00') });
   await succeed(ioana.clock(shift, 'in', { deviceAt: at('18:00') }));
   const page = await scene.console(company.admin, '/exceptions');
-  const button = (name: string) => page.getByRole('button', { name, exact: true }).last();
   await page.getByRole('row', { name: 'Ioana Popescu' }).getByRole('button').click();
-  await button('Correct').click();
+  await press(page, 'Correct');
   await page.getByLabel('Reason').fill('The alarm was set at 21:20');
 
   await succeed(ioana.clock(shift, 'out', { deviceAt: at('21:05') }));
-  await button('Use these').click();
+  await press(page, 'Use these');
   await expect(page.getByRole('dialog')).toHaveCount(1);
   const clockOut = page.getByRole('group', { name: 'Clock-out' }).getByLabel('Clock-out', { exact: true });
   await expect(clockOut).toHaveValue('21:05');
@@ -138,7 +134,7 @@ test('what Helen is typing outlasts a phone that settles the exception, and the 
     .fill(company.admin.email);
   const code = await mailedCode(server.inbox, company.admin.email, () => page.keyboard.press('Enter'));
   await page.getByLabel('Sign-in code').fill(code);
-  await button('Save correction').click();
+  await press(page, 'Save correction');
   await expect(page.getByText('Corrected to 3:20')).toBeVisible();
   expect(await succeed(ioana.get(`/timesheets/${WEEK}`))).toMatchObject({
     shifts: [{ corrections: [{ reason: 'The alarm was set at 21:20' }] }],
