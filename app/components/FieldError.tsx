@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../hooks/announcement';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { usePullToRefresh } from '../hooks/pull-to-refresh';
+import { usePullToRefresh } from '../hooks/use-pull-to-refresh';
 
 const GUTTERS = { padding: 16 };
 /** A new first item must not arrive out of sight when the list has not been scrolled. */

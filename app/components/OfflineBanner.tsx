@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormats } from '../hooks/formats';
+import { useFormats } from '../hooks/use-formats';
 import { useConnection } from '../store/hooks';
 import { Icon } from './Icon';
 import { Text } from './Text';

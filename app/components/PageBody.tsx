@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAndroidKeyboardCover, useKeyboardOpen } from '../hooks/keyboard';
+import { useAndroidKeyboardCover, useKeyboardOpen } from '../hooks/use-keyboard';
 import { useTheme } from '../theme/theme';
 import { PageScroll } from './PageScroll';
 

@@ -9,7 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { useKeyboardOpen } from '../hooks/keyboard';
+import { useKeyboardOpen } from '../hooks/use-keyboard';
 
 const MARGIN = 8;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePullToRefresh } from '../hooks/pull-to-refresh';
+import { usePullToRefresh } from '../hooks/use-pull-to-refresh';
 import type { IconButtonProps } from './Button';
 import { Header, TitleBar } from './Header';
 import { OfflineBanner } from './OfflineBanner';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormats } from '../hooks/use-formats';
 import { addDays, DAYS_PER_WEEK, sundayOf } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
-import { useFormats } from '../hooks/formats';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';

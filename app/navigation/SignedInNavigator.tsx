@@ -3,7 +3,7 @@ import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useRecoveredCapture } from '../hooks/camera';
+import { useRecoveredCapture } from '../hooks/use-recovered-capture';
 import { CancelledShiftPrompt } from '../screens/worker/clock/CancelledShiftPrompt';
 import { useOpenedNotification } from '../store/hooks';
 import { useNavigatorLook } from './look';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLanguage } from '../../hooks/formats';
+import { useLanguage } from '../../hooks/use-formats';
 import { LANGUAGE_NAMES, LanguageSheet } from '../shared/LanguageSheet';
 
 export function LanguageButton(): ReactElement {

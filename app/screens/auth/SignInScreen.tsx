@@ -15,7 +15,7 @@ import { CompanyLogo } from '../../components/CompanyLogo';
 import { Field } from '../../components/Field';
 import { Hero } from '../../components/Hero';
 import { Notice } from '../../components/Notice';
-import { useKeyboardOpen } from '../../hooks/keyboard';
+import { useKeyboardOpen } from '../../hooks/use-keyboard';
 import { useAuth, useAuthActions } from '../../store/hooks';
 import { useTheme } from '../../theme/theme';
 import { EntryScreen } from './EntryScreen';

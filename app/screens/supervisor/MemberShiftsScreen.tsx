@@ -12,7 +12,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { StatusChip } from '../../components/ToneChip';
-import { useFormats } from '../../hooks/formats';
+import { useFormats } from '../../hooks/use-formats';
 import { useParams } from '../../navigation/routes';
 import { BeforeAndAfter } from '../shared/photos/BeforeAndAfter';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { TeamMemberStatus } from '@shiftlark/core/team/types';
 import { Text } from '../../components/Text';
 import { StatusChip } from '../../components/ToneChip';
-import { useFormats } from '../../hooks/formats';
+import { useFormats } from '../../hooks/use-formats';
 
 function useWhereabouts({ site, since, due }: TeamMemberStatus): string[] {
   const { t } = useTranslation();

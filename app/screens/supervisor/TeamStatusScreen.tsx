@@ -14,7 +14,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
-import { useFormats } from '../../hooks/formats';
+import { useFormats } from '../../hooks/use-formats';
 import { useConnection } from '../../store/hooks';
 import { useTheme } from '../../theme/theme';
 import { MemberSheet } from './MemberSheet';

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { IconCircle, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { ToneChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { wordAlert } from '../../../notifications/alert-words';
 import { useZone } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';

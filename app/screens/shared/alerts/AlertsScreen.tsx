@@ -6,7 +6,7 @@ import { List } from '../../../components/List';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Spinner } from '../../../components/Spinner';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useOpenTarget } from '../../../navigation/targets';
 import { alertTarget } from '../../../notifications/alert-words';
 import { NotificationsNotice } from '../permissions/NotificationsNotice';

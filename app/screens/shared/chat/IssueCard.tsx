@@ -10,7 +10,7 @@ import { Pill } from '../../../components/ChoicePills';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useAccount } from '../../../store/hooks';
 import { PhotoTiles } from '../photos/PhotoTile';
 import { CATEGORY_ICONS } from './category-icons';

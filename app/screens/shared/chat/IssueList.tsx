@@ -9,7 +9,7 @@ import { List } from '../../../components/List';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { IssueCard } from './IssueCard';

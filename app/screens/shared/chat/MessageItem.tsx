@@ -8,7 +8,7 @@ import { FailureNotice } from '../../../components/FailureNotice';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { PhotoTile } from '../photos/PhotoTile';

@@ -7,7 +7,7 @@ import type { MessageView } from '../../../api/chat-overlay';
 import type { LoadedPages } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useSession } from '../../../store/hooks';
 import { MessageItem } from './MessageItem';
 

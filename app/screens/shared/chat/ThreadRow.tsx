@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { CountBadge } from '../../../components/CountBadge';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';

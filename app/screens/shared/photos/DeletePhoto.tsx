@@ -5,7 +5,7 @@ import { useDeletePhoto, useShiftAlbum } from '../../../api/photos';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Notice } from '../../../components/Notice';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation } from '../../../navigation/routes';
 
 function DeleteButton({ photo }: { photo: PhotoView }): ReactElement {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { PhotoView } from '../../../api/photo-overlay';
 import { StatusChip } from '../../../components/ToneChip';
 import { Touchable } from '../../../components/Touchable';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';

@@ -6,8 +6,8 @@ import { Points } from '../../../components/Points';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
-import { useTrySave } from '../../../hooks/saving';
+import { useFormats } from '../../../hooks/use-formats';
+import { useTrySave } from '../../../hooks/use-try-save';
 
 function Consequences(): ReactElement {
   const { t } = useTranslation();

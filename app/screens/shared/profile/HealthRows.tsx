@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTrackingHealth } from '../../../api/tracking';
 import { Row } from '../../../components/Row';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../store/hooks';
 import { useUnsentSummary } from '../unsent/use-unsent-summary';

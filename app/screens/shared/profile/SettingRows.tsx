@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { usePushEnabled } from '../../../api/account';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { Row } from '../../../components/Row';
-import { useLanguage } from '../../../hooks/formats';
-import { useTrySave } from '../../../hooks/saving';
+import { useLanguage } from '../../../hooks/use-formats';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { usePreferences } from '../../../store/hooks';
 import { LANGUAGE_NAMES, LanguageSheet } from '../LanguageSheet';
 

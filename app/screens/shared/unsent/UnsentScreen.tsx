@@ -9,7 +9,7 @@ import { List } from '../../../components/List';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import type { UnsentItem } from '../../../outbox/unsent';
 import { useRefresh } from '../../../store/hooks';
 import { UnsentCard } from './UnsentCard';

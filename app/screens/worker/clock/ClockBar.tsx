@@ -4,7 +4,7 @@ import { clockInOpensAtMs, clockInWindow } from '@shiftlark/core/attendance/cloc
 import { useWorkingShift, type ClockStatus } from '../../../api/clock';
 import { useIsWithdrawn, type ShiftView } from '../../../api/shifts';
 import { Button, type Action } from '../../../components/Button';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAtNow } from '../../../hooks/use-now';
 import { useSession } from '../../../store/hooks';
 import { expectedServerMs } from '../../../store/server-clock';

@@ -4,7 +4,7 @@ import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import { useShift, type ShiftView } from '../../../api/shifts';
 import { Button } from '../../../components/Button';
 import { Unloaded } from '../../../components/QueryState';
-import { useLastDefined } from '../../../hooks/last-defined';
+import { useLastDefined } from '../../../hooks/use-last-defined';
 import { useParams, type Routes } from '../../../navigation/routes';
 import { ClockStep } from './ClockStep';
 import { ConfirmStep, LocatingStep } from './DiscSteps';

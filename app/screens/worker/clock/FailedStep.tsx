@@ -4,7 +4,7 @@ import { ClockDisc } from '../../../components/ClockDisc';
 import { Hero } from '../../../components/Hero';
 import { Icon } from '../../../components/Icon';
 import type { PageBodyProps } from '../../../components/PageBody';
-import { useAnnouncement } from '../../../hooks/announcement';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useRuntime } from '../../../store/hooks';
 import { ClockStep } from './ClockStep';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toMinutes, type Stint } from '@shiftlark/core/attendance/worked-time';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { Fact } from '../../../components/Fact';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { CLOCK_ICONS } from './clock-icons';
 
 export function StintFacts({ stints }: { stints: Stint[] }): ReactElement {

@@ -9,7 +9,7 @@ import { Pill } from '../../../components/ChoicePills';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
 import { useBreakAction } from '../clock/use-clock-action';
 

@@ -5,7 +5,7 @@ import type { LocalTime } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { CompanyLogo } from '../../../components/CompanyLogo';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useNow } from '../../../hooks/use-now';
 import { useAccount, useWorkspaceLogo } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';

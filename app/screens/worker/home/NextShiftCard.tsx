@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Chevron, IconCircle } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
 import { ShiftTimes } from '../shift/ShiftTimes';
 

@@ -6,7 +6,7 @@ import type { IssueForm } from '@shiftlark/core/team/schemas';
 import { useShiftAlbum } from '../../../api/photos';
 import { Button } from '../../../components/Button';
 import { Section } from '../../../components/Section';
-import { useCamera } from '../../../hooks/camera';
+import { useCamera } from '../../../hooks/use-camera';
 import type { Shot } from '../../../photos/capture';
 import { AttachedShot } from '../../shared/photos/AttachedShot';
 import { CameraNotice } from '../../shared/photos/CameraNotice';

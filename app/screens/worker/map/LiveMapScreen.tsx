@@ -11,7 +11,7 @@ import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { StatusChip, ToneChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useParams } from '../../../navigation/routes';
 import { usePermissionFixer } from '../../shared/permissions/use-permission-fixer';
 import { NavigateButton } from '../shift/NavigateButton';

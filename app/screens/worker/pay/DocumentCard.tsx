@@ -6,7 +6,7 @@ import type { PayDocument, PayKind } from '@shiftlark/core/pay/types';
 import { Card } from '../../../components/Card';
 import { Icon, IconCircle, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme/theme';
 

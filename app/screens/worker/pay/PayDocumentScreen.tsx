@@ -12,7 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useParams } from '../../../navigation/routes';
 import { useConnection } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';

@@ -6,7 +6,7 @@ import { IconCircle } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import type { CameraControl } from '../../../hooks/camera';
+import type { CameraControl } from '../../../hooks/use-camera';
 import { CameraNotice } from '../../shared/photos/CameraNotice';
 
 const ICONS = { before: 'hourglass', after: 'sparkles' } as const;

@@ -12,9 +12,9 @@ import { Button } from '../../../components/Button';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { Field } from '../../../components/Field';
 import { Screen } from '../../../components/Screen';
-import { useCamera } from '../../../hooks/camera';
-import { useLeaveGuard } from '../../../hooks/leave-guard';
-import { useTrySave } from '../../../hooks/saving';
+import { useCamera } from '../../../hooks/use-camera';
+import { useLeaveGuard } from '../../../hooks/use-leave-guard';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
 import { KindChoice } from './KindChoice';
 

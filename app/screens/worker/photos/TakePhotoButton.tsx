@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@shiftlark/core/limits';
 import { useShiftAlbum } from '../../../api/photos';
 import { Button } from '../../../components/Button';
-import { useCamera } from '../../../hooks/camera';
+import { useCamera } from '../../../hooks/use-camera';
 import { useAppNavigation } from '../../../navigation/routes';
 import { CameraNotice } from '../../shared/photos/CameraNotice';
 

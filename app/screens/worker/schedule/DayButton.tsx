@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
 import { typeStyle } from '../../../theme/type';
 

@@ -4,7 +4,7 @@ import type { Shift } from '@shiftlark/core/rota/types';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { Text } from '../../../components/Text';
-import { useFormats, useToday } from '../../../hooks/formats';
+import { useFormats, useToday } from '../../../hooks/use-formats';
 import { DayButton } from './DayButton';
 
 interface DayStripProps {

@@ -8,7 +8,7 @@ import type { LocalDate } from '@shiftlark/core/time/types';
 import { Button, IconButton } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { useFormats, useToday } from '../../../hooks/formats';
+import { useFormats, useToday } from '../../../hooks/use-formats';
 import { useSession } from '../../../store/hooks';
 import { DayButton } from './DayButton';
 

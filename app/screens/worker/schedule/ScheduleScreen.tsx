@@ -6,7 +6,7 @@ import { useUpcomingShifts, useWeekShifts } from '../../../api/shifts';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { Screen } from '../../../components/Screen';
 import { WeekPager } from '../../../components/WeekPager';
-import { useToday } from '../../../hooks/formats';
+import { useToday } from '../../../hooks/use-formats';
 import { useRefresh } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
 import { DayStrip } from './DayStrip';

@@ -5,7 +5,7 @@ import type { ShiftView } from '../../../api/shifts';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 
 export function ShiftRow({ shift }: { shift: ShiftView }): ReactElement {

@@ -7,7 +7,7 @@ import type { ShiftView } from '../../../api/shifts';
 import { List } from '../../../components/List';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
-import { useFormats, useToday } from '../../../hooks/formats';
+import { useFormats, useToday } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
 import { NoShifts } from './NoShifts';
 import { ShiftRow } from './ShiftRow';

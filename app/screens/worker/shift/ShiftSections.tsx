@@ -10,7 +10,7 @@ import { Row, RowGroup } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SiteMap } from '../../../components/SiteMap';
 import { Text } from '../../../components/Text';
-import { useTrySave } from '../../../hooks/saving';
+import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HoursNotices } from '../clock/Correction';
 import { StintFacts } from '../clock/StintFacts';

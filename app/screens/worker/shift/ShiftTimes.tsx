@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { ShiftView } from '../../../api/shifts';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
 
 /** A shift's day, hours and status, at the top of its card. */

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Chevron } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 
 /** Each opens the week in which the time was worked. */

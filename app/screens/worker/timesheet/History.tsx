@@ -8,7 +8,7 @@ import type { RequestView, ShiftHours } from '../../../api/timesheet-overlay';
 import { FailureNotice } from '../../../components/FailureNotice';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Change, TimeChanges } from './TimeChanges';
 

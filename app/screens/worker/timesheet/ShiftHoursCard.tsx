@@ -9,7 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { Touchable } from '../../../components/Touchable';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme/theme';
 import { EventLine } from './EventLine';

@@ -6,8 +6,8 @@ import type { WeekView } from '../../../api/timesheet-overlay';
 import { useSubmitWeek } from '../../../api/timesheets';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useFormats } from '../../../hooks/formats';
-import { useTrySave } from '../../../hooks/saving';
+import { useFormats } from '../../../hooks/use-formats';
+import { useTrySave } from '../../../hooks/use-try-save';
 
 export function canSubmit({ status, shifts, adjustments }: WeekView): boolean {
   return (status ?? 'open') === 'open' && shifts.length + adjustments.length > 0;

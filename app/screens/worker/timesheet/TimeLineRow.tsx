@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { useZone } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
 import { useShiftClock } from './use-shift-clock';

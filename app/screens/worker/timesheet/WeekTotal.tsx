@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/formats';
+import { useFormats } from '../../../hooks/use-formats';
 import { Remark } from './Remark';
 
 export function WeekTotal({

@@ -1,7 +1,7 @@
 import type { ShiftTimes } from '@shiftlark/core/attendance/types';
 import { timeInShift } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
-import { useLanguage } from '../../../hooks/formats';
+import { useLanguage } from '../../../hooks/use-formats';
 import { useZone } from '../../../store/hooks';
 
 /** Words the times of a shift, naming the day of any that is not on its first. */

@@ -1,10 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { CommonActions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/Toast';
 import type { Permission } from '../device';
-import { useAppNavigation } from '../navigation/routes';
-import { captureShot, recoverCapture, type CameraOrigin, type Shot } from '../photos/capture';
+import { captureShot, type CameraOrigin, type Shot } from '../photos/capture';
 import { useSession } from '../store/hooks';
 import { ignore } from '../sync/flow';
 
@@ -50,19 +48,4 @@ export function useCamera(): CameraControl {
   }
 
   return { denied: permission === 'denied', refused: asked && permission !== 'granted', busy, take };
-}
-
-/** Takes the worker back to where they were if Android destroyed the app while the camera was open. */
-export function useRecoveredCapture(): void {
-  const session = useSession();
-  const navigation = useAppNavigation();
-  const reopen = useEffectEvent(({ screen, params }: CameraOrigin, shot?: Shot) =>
-    navigation.dispatch(CommonActions.navigate(screen, { ...params, shot })),
-  );
-  useEffect(() => {
-    recoverCapture(session).then(
-      (found) => found && reopen(found.origin, found.shot),
-      session.device.reportCrash,
-    );
-  }, [session]);
 }
