@@ -1,6 +1,6 @@
 import axios from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
-import { DEVICE_TIME_HEADER, SERVER_TIME_HEADER, type Page } from '@shiftlark/core/http';
+import { allPages, DEVICE_TIME_HEADER, SERVER_TIME_HEADER } from '@shiftlark/core/http';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Device } from '../device';
@@ -150,16 +150,7 @@ export function createApi({ device, clock, connection, credentials, signal }: Ap
     get,
     locate: async (path) => ({ uri: http.getUri({ url: path }), headers: await authorisation() }),
 
-    async getAll<Item>(path: string, params?: Params) {
-      const items: Item[] = [];
-      let cursor: string | undefined;
-      do {
-        const page = await get<Page<Item>>(path, { ...params, cursor });
-        items.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
-      return items;
-    },
+    getAll: (path, params) => allPages((cursor) => get(path, { ...params, cursor })),
 
     async post<Body>(path: string, body: unknown = {}) {
       return succeeded(await call('post', path, body)).body as Body;

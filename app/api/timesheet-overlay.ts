@@ -11,6 +11,7 @@ import {
   timeOnShift,
   type WorkedTime,
 } from '@shiftlark/core/attendance/worked-time';
+import { sumOf } from '@shiftlark/core/lists';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
@@ -55,8 +56,6 @@ interface WeekSources {
   zone: string;
   nowMs: number;
 }
-
-const sum = (parts: number[]): number => parts.reduce((total, part) => total + part, 0);
 
 /** A shift's events in order, with a clock-out for each stint that ended by itself. */
 export function eventsOnShift(shift: WorkerShift, userId: string, time: WorkedTime): ClockEvent[] {
@@ -160,10 +159,10 @@ export function layOutWeek(sources: WeekSources): WeekView {
 
   const { adjustments = [], approval = null } = timesheet ?? {};
   const parts = {
-    finished: sum(shifts.map(({ workedMinutes }) => workedMinutes)),
-    running: approval ? 0 : sum(shifts.map(({ runningMinutes }) => runningMinutes ?? 0)),
-    adjustments: sum(adjustments.map(({ minutes }) => minutes)),
+    finished: sumOf(shifts, ({ workedMinutes }) => workedMinutes),
+    running: approval ? 0 : sumOf(shifts, ({ runningMinutes }) => runningMinutes ?? 0),
+    adjustments: sumOf(adjustments, ({ minutes }) => minutes),
   };
-  const minutes = { ...parts, total: sum(Object.values(parts)) };
+  const minutes = { ...parts, total: parts.finished + parts.running + parts.adjustments };
   return { weekStart, status: statusOf(sources), shifts, adjustments, approval, minutes };
 }

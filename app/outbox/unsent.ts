@@ -1,4 +1,5 @@
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
+import { sumOf } from '@shiftlark/core/lists';
 import type { Session } from '../store/session';
 import type { Outbox } from './outbox';
 import type { SavedPoints } from './route-batches';
@@ -70,10 +71,7 @@ export function listUnsent({ outbox, clock, work }: Session): UnsentItem[] {
         failure,
         shiftId,
         label: first.label ?? site?.name ?? null,
-        count: items.reduce(
-          (sum, item) => sum + ((item.payload as Partial<SavedPoints>).points?.length ?? 1),
-          0,
-        ),
+        count: sumOf(items, (item) => (item.payload as Partial<SavedPoints>).points?.length ?? 1),
         clockType: kind === 'clock_event' ? (payload as ClockTap).type : null,
         atMs: first.createdAtMs + (clock.offsetMs() ?? 0),
         retry: forEach(outbox.retry),

@@ -1,3 +1,4 @@
+import { sumOf } from '@shiftlark/core/lists';
 import { hashKey } from '@tanstack/query-core';
 import type { KeyValueStore } from '../device';
 import { decodeRecord, encodeRecord, rowsUnder } from '../store/records';
@@ -47,7 +48,7 @@ export function createSavedQueries(
   const keyOf = (hash: string): string => `${folder}/${hash}`;
 
   function surplus(isInUse: (hash: string) => boolean): string[] {
-    let chars = [...rows.values()].reduce((sum, row) => sum + row.chars, 0);
+    let chars = sumOf([...rows.values()], (row) => row.chars);
     const dropped: string[] = [];
     for (const [hash, row] of rows) {
       if (chars <= MAX_CHARS && rows.size - dropped.length <= MAX_ROWS) break;

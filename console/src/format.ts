@@ -39,14 +39,3 @@ export function formatAgo(moment: Moment, nowMs: number): string {
 export function formatMetres(metres: number): string {
   return metres < 1000 ? `${Math.round(metres)} m` : `${numbers.format(metres / 1000)} km`;
 }
-
-export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + amountOf(item), 0);
-}
-
-const alphabet = new Intl.Collator('en-GB', { numeric: true });
-
-/** As a reader expects, with Łukasz among the Ls, whatever the database's collation. */
-export function inAlphabeticalOrder<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
-  return items.toSorted((a, b) => alphabet.compare(nameOf(a), nameOf(b)));
-}

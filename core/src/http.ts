@@ -4,6 +4,19 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export async function allPages<Item>(
+  pageAt: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await pageAt(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
 /** A wrong cell of an uploaded table. `row` is the number that a spreadsheet shows. */
 export interface RowError {
   row: number;

@@ -1,4 +1,4 @@
-import { CONSOLE_HEADERS, SERVER_TIME_HEADER, type Page } from '@shiftlark/core/http';
+import { allPages, CONSOLE_HEADERS, SERVER_TIME_HEADER } from '@shiftlark/core/http';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import axios, { type AxiosRequestConfig } from 'axios';
 
@@ -25,15 +25,8 @@ export async function get<Reply>(url: string, params?: object): Promise<Reply> {
 }
 
 /** Every page of a list. */
-export async function getAll<Item>(url: string, params?: object): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Item> = await get(url, { limit: PAGE_SIZE, ...params, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+export function getAll<Item>(url: string, params?: object): Promise<Item[]> {
+  return allPages((cursor) => get(url, { limit: PAGE_SIZE, ...params, cursor }));
 }
 
 /** A field with no value is left out, and a list is sent as several fields of one name. */

@@ -1,7 +1,8 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
 import type { PersonPatch } from '@shiftlark/core/account/schemas';
+import { sumOf } from '@shiftlark/core/lists';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { inAlphabeticalOrder, sumOf } from '../format';
+import { inAlphabeticalOrder } from '../lists';
 import { getAll, inChunks, send } from './client';
 
 const PEOPLE_PER_INVITATION = 1000;

@@ -1,7 +1,7 @@
 import type { EmployerSite } from '@shiftlark/core/account/employer-types';
 import type { SitePatch } from '@shiftlark/core/account/schemas';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { inAlphabeticalOrder } from '../format';
+import { inAlphabeticalOrder } from '../lists';
 import { getAll, send } from './client';
 
 export function useSites(): UseQueryResult<EmployerSite[]> {

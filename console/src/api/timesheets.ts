@@ -3,7 +3,7 @@ import { PEOPLE_PER_APPROVAL, type CorrectionInput } from '@shiftlark/core/atten
 import type { ApprovalResult, Timesheet, TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { inAlphabeticalOrder } from '../format';
+import { inAlphabeticalOrder } from '../lists';
 import { get, getAll, inChunks, send } from './client';
 
 export function useTimesheetRows(weekStart: LocalDate): UseQueryResult<TimesheetRow[]> {

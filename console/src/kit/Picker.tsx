@@ -3,11 +3,11 @@ import { useCombobox, type DownshiftEvent } from 'downshift';
 import { checkmarkOutline, closeOutline } from 'ionicons/icons';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { search } from '../lists';
 import { DropArrow, FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Lines } from './Lines';
 import { reveal } from './reveal';
-import { search } from './search';
 
 const MAX_SHOWN = 50;
 

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toMinutes, type Stint } from '@shiftlark/core/attendance/worked-time';
+import { sumOf } from '@shiftlark/core/lists';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { Fact } from '../../../components/Fact';
 import { useFormats } from '../../../hooks/use-formats';
@@ -9,7 +10,7 @@ import { CLOCK_ICONS } from './clock-icons';
 export function StintFacts({ stints }: { stints: Stint[] }): ReactElement {
   const { t } = useTranslation();
   const { time } = useFormats();
-  const breakMs = stints.reduce((sum, stint) => sum + stint.breakMs, 0);
+  const breakMs = sumOf(stints, (stint) => stint.breakMs);
   return (
     <>
       {stints.map(({ clockInId, startMs, endMs }) => (

@@ -1,9 +1,9 @@
 import { EXCEPTION_KINDS } from '@shiftlark/core/attendance/exception-types';
+import { sumOf } from '@shiftlark/core/lists';
 import { personOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useExceptions } from '../../api/exceptions';
 import { usePeople } from '../../api/people';
-import { sumOf } from '../../format';
 import { useUrlChoice, useUrlText } from '../../hooks/use-url-state';
 import { CONCERN_NAMES } from '../../hours/words';
 import { Button } from '../../kit/Button';

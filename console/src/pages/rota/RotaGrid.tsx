@@ -1,4 +1,5 @@
 import { toMinutes } from '@shiftlark/core/attendance/worked-time';
+import { sumOf } from '@shiftlark/core/lists';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import { formatDate, formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
@@ -29,7 +30,7 @@ interface GridActions {
 
 function RowHeading({ row }: { row: RotaRow }): ReactElement {
   const planned = row.cards.filter(({ status }) => status !== 'cancelled');
-  const plannedMs = planned.reduce((sum, { start, end }) => sum + toMs(end) - toMs(start), 0);
+  const plannedMs = sumOf(planned, ({ start, end }) => toMs(end) - toMs(start));
   return (
     <div className="whitespace-normal">
       <p className={clsx('line-clamp-3 font-medium', row.kind === 'unassigned' && 'text-warn-ink')}>

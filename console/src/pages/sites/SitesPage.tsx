@@ -9,9 +9,9 @@ import { EmptyState, NoMatches } from '../../kit/EmptyState';
 import { Lines } from '../../kit/Lines';
 import { Page, Toolbar } from '../../kit/Page';
 import { QueryState } from '../../kit/QueryState';
-import { search } from '../../kit/search';
 import { SearchBox } from '../../kit/SearchBox';
 import { Table, type Column } from '../../kit/Table';
+import { search } from '../../lists';
 import { SiteDrawer } from './SiteDrawer';
 import { SiteProof, SiteProofButton } from './SiteProof';
 

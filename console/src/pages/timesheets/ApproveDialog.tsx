@@ -1,9 +1,10 @@
 import type { TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
+import { sumOf } from '@shiftlark/core/lists';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { ReactElement } from 'react';
 import { useApprove } from '../../api/timesheets';
-import { countOf, countOfPeople, formatList, formatWeek, sumOf } from '../../format';
+import { countOf, countOfPeople, formatList, formatWeek } from '../../format';
 import { useThisWeek } from '../../hooks/use-week';
 import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Facts } from '../../kit/Facts';

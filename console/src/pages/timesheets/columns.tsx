@@ -1,11 +1,12 @@
 import type { Readiness, TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
+import { sumOf } from '@shiftlark/core/lists';
 import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import { formatDate, formatDifference, formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { thumbsUpOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { countOf, sumOf } from '../../format';
+import { countOf } from '../../format';
 import { CONCERN_NAMES } from '../../hours/words';
 import { Chip, type ChipLook } from '../../kit/Chip';
 import { PersonLines } from '../../kit/Lines';
