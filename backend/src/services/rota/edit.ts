@@ -42,7 +42,10 @@ async function checkedCrew(
   );
   if (people.length < new Set(ids).size) throw notFound('person');
   const leaver = people.find(({ id, active }) => !active && !present.includes(id));
-  if (leaver) throw invalid({ assigneeIds: `${leaver.name} has left, and cannot be given a shift.` });
+  if (leaver)
+    throw invalid({
+      assigneeIds: `${leaver.name} has left. To add a shift that they worked, bring them back under People first.`,
+    });
   return people.map(({ id }) => id);
 }
 
