@@ -99,6 +99,25 @@ test('reminders come before each shift and after the one being worked, on the ph
   await expect.poll(() => phone.state().reminders).toMatchObject([tomorrow]);
 });
 
+test('a reminder leaves the phone once it is untrue, even when the clock-out is automatic and offline', async () => {
+  const { company, amara, handset, phone } = await beginStory(server);
+  const evening = await company.addShift([amara], { start: at('18:00'), end: at('19:00') });
+  await handset.sync();
+  handset.setReach('offline');
+  const reminders = () =>
+    phone.notifications().flatMap(({ id, title }) => (id.endsWith(evening.id) ? title : []));
+  const waitUntil = (time: string) => handset.waitUntil(at(time)).then(phone.tick);
+
+  await waitUntil('17:50');
+  expect(reminders()).toEqual(['Your shift starts at 18:00']);
+  await handset.clock(evening, 'in');
+  await expect.poll(reminders).toEqual([]);
+  await waitUntil('19:20');
+  expect(reminders()).toEqual(['You are still clocked in']);
+  await waitUntil('23:01');
+  await expect.poll(reminders).toEqual([]);
+});
+
 test('a full rota sets only the forty soonest reminders', async () => {
   const { company, amara, handset, phone } = await beginStory(server);
   const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7] };

@@ -1,10 +1,11 @@
 import type { WorkerShift } from '@shiftlark/core/rota/types';
-import { MINUTE_MS } from '@shiftlark/core/time/units';
+import { DAY_MS, MINUTE_MS } from '@shiftlark/core/time/units';
 import { localTimeOf } from '@shiftlark/core/time/zone';
 import type { LocalNotification } from '../device';
 import type { SessionBase } from '../store/session';
 import type { Work } from '../store/work';
-import { coalesced, onAbort } from '../sync/flow';
+import { coalesced, ignore, onAbort } from '../sync/flow';
+import type { Tracker } from '../tracking/tracker';
 import { channelOf, isPushEnabled } from './channels';
 
 const BEFORE_START_MS = 30 * MINUTE_MS;
@@ -14,6 +15,26 @@ const MAX_REMINDERS = 40;
 
 type Reminder = LocalNotification & { atMs: number };
 
+const idOf = (shift: WorkerShift, edge: 'start' | 'end'): string => `${edge}-${shift.id}`;
+const isAwaited = (shift: WorkerShift): boolean =>
+  shift.status !== 'cancelled' && shift.clockEvents.length === 0;
+
+/** The reminders that may be showing and are no longer true. */
+function outdatedIds({ clock }: SessionBase, work: Work): string[] {
+  const nowMs = clock.now();
+  const workingId = work.duty()?.shift.id;
+  return work.store
+    .getState()
+    .shifts.filter(
+      ({ start, end }) => Date.parse(start) - BEFORE_START_MS <= nowMs && nowMs < Date.parse(end) + DAY_MS,
+    )
+    .filter((shift) => !isAwaited(shift))
+    .flatMap((shift) => {
+      const isOver = shift.id !== workingId && nowMs >= Date.parse(shift.end) + AFTER_END_MS;
+      return [idOf(shift, 'start'), ...(isOver ? [idOf(shift, 'end')] : [])];
+    });
+}
+
 function planReminders(session: SessionBase, work: Work): Reminder[] {
   const { clock, i18n, account } = session;
   if (!isPushEnabled(session)) return [];
@@ -21,9 +42,7 @@ function planReminders(session: SessionBase, work: Work): Reminder[] {
   const dueMs = (shift: WorkerShift, edge: 'start' | 'end'): number =>
     Date.parse(shift[edge]) + (edge === 'start' ? -BEFORE_START_MS : AFTER_END_MS);
   const working = work.duty()?.shift;
-  const coming = work.store
-    .getState()
-    .shifts.filter((shift) => shift.status !== 'cancelled' && shift.clockEvents.length === 0);
+  const coming = work.store.getState().shifts.filter(isAwaited);
 
   // Most of a rota is the same site at the same time, and this runs while the worker waits for a clock-in's result.
   const channel = channelOf(i18n, 'reminders');
@@ -44,7 +63,7 @@ function planReminders(session: SessionBase, work: Work): Reminder[] {
       };
       worded.set(key, words);
       return {
-        id: `${edge}-${shift.id}`,
+        id: idOf(shift, edge),
         ...words,
         channel,
         target: { screen: 'shift', id: shift.id },
@@ -54,13 +73,18 @@ function planReminders(session: SessionBase, work: Work): Reminder[] {
 }
 
 /** Keeps a reminder set before each coming shift, and one after the end of the shift being worked. */
-export function keepReminders(session: SessionBase, work: Work): void {
+export function keepReminders(session: SessionBase, work: Work, tracker: Tracker): void {
   const { device, account, preferences, outbox, signal } = session;
+  const withdrawn = new Set<string>();
   let lastPlan: string | null = null;
   let wasEnabled = isPushEnabled(session);
 
   const rebuild = coalesced(async () => {
     if (signal.aborted) return;
+    for (const id of outdatedIds(session, work)) {
+      if (!withdrawn.has(id)) device.notifications.cancel(id).catch(ignore);
+      withdrawn.add(id);
+    }
     wasEnabled = isPushEnabled(session);
     const reminders = planReminders(session, work);
     const plan = JSON.stringify(reminders);
@@ -71,6 +95,8 @@ export function keepReminders(session: SessionBase, work: Work): void {
   onAbort(
     signal,
     work.store.subscribe(rebuild),
+    // The automatic clock-out comes with time alone, which only the tracker watches.
+    tracker.health.subscribe(({ route }, before) => route !== before.route && rebuild()),
     account.subscribe(rebuild),
     preferences.subscribe(rebuild),
     outbox.store.subscribe(() => {

@@ -143,7 +143,7 @@ export async function openSession(
 
     start() {
       notifyOfAlerts(base);
-      keepReminders(base, work);
+      keepReminders(base, work, tracker);
       onAbort(signal, preferences.subscribe(shareLanguage));
       shareLanguage();
       void tracker.reconcile();
