@@ -7,7 +7,7 @@ import { countWorkedTime, timeOnShift, type Stint } from '@shiftlark/core/attend
 import type { Shift, ShiftStatus, WorkerShift } from '@shiftlark/core/rota/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
 import type { LocalDate } from '@shiftlark/core/time/types';
-import { SECOND_MS } from '@shiftlark/core/time/units';
+import { DAY_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { localDateOf, weekStartOf } from '@shiftlark/core/time/zone';
 import { useSession, useZone } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
@@ -20,6 +20,8 @@ import { useSaved, withData, type Loaded } from './hooks';
 
 /** Statuses turn with the time alone, as when a shift becomes missed. */
 const RESTATE_MS = 20 * SECOND_MS;
+/** Long enough to be seen after a weekend. */
+const FORGOTTEN_NEWS_MS = 3 * DAY_MS;
 
 /** A shift with the worker's queued ticks and clock events laid over it. */
 export interface ShiftView extends WorkerShift {
@@ -108,15 +110,25 @@ export function useUpcomingShifts(): Loaded<ShiftView[]> {
   return withData(schedule, schedule.data || shifts.length > 0 ? shifts : undefined);
 }
 
-/** The shift being worked or, failing that, the next one that can still be. */
+/** The shift being worked or, failing that, the next one that can still be. One that was left early comes last. */
 export function useNextShift(): Loaded<ShiftView | null> {
   const nowMs = useNow(RESTATE_MS);
   const upcoming = useUpcomingShifts();
   const shifts = upcoming.data;
+  const open = shifts?.filter((shift) => clockInWindow(shift, nowMs) !== 'closed');
   const next =
     shifts?.find((shift) => shift.ownStatus === 'in_progress') ??
-    shifts?.find((shift) => shift.ownStatus === 'scheduled' && clockInWindow(shift, nowMs) !== 'closed');
+    open?.find((shift) => shift.ownStatus === 'scheduled') ??
+    open?.find((shift) => shift.ownStatus === 'completed');
   return withData(upcoming, shifts && (next ?? null));
+}
+
+/** The shift that the worker was last at, if it has lately ended without their clocking out. */
+export function useForgottenShift(): ShiftView | null {
+  const nowMs = useNow(RESTATE_MS);
+  const last = useShiftViews().findLast(({ clockEvents }) => clockEvents.length > 0);
+  const stint = last?.stints.at(-1);
+  return last && stint?.endedBy === 'automatic' && nowMs - stint.endMs < FORGOTTEN_NEWS_MS ? last : null;
 }
 
 export function useShift(id: string): Loaded<ShiftView> {

@@ -37,6 +37,7 @@ test('Amara works a whole shift in a basement, her phone restarts, and no minute
   const shownHours = await words(phone, /^5:0\d$/).innerText();
 
   await phone.reload();
+  await expect(button(phone, 'Clock in again')).toBeVisible();
   await tap(phone, /5 items are waiting to be sent/);
   expect((await timesheetOf(amara)).clockEvents).toEqual([]);
   await setPhone(phone, { signal: true });
@@ -47,6 +48,46 @@ test('Amara works a whole shift in a basement, her phone restarts, and no minute
   expect(clockEvents.map(({ type }) => type)).toEqual(['in', 'break_start', 'break_end', 'out']);
   expect(Date.parse(clockEvents[0]!.deviceAt)).toBeGreaterThanOrEqual(beforeTapMs);
   expect(Date.parse(clockEvents[0]!.deviceAt)).toBeLessThanOrEqual(afterTapMs);
+});
+
+test('Amara taps as clock-in opens and pockets a slow phone; she is paid from the tap, and told what she forgot', async ({
+  company,
+  scene,
+  server,
+}) => {
+  const amara = await company.hire('Amara Okafor');
+  const shift = await company.addShift([amara], { start: '2027-06-09T10:30:00+01:00' });
+  const phone = await scene.phone(amara, { position: shift.site, hasFix: false, clockErrorMs: -30_000 });
+  const shade = () => phone.evaluate(() => window.phone.notifications().map(({ title }) => title));
+  await tap(phone, 'Open shift');
+  await phone.clock.setFixedTime('2027-06-09T10:15:10+01:00');
+  server.clock.set('2027-06-09T10:15:10+01:00');
+  await setPhone(phone, { onScreen: false });
+  await setPhone(phone, { onScreen: true });
+  await expect(button(phone, 'Clock in from 10:15')).toBeDisabled();
+
+  await phone.clock.setSystemTime('2027-06-09T10:16:00+01:00');
+  server.clock.runFrom('2027-06-09T10:16:00+01:00');
+  await tap(phone, 'Clock in');
+  await expect(button(phone, 'Cancel')).toBeVisible();
+  await setPhone(phone, { onScreen: false });
+  await expect.poll(shade).toContain('Your time is not recorded yet');
+  await scene.pass(180);
+  await setPhone(phone, { onScreen: true });
+  await sees(phone, /^The time of your tap will be recorded: 10:1\d\.$/);
+  await phone.getByRole('radio', { name: 'No signal inside' }).click();
+  await tap(phone, 'Clock in anyway');
+
+  await sees(phone, 'Received by your employer');
+  await expect.poll(shade).toEqual(['Clocked in at Harbour House']);
+  expect((await timesheetOf(amara)).clockEvents).toMatchObject([
+    { effectiveAt: expect.stringContaining('T09:1'), claim: false },
+  ]);
+
+  await setPhone(phone, { signal: false });
+  await tap(phone, 'Done', 'Back');
+  await scene.pass(10 * 60);
+  await sees(phone, 'Not clocked in', /^You did not clock out/);
 });
 
 test('a clock-in that the server refuses is shown, stops the tracking, and stays until Amara discards it', async ({

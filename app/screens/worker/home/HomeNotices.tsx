@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useForgottenShift } from '../../../api/shifts';
 import { useTrackingHealth } from '../../../api/tracking';
 import { Notice } from '../../../components/Notice';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useUnsentSummary } from '../../shared/unsent/use-unsent-summary';
+import { CorrectionNotice } from '../clock/Correction';
 
 export function UnsentNotice(): ReactElement | null {
   const { t } = useTranslation();
@@ -34,4 +36,10 @@ export function RouteNotice(): ReactElement | null {
       }}
     />
   );
+}
+
+export function AutomaticClockOutNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const shift = useForgottenShift();
+  return shift && <CorrectionNotice shiftId={shift.id} text={t('clock.summary.automatic')} />;
 }

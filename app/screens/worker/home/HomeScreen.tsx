@@ -20,7 +20,7 @@ import { ZoneNote } from '../schedule/ZoneNote';
 import { ShiftNotice } from '../shift/ShiftNotice';
 import { ClockBanner } from './ClockBanner';
 import { Greeting } from './Greeting';
-import { RouteNotice, UnsentNotice } from './HomeNotices';
+import { AutomaticClockOutNotice, RouteNotice, UnsentNotice } from './HomeNotices';
 import { NextShiftCard } from './NextShiftCard';
 
 function Tiles(): ReactElement {
@@ -70,6 +70,7 @@ export function HomeScreen(): ReactElement {
     >
       <ClockBanner />
       {next && <ShiftNotice shift={next} />}
+      <AutomaticClockOutNotice />
       <UnsentNotice />
       <RouteNotice />
       <QueryState query={query}>
