@@ -11,6 +11,8 @@ const MAIL_SETUP_CODES = /^E(SOCKET|DNS|TIMEDOUT|TLS|AUTH|NOAUTH)$/;
 function isAboutInfrastructure(error: Error): boolean {
   const code = 'code' in error ? String(error.code) : '';
   if (error instanceof pg.DatabaseError) return STATES_OF_THE_SERVER.test(code);
+  // A mail server that refuses the sender has yet to hear of the recipient or the words.
+  if ('command' in error && error.command === 'MAIL FROM') return true;
   return error instanceof ConnectionError || 'syscall' in error || MAIL_SETUP_CODES.test(code);
 }
 

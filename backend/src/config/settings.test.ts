@@ -18,14 +18,26 @@ test('six settings are enough to start', () => {
   });
 });
 
+test.each([
+  ['DATABASE_URL', 'postgres://user@/shiftlark?host=/run/postgresql'],
+  ['DATABASE_URL', 'postgres://db.example/shiftlark?user=shifts@firm'],
+  ['SMTP_URL', 'smtps://shifts@firm.example:12%2Fab@mail.example'],
+])('%s may be %s', (name, value) => {
+  expect(Object.values(readSettings({ ...ENOUGH, [name]: value }))).toContain(value);
+});
+
 test.each(Object.keys(ENOUGH))('without %s, one line names it', (name) => {
   expect(() => readSettings({ ...ENOUGH, [name]: ' ' })).toThrow(new RegExp(`^${name} is not set.*$`));
 });
 
 test.each([
   ['DATABASE_URL', 'mysql://user:secret@db.example'],
+  ['DATABASE_URL', 'postgres://user:p@secret/1@db.example/shiftlark'],
   ['PORT', '80000'],
   ['PUBLIC_URL', 'shifts.example'],
+  ['PUBLIC_URL', 'https://shifts.example/console'],
+  ['SMTP_URL', 'smtp://user:12/secret@mail.example'],
+  ['SMTP_URL', 'smtp://shifts@firm.example:#secret@mail.example'],
   ['SMTP_URL', 'https://user:secret@mail.example'],
   ['MAIL_FROM', 'Shiftlark'],
   ['DATABASE_POOL_SIZE', 'many'],

@@ -37,6 +37,16 @@ const isServerUrl = (value: string, protocols: string[]): boolean =>
 
 const isWebUrl = (value: string): boolean => isServerUrl(value, ['http:', 'https:']);
 
+/** The console and the socket are served from the root. */
+const isWebRoot = (value: string): boolean => isWebUrl(value) && /^\w+:\/\/[^/?#]+\/*$/.test(value);
+
+/** A bare `/`, `?` or `#` ends the host, so part of such a password would be taken for the server's name. */
+const ESCAPED_PASSWORD = {
+  name: 'escaped',
+  message: '${path} is wrong. In its password, write / as %2F, ? as %3F and # as %23',
+  test: (url = ''): boolean => !/\/\/.*[/?#].*@/.test(url.replace(/[?&][\w.]+=[^&#]*/g, '')),
+};
+
 function isNetwork(value: string): boolean {
   const [address = '', bits = '1'] = value.split('/');
   const maxBits = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
@@ -57,12 +67,12 @@ const count = number().typeError(NOT_A_COUNT).integer(NOT_A_COUNT).min(1, NOT_A_
 const environmentSchema = object({
   DATABASE_URL: required('postgres://user:password@host:5432/shiftlark', (url) =>
     /^postgres(ql)?:\/\//.test(url),
-  ),
+  ).test(ESCAPED_PASSWORD),
   PORT: required('8080', (port) => COUNT.test(port) && Number(port) <= 65_535),
-  PUBLIC_URL: required('https://shifts.example.com', isWebUrl),
+  PUBLIC_URL: required('https://shifts.example.com', isWebRoot),
   SMTP_URL: required('smtp://user:password@mail.example.com:587', (url) =>
     isServerUrl(url, ['smtp:', 'smtps:']),
-  ),
+  ).test(ESCAPED_PASSWORD),
   MAIL_FROM: required('Shiftlark <shifts@example.com>', (from) => /^[^\r\n]*[^\s@<]@[^\s@]+$/.test(from)),
   FILES_DIR: required('/var/lib/shiftlark', () => true),
   HOST: string(),

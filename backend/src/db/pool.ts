@@ -15,7 +15,7 @@ const SESSION_SETTINGS = [
   '-c datestyle=ISO -c timezone=UTC',
   // Otherwise a machine that loses power in a transaction keeps its locks for two hours.
   '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=4',
-];
+].join(' ');
 
 /** Rows hold the API's own types: an `Instant`, a `LocalDate`, and a number for a count. */
 const types = new pg.TypeOverrides();
@@ -27,14 +27,15 @@ const brokenClients = new WeakSet<pg.ClientBase>();
 
 export function createPool(databaseUrl: string, size: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    // pg takes the address's own `options` in place of the ones below, so ours are added to those too.
+    connectionString: databaseUrl.replace(/[?&]options=[^&]*/, `$&+${encodeURI(SESSION_SETTINGS)}`),
     max: size,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
-    options: SESSION_SETTINGS.join(' '),
+    options: SESSION_SETTINGS,
   });
   // An unheard `error` ends the process, and the pool listens only to its idle clients.
   pool.on('connect', (client) => client.on('error', () => brokenClients.add(client)));
