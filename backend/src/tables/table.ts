@@ -7,7 +7,7 @@ import { LIMITS } from '@shiftlark/core/limits';
 import { ApiError, invalid, unprocessable } from '../http/errors';
 import { checkLength, readRecords, tooManyRows, type CsvRecord } from './csv';
 import { quote, wrongRows, type Problems } from './problems';
-import { MOST_TITLE_ROWS, readSheets } from './workbook';
+import { readSheets } from './workbook';
 
 export interface TableOptions {
   /** Replaces what the headers suggest, for the columns that it names. */
@@ -29,6 +29,8 @@ interface Reading {
   delimiter: string;
 }
 
+/** How many rows of titles and notes may stand above the header. */
+const MOST_TITLE_ROWS = 30;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 

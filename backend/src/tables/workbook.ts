@@ -6,13 +6,11 @@ import { SECOND_MS } from '@shiftlark/core/time/units';
 import pLimit from 'p-limit';
 import { tooLarge, unavailable, unprocessable } from '../http/errors';
 
-/** How many rows of titles and notes may stand above the header. */
-export const MOST_TITLE_ROWS = 30;
-
 const WORKBOOK_LIMITS = {
   maxBytes: 6 * LIMITS.importBytes,
   maxParts: 1000,
-  maxRows: LIMITS.importRows + MOST_TITLE_ROWS + 1,
+  // One is the header. Titles count as rows, since only reading the whole sheet would tell them apart.
+  maxRows: LIMITS.importRows + 1,
   maxCells: 100 * LIMITS.importRows,
 };
 const HEAP_MB = 256;

@@ -56,8 +56,13 @@ export async function pastTheLimits({
     'A PDF over 20 MB': () => issuePayslip(office, { id: userId }, {}, Buffer.alloc(LIMITS.pdfBytes + 1)),
     'An import over 10 MB': importing(Buffer.alloc(LIMITS.importBytes + 1, 'a')),
     'An import of 50,001 rows': importing(`name,address,latitude,longitude\n${rows}`),
-    'A workbook of 51,000 rows': importing(
-      workbook({ Sites: Array<string[]>(51_000).fill(['A', 'B', '1', '1']) }),
+    'A workbook of 50,001 rows': importing(
+      workbook({
+        Sites: [
+          ['name', 'address', 'latitude', 'longitude'],
+          ...Array<string[]>(LIMITS.importRows + 1).fill(['A', 'B', '1', '1']),
+        ],
+      }),
     ),
     'A workbook that unpacks to 3 GB': importing(swollenWorkbook(UNPACKED_MB * MB)),
     'The same, declaring 1 KB': importing(swollenWorkbook(1024)),

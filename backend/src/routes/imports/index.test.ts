@@ -235,6 +235,7 @@ test('a file that cannot be read is refused with its cause', async () => {
     [sound.subarray(0, 300), 422, 'damaged'],
     [swollen, 413, 'holds too much'],
     [workbook({ Sites: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }), 413, 'holds too much'],
+    [workbook({ Sites: [['name'], ...Array<number[]>(50_001).fill([1])] }), 413, 'holds too much'],
     [SITES + 'A,B,1,1,,\n'.repeat(50_001), 413, '50,000 rows'],
   ];
   for (const [file, status, cause] of cases) {
