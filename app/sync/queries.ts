@@ -22,7 +22,7 @@ export interface QueryTraits {
   /** Hears what has made the query stale, before it is fetched again. */
   onChange?: (changes: readonly Subject[]) => void;
   /** Gives less of data that is too large to save, or undefined when there is no less to give. */
-  abridge?(this: void, data: unknown): unknown;
+  abridge?: (data: never) => unknown;
 }
 
 export interface ServerQuery<Data> extends QueryTraits {

@@ -29,7 +29,7 @@ interface SavedQueries {
 }
 
 function encodeToFit(query: SavedQuery, abridge: QueryTraits['abridge']): string | null {
-  for (let { data } = query; data !== undefined; data = abridge?.(data)) {
+  for (let { data } = query; data !== undefined; data = abridge?.(data as never)) {
     const text = encodeRecord({ ...query, data });
     if (text.length <= MAX_ROW_CHARS) return text;
   }

@@ -39,7 +39,7 @@ export function NextShiftCard({ shift, onPress }: { shift: ShiftView; onPress: (
   const { largeText } = useTheme();
   return (
     <Card flush onPress={onPress}>
-      {shift.ownStatus === 'in_progress' ? (
+      {shift.ownStatus !== 'scheduled' ? (
         <View className="border-b border-divider px-4 py-3">
           <ShiftTimes shift={shift} />
         </View>
