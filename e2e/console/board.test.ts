@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { succeed } from '../../dev/testing/client';
 import { sendPhoto } from '../../dev/testing/photos';
 import { expectAccessible } from '../support/accessibility';
+import { press } from '../support/office';
 import { expect, test } from '../support/test';
 
 test('a no-show turns out to have had no signal, and the board follows without a reload', async ({
@@ -60,4 +61,16 @@ test('a no-show turns out to have had no signal, and the board follows without a
   await drawer.getByRole('button', { name: 'Resolve' }).click();
   await expect(drawer.getByRole('article')).toContainText('Resolved');
   await expect(page.getByText('1 open issue.')).toBeHidden();
+});
+
+test('a page that does not arrive says so, and opens after a reload', async ({ company, scene }) => {
+  const page = await scene.console(company.admin);
+  await page.route('**/SitesPage-*.js', (script) => script.abort());
+
+  await page.getByRole('navigation').getByRole('link', { name: 'Sites' }).click();
+  await expect(page.getByText('This page could not be opened')).toBeVisible();
+
+  await page.unrouteAll();
+  await press(page, 'Reload');
+  await expect(page.getByText('No sites yet')).toBeVisible();
 });

@@ -8,9 +8,10 @@ import { PAGE_GROUPS } from './pages';
 import { Root } from './Root';
 import { useTheme } from './theme';
 
+// With `lazy: { Component }`, the router drops a failure to load and draws nothing.
 const pageRoutes = Object.values(PAGE_GROUPS)
   .flat()
-  .map(({ path, load }) => ({ path, lazy: { Component: load } }));
+  .map(({ path, load }) => ({ path, lazy: async () => ({ Component: await load() }) }));
 
 const router = createBrowserRouter(
   [
