@@ -5,7 +5,8 @@ import { clockInWindow } from '@shiftlark/core/attendance/clock-in';
 import { ownStatus } from '@shiftlark/core/attendance/status';
 import { countWorkedTime, timeOnShift, type Stint } from '@shiftlark/core/attendance/worked-time';
 import type { Shift, ShiftStatus, WorkerShift } from '@shiftlark/core/rota/types';
-import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { sundayOf } from '@shiftlark/core/time/calendar';
+import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { DAY_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { localDateOf, weekStartOf } from '@shiftlark/core/time/zone';
@@ -14,7 +15,7 @@ import { useScreenStore } from '../store/screen-store';
 import { timeOnDuty, type Work } from '../store/work';
 import { layTapsOver } from '../store/work-overlay';
 import { defineQuery, type ServerQuery } from '../sync/queries';
-import { byStart, SHIFT_SUBJECTS, type Schedule } from '../sync/schedule';
+import { SHIFT_SUBJECTS, type Schedule } from '../sync/schedule';
 import { errorCode } from './errors';
 import { useSaved, withData, type Loaded } from './hooks';
 
@@ -37,9 +38,7 @@ const weekQuery = (from: LocalDate): ServerQuery<WorkerShift[]> =>
     key: ['shifts', 'week', from],
     changedBy: SHIFT_SUBJECTS,
     fetch: async (api) =>
-      (await api.getAll<WorkerShift>('/shifts', { from, to: addDays(from, DAYS_PER_WEEK - 1) })).sort(
-        byStart,
-      ),
+      (await api.getAll<WorkerShift>('/shifts', { from, to: sundayOf(from) })).sort(byStart),
   });
 
 const shiftQuery = (id: string): ServerQuery<WorkerShift[]> =>

@@ -13,6 +13,7 @@ import {
 } from '@shiftlark/core/attendance/worked-time';
 import { sumOf } from '@shiftlark/core/lists';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
+import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { toInstant, weekStartOf } from '@shiftlark/core/time/zone';
@@ -155,7 +156,7 @@ export function layOutWeek(sources: WeekSources): WeekView {
     .map((stored) => asStored(stored, timesheet));
   const shifts = [...counted, ...(others ?? [])]
     .map((shift) => withQueuedRequests(shift, sources))
-    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+    .sort(byStart);
 
   const { adjustments = [], approval = null } = timesheet ?? {};
   const parts = {

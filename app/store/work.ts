@@ -9,12 +9,13 @@ import {
   type WorkedTime,
 } from '@shiftlark/core/attendance/worked-time';
 import type { Task, WorkerShift } from '@shiftlark/core/rota/types';
+import { byStart } from '@shiftlark/core/time/order';
 import { toInstant, weekStartOf } from '@shiftlark/core/time/zone';
 import type { Queued } from '../outbox/types';
 import { clockEventWrite, taskTickWrite } from '../outbox/work-writes';
 import { onAbort } from '../sync/flow';
 import { optionsOf, type ServerQuery } from '../sync/queries';
-import { byStart, createScheduleQuery, SCHEDULE_KEY, type Schedule } from '../sync/schedule';
+import { createScheduleQuery, SCHEDULE_KEY, type Schedule } from '../sync/schedule';
 import type { SessionBase } from './session';
 import { layTapsOver, type Taps } from './work-overlay';
 

@@ -1,5 +1,6 @@
 import type { WorkerShift } from '@shiftlark/core/rota/types';
 import { addDays, DAYS_PER_WEEK } from '@shiftlark/core/time/calendar';
+import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { Api } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -23,8 +24,6 @@ export interface Schedule {
 }
 
 export const SCHEDULE_KEY = ['schedule'];
-
-export const byStart = (a: WorkerShift, b: WorkerShift): number => Date.parse(a.start) - Date.parse(b.start);
 
 /** It keeps a day more than it claims, since a shift's date in UTC may be a day off the workspace's. */
 function withoutLastWeek({ from, to, shifts }: Schedule): Schedule | undefined {

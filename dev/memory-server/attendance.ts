@@ -7,9 +7,9 @@ import { crewStatus } from '@shiftlark/core/attendance/status';
 import type { ClockEvent, RouteReceipt } from '@shiftlark/core/attendance/types';
 import { countWorkedTime, timeOnShift } from '@shiftlark/core/attendance/worked-time';
 import type { Shift, ShiftStatus, WorkerShift } from '@shiftlark/core/rota/types';
+import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { localDateOf, weekStartOf } from '@shiftlark/core/time/zone';
-import { byStart } from '../../app/sync/schedule';
 import { ApiError } from '../../backend/src/http/errors';
 import type { Records } from './records';
 

@@ -1,6 +1,7 @@
 import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import type { Timesheet, TimesheetShift } from '@shiftlark/core/attendance/timesheet-types';
 import { formatDateTime, formatDifference, formatMinutes } from '@shiftlark/core/time/format';
+import { byTime } from '@shiftlark/core/time/order';
 import type { Instant } from '@shiftlark/core/time/types';
 import { createOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
@@ -46,7 +47,7 @@ export function ShiftHours({ personName, timesheet, shift }: ShiftHoursProps): R
   const decisions = [
     ...shift.corrections,
     ...shift.requests.flatMap((request) => request.decision ?? []),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort(byTime);
   const alreadyShown = new Set<string>([...shift.exceptions, ...decisions].map(({ kind }) => kind));
   return (
     <div className="flex flex-col gap-3">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import { formatMinutes } from '@shiftlark/core/time/format';
+import { byTime } from '@shiftlark/core/time/order';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { RequestView, ShiftHours } from '../../../api/timesheet-overlay';
 import { FailureNotice } from '../../../components/FailureNotice';
@@ -108,11 +109,9 @@ export function History({ shift }: { shift: ShiftHours }): ReactElement[] {
       body: <Request request={request} shift={shift} />,
     })),
   ];
-  return entries
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
-    .map(({ id, body }) => (
-      <View key={id} className={PANEL}>
-        {body}
-      </View>
-    ));
+  return entries.sort(byTime).map(({ id, body }) => (
+    <View key={id} className={PANEL}>
+      {body}
+    </View>
+  ));
 }

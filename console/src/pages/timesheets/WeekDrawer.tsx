@@ -14,6 +14,7 @@ import {
   formatMinutes,
   formatTimeRange,
 } from '@shiftlark/core/time/format';
+import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import {
   checkmarkOutline,
@@ -100,7 +101,7 @@ function Day({
       view: <ShiftCard key={shift.shiftId} {...week} shift={shift} />,
     })),
     ...gaps.map((gap) => ({ start: gap.start, view: <Gap key={gap.start} gap={gap} /> })),
-  ].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+  ].sort(byStart);
   return <Section title={formatDate(date, 'dayLong')}>{parts.map((part) => part.view)}</Section>;
 }
 
