@@ -1,4 +1,5 @@
 import { formatMinutes } from '@shiftlark/core/time/format';
+import { succeed } from '../../dev/testing/client';
 import { button, pinnedNotifications, sees, tap, timesheetOf, words } from '../support/phone';
 import { setPhone } from '../support/scene';
 import { expect, test } from '../support/test';
@@ -102,7 +103,7 @@ test('a clock-in that the server refuses is shown, stops the tracking, and stays
   await setPhone(phone, { signal: false });
   await tap(phone, 'Clock in');
   await sees(phone, 'Saved on this phone');
-  await company.admin.patch(`/employer/shifts/${shift.id}`, { status: 'cancelled' });
+  await succeed(company.admin.patch(`/employer/shifts/${shift.id}`, { status: 'cancelled' }));
   await setPhone(phone, { signal: true });
   await sees(phone, 'Not accepted', 'This shift was cancelled.', 'Ask for a correction');
   await expect.poll(() => pinnedNotifications(phone)).toEqual([]);
