@@ -1,7 +1,7 @@
 import type { EmployerSite } from '@shiftlark/core/account/employer-types';
 import type { SiteInput, SitePatch } from '@shiftlark/core/account/schemas';
 import type { Page } from '@shiftlark/core/http';
-import { DAY_MS } from '@shiftlark/core/time/units';
+import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import type { Context } from '../../context';
 import { containing } from '../../db/database';
 import { patchRow } from '../../db/patch';
@@ -56,7 +56,7 @@ async function findCrews(ctx: Context, workspaceId: string, siteId: string): Pro
   const crews = await ctx.db.rows<{ userId: string }>(
     `select distinct a.user_id as "userId" from shifts s join shift_assignments a on a.shift_id = s.id
      where s.workspace_id = $1 and s.site_id = $2 and s.starts_at > $3 and a.removed_at is null`,
-    [workspaceId, siteId, new Date(ctx.now().getTime() - 2 * DAY_MS)],
+    [workspaceId, siteId, new Date(ctx.now().getTime() - LONGEST_SHIFT_MS)],
   );
   return crews.map(({ userId }) => userId);
 }
