@@ -15,7 +15,8 @@ export const formatMegabytes = (bytes: number): string => `${formatNumber(bytes 
 /** "Amara, Ioana and Tom" */
 export const formatList = (names: readonly string[]): string => lists.format(names);
 
-export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+/** A sheet's column as a heading: "First name", "Payroll ID" */
+export const columnTitle = (name: string): string => name.replace(/^.|\bid$/g, (part) => part.toUpperCase());
 
 /** "1 site", "1,200 sites" */
 export function countOf(count: number, one: string, many = `${one}s`): string {

@@ -1,12 +1,12 @@
 import type { RowError } from '@shiftlark/core/http';
 import type { ReactElement } from 'react';
-import { capitalise, countOf } from '../format';
+import { columnTitle, countOf } from '../format';
 import { Notice } from './Notice';
 import { Table, type Column } from './Table';
 
 const COLUMNS: Column<RowError>[] = [
   { header: 'Row', className: 'w-20', cell: ({ row }) => <span className="font-semibold">{row}</span> },
-  { header: 'Column', className: 'w-32', cell: ({ column }) => capitalise(column) },
+  { header: 'Column', className: 'w-32', cell: ({ column }) => columnTitle(column) },
   { header: 'What is wrong', cell: ({ message }) => <p className="whitespace-normal">{message}</p> },
 ];
 

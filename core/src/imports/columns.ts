@@ -40,7 +40,7 @@ export const IMPORT_COLUMNS = {
       name: 'supervisor',
       required: false,
       synonyms: ['supervisor email', 'supervisor name', 'line manager', 'manager', 'reports to'],
-      hint: 'Their supervisor’s e-mail, full name or payroll id. They can be anywhere in the same file.',
+      hint: 'Their supervisor’s e-mail, full name or payroll ID. They can be anywhere in the same file.',
       example: 'Dana Whitfield',
     },
     {
@@ -164,7 +164,7 @@ export const IMPORT_COLUMNS = {
       ],
       parts: [],
       numbered: true,
-      hint: 'E-mails, full names or payroll ids, with semicolons between them. Empty leaves the shift unassigned.',
+      hint: 'E-mails, full names or payroll IDs, with semicolons between them. Empty leaves the shift unassigned.',
       example: 'Amara Okafor; tomasz@example.com',
     },
     {

@@ -68,7 +68,7 @@ test('every wrong cell is named by the row that a spreadsheet shows, and nothing
     '6 role: “boss”: This must be one of: operative, supervisor.',
     '7 first name: This is required.',
     '7 supervisor: “Amara Okafor” is an operative. Give them the role supervisor.',
-    '7 payroll id: “P-1” is also the payroll id of Amara Okafor.',
+    '7 payroll id: “P-1” is also the payroll ID of Amara Okafor.',
     '8 first name: Row 4 has the same e-mail, but differs here. Make them agree, or remove one.',
   ]);
   expect(await list('people')).toHaveLength(2);

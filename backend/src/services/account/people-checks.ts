@@ -10,7 +10,7 @@ export function refuseDuplicate(error: unknown): never {
     throw conflict('email_taken', message, { email: message });
   }
   if (violates(error, 'users_payroll_id')) {
-    const message = 'Someone in this company already has that payroll id.';
+    const message = 'Someone in this company already has that payroll ID.';
     throw conflict('payroll_id_taken', message, { payrollId: message });
   }
   throw error;

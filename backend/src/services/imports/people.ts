@@ -117,7 +117,7 @@ async function checkPayrollIds(
       problems.add(
         row,
         'payroll id',
-        `${quote(person.payrollId)} is also the payroll id of ${fullName(holder)}.`,
+        `${quote(person.payrollId)} is also the payroll ID of ${fullName(holder)}.`,
       );
     else holders.set(person.payrollId, person);
   }

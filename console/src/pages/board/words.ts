@@ -18,8 +18,10 @@ export const STANDING_LOOKS: Record<Standing, ChipLook> = {
   cancelled: statusLook('cancelled'),
 };
 
-const lateness = (minutes: number): string =>
-  `${minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`} late`;
+function lateness(total: number): string {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`, 'late'].filter(Boolean).join(' ');
+}
 
 /** The line that goes with the chip. */
 export function standingDetail(entry: RankedEntry, zone: string, nowMs: number): string | null {

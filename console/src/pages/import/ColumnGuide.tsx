@@ -3,7 +3,7 @@ import type { ImportKind } from '@shiftlark/core/imports/types';
 import { downloadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { templateUrl } from '../../api/imports';
-import { capitalise } from '../../format';
+import { columnTitle } from '../../format';
 import { LinkButton } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Lines } from '../../kit/Lines';
@@ -13,7 +13,7 @@ const COLUMNS: Column<GuidedColumn>[] = [
   {
     header: 'Header',
     className: 'w-32',
-    cell: ({ name, required }) => <Lines title={capitalise(name)} detail={!required && 'Optional'} />,
+    cell: ({ name, required }) => <Lines title={columnTitle(name)} detail={!required && 'Optional'} />,
   },
   { header: 'What goes in it', cell: ({ hint }) => <p className="whitespace-normal">{hint}</p> },
   {

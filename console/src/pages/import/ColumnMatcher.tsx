@@ -1,6 +1,6 @@
 import type { Column, TableLayout } from '@shiftlark/core/imports/types';
 import type { ReactElement } from 'react';
-import { capitalise } from '../../format';
+import { columnTitle } from '../../format';
 import { FieldFrame } from '../../kit/FieldFrame';
 
 interface ColumnMatcherProps {
@@ -12,7 +12,7 @@ interface ColumnMatcherProps {
 
 /** Chooses the header of the file that fills one of our columns, or the several that are joined for it. */
 export function ColumnMatcher({ column, layout, chosen, onChange }: ColumnMatcherProps): ReactElement {
-  const label = capitalise(column.name);
+  const label = columnTitle(column.name);
   const sample = chosen
     .map((header) => layout.sample[layout.headers.indexOf(header)]?.trim())
     .filter(Boolean)

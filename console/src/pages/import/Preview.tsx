@@ -7,7 +7,7 @@ import {
 } from '@shiftlark/core/imports/types';
 import { documentOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
-import { capitalise, countOf, formatNumber } from '../../format';
+import { columnTitle, countOf, formatNumber } from '../../format';
 import { Chip } from '../../kit/Chip';
 import { EmptyState } from '../../kit/EmptyState';
 import { Table, type Column } from '../../kit/Table';
@@ -30,7 +30,7 @@ export function Preview({ kind, result }: { kind: ImportKind; result: ImportResu
   const columns: Column<PreviewRow>[] = [
     { header: 'Row', className: 'w-16', cell: ({ row }) => row },
     ...IMPORT_COLUMNS[kind].map(({ name, required }, index): Column<PreviewRow> => ({
-      header: capitalise(name),
+      header: columnTitle(name),
       className: WIDTHS[name],
       wideOnly: !required,
       cell: ({ cells }) => (
