@@ -13,6 +13,7 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
     <View className="flex-1 bg-page">
       <FailedState
+        alone
         icon="construct"
         title={t('common.crashed')}
         text={t('common.crashedAdvice')}

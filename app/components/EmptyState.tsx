@@ -11,13 +11,15 @@ interface EmptyStateProps {
   /** What to do next. */
   text?: string;
   action?: Action;
+  /** With no header above it, the title is the screen's heading. */
+  alone?: boolean;
 }
 
-export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, text, action, alone }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-8">
       <Icon name={icon} size={48} color="outline" />
-      <Text variant="title" className="text-center">
+      <Text {...(alone && { role: 'heading', 'aria-level': 1 })} variant="title" className="text-center">
         {title}
       </Text>
       {text !== undefined && (
