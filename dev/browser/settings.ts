@@ -9,6 +9,8 @@ function serverUrl(): string {
 }
 
 export const PHONE_NAME = query.get('phone');
+/** `?map=none` is an Android build with no Google Maps key. */
+export const HAS_MAP = query.get('map') !== 'none';
 export const SERVER_URL = serverUrl();
 export const INBOX_URL = String(process.env.EXPO_PUBLIC_INBOX_URL ?? '');
 export const CONSOLE_URL = String(process.env.EXPO_PUBLIC_CONSOLE_URL ?? `${SERVER_URL}/console/`);

@@ -2,13 +2,14 @@ import { useSyncExternalStore } from 'react';
 import { TextInput } from 'react-native';
 import type { DeviceViews } from '../../../app/device';
 import type { FakePhone } from '../../stand-ins/phone';
+import { HAS_MAP } from '../settings';
 import { GridMap } from './GridMap';
 import { PdfPages } from './PdfPages';
 import { PickerDialog } from './PickerDialog';
 
 export function browserViews(phone: FakePhone): DeviceViews {
   return {
-    Map: GridMap,
+    Map: HAS_MAP ? GridMap : null,
     Pdf: PdfPages,
     Picker: PickerDialog,
     // The bottom sheet's own input throws on blur in a browser.

@@ -4,7 +4,7 @@ import { succeed } from '../../../dev/testing/client';
 import { USUAL_SITE } from '../../../dev/testing/company';
 import { issuePayslip, pdfOf } from '../../../dev/testing/pay';
 import { shoot } from '../../support/camera';
-import { choose, open, openRow, phoneIs, tour, type Step, type Venue } from '../tour';
+import { choose, open, openRow, phoneIs, tour, type, type Step, type Venue } from '../tour';
 
 const FIRM = 'Greater Manchester and Cheshire Facilities Management Partnership';
 const SITE = 'Wythenshawe Hospital Cardiothoracic Outpatients, North Entrance';
@@ -18,6 +18,17 @@ const failing =
       route.fulfill({ response: await route.fetch(), status: 500, json: {} }),
     );
 
+/** Answers with a list whose one item has nothing that a screen could draw. */
+const garbled =
+  (path: string): Step =>
+  ({ page, server }) =>
+    page.route(`${server.url}${path}`, async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { items: [{ id: randomUUID() }], nextCursor: null },
+      }),
+    );
+
 async function setUp({ server, scene }: Venue) {
   const company = await server.company({ name: FIRM });
   await succeed(company.admin.patch('/employer/settings', { primaryColor: '#0A0A0A' }));
@@ -26,6 +37,8 @@ async function setUp({ server, scene }: Venue) {
   const colleague = await company.hire(COLLEAGUE, { supervisorId: maria.id });
   const uninvited = { firstName: 'Tom', lastName: 'Reilly', email: 'tom@example.com', role: 'operative' };
   await succeed(company.admin.post('/employer/people', uninvited));
+  const newcomer = await company.hire('Ana Popescu');
+  await succeed(newcomer.post('/deletion-requests', { id: randomUUID() }));
   const { id: siteId } = await company.addSite({
     name: SITE,
     address: 'Building 14, Southmoor Road Industrial Estate, Wythenshawe, Greater Manchester M23 9LT',
@@ -54,7 +67,16 @@ export const badDay = tour('A bad day at a near-black firm with very long names'
   ['TeamStatus', 'long names', COLLEAGUE, /^Team status/],
   ['TeamStatus', 'long name in the sheet', 'Shifts and photos', new RegExp(COLLEAGUE)],
   ['MemberShifts', 'failed', 'Try again', failing('/team/members/*/shifts*'), 'Shifts and photos'],
-  ['Alerts', 'long names', 'New', 'Back', 'Back', /^Unread alerts/],
+  [
+    'MemberShifts',
+    'crashed',
+    'Something went wrong',
+    'Back',
+    garbled('/team/members/*/shifts*'),
+    new RegExp(COLLEAGUE),
+    'Shifts and photos',
+  ],
+  ['Alerts', 'long names', 'New', 'Try again', /^Unread alerts/],
   ['Profile', 'long names', WORKER, 'Back', choose('tab', 'Profile')],
   ['PayDocument', 'password', 'Open PDF', choose('tab', 'Pay'), /^Payslip £/],
   ['Schedule', 'night shift', 'Tomorrow', 'Back', choose('tab', 'Schedule')],
@@ -163,7 +185,26 @@ export const badDay = tour('A bad day at a near-black firm with very long names'
   ['/timesheets', 'long names', COLLEAGUE, open('/timesheets')],
   ['/people', 'long names', 'Tom Reilly', open('/people')],
   ['/people', 'invitations dialog', 'Cancel', 'Send invitations'],
-  ['/branding', 'near-black', 'Company code', 'Cancel', choose('link', 'Branding')],
+  [
+    '/people',
+    'discard dialog',
+    'Discard your changes?',
+    'Cancel',
+    'Add person',
+    type('First name', 'Sam'),
+    'Close',
+  ],
+  [
+    '/people',
+    'erase dialog',
+    'Erase for good',
+    'Discard',
+    'Deletion requests 1',
+    openRow('Ana Popescu'),
+    'Erase their data',
+  ],
+  ['/people', 'erased', 'Deleted person', 'Erase for good'],
+  ['/branding', 'near-black', 'Company code', open('/branding')],
   ['/sites', 'failed', 'This could not be loaded', failing('/employer/sites*'), open('/sites')],
   [
     '/pay-documents',

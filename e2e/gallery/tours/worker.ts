@@ -20,6 +20,8 @@ const first =
   ({ page }) =>
     button(page, name).first().click();
 
+const restartWithNoMap: Step = ({ page }) => page.goto(`${page.url()}&map=none`);
+
 export const worker = tour(
   'A worker’s day at the demo firm',
   async ({ server, scene }) => {
@@ -93,5 +95,7 @@ export const worker = tour(
     ['Profile', 'deletion sheet', 'Ask to delete your data?', 'Close', 'Request data deletion'],
     ['Profile', 'deletion pending', /^After that/, 'Send request', /^Data deletion/],
     ['Profile', 'sign-out sheet', 'Sign out?', 'Close', /^Sign out/],
+    ['ShiftDetail', 'no map', 'Getting in', restartWithNoMap, 'Open shift'],
+    ['LiveMap', 'no map', 'Outside site', 'Live map'],
   ],
 );
