@@ -19,7 +19,7 @@ const MIN_GZIPPED_LENGTH = 1024;
  */
 const GZIP = { level: 3, chunkSize: 2048 };
 /** Up to here, handing a reply to another thread costs this one about as much as compressing it. */
-const MAX_GZIPPED_IN_PLACE = 64 * 1024;
+const MAX_GZIPPED_IN_PLACE = 16 * 1024;
 
 const compress = promisify(gzip);
 

@@ -10,7 +10,7 @@ export const STATUS_HORIZON_MS = 12 * HOUR_MS;
 export const AWAITED_FOR_MS = 48 * HOUR_MS;
 
 /** A shift that the person has clocked in to. */
-export interface Attended {
+interface Attended {
   site: { id: string; name: string };
   /** Null for a clock-in that the office entered. */
   verified: boolean | null;

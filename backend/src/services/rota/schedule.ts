@@ -1,6 +1,6 @@
 import type { WorkerShift } from '@shiftlark/core/rota/types';
 import type { Context } from '../../context';
-import { batched } from '../../db/batched';
+import { batched, LONG_REPLIES } from '../../db/batched';
 import { prepared } from '../../db/database';
 import { notFound } from '../../http/errors';
 import { toPage } from '../../http/paging';
@@ -51,7 +51,7 @@ const loadSchedule = batched(async (ctx, wanted: readonly Wanted[]) => {
     schedules[row.slot]?.push(row);
   }
   return schedules;
-});
+}, LONG_REPLIES);
 
 /** An assignment that has changed again since it was read, or is being changed now, stays unfetched. */
 async function markFetched(ctx: Context, user: Caller, rows: ScheduleRow[]): Promise<void> {
