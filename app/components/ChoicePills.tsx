@@ -25,7 +25,7 @@ export function Pill({ label, icon, onPress, chosen, stretched }: PillProps): Re
       className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl border py-1 ${stretched ? 'px-2' : 'px-3.5'} ${paint}`}
     >
       {glyph && <Icon inline name={glyph} size={18} color={ink} />}
-      <Text variant="caption" weight="semibold" color={ink} className="shrink">
+      <Text variant="caption" weight="semibold" color={chosen ? 'text' : 'label'} className="shrink">
         {label}
       </Text>
     </Touchable>

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { usePullToRefresh } from '../hooks/use-pull-to-refresh';
 
 const GUTTERS = { padding: 16 };
+/** Gives an empty state the whole height to centre itself in. */
+const EMPTY = { ...GUTTERS, flexGrow: 1 };
 /** A new first item must not arrive out of sight when the list has not been scrolled. */
 const STAY_AT_TOP = { autoscrollToTopThreshold: 1 };
 
@@ -16,7 +18,7 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
   return (
     <FlashList
       tabIndex={0}
-      contentContainerStyle={GUTTERS}
+      contentContainerStyle={props.data?.length ? GUTTERS : EMPTY}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

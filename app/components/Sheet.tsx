@@ -5,6 +5,7 @@ import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../store/hooks';
+import { useTheme } from '../theme/theme';
 import { ColorScope } from '../theme/ThemeProvider';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -57,6 +58,7 @@ function Layer({ title, onClose, unasked, children }: Omit<SheetProps, 'open'>):
 export function Sheet({ open, title, onClose, flush, unasked, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { largeText } = useTheme();
   if (!open) return null;
   return (
     <Layer title={title} onClose={onClose} unasked={unasked}>
@@ -76,7 +78,13 @@ export function Sheet({ open, title, onClose, flush, unasked, children }: SheetP
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="flex-row items-center gap-3 px-4 pb-2">
-                <Text role="heading" variant="header" className="flex-1">
+                <Text
+                  role="heading"
+                  aria-level={1}
+                  variant={largeText ? 'body' : 'header'}
+                  weight="bold"
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />

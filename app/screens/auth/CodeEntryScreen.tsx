@@ -102,7 +102,8 @@ export function CodeEntryScreen({
           />
           <View className="flex-row flex-wrap items-center justify-center gap-x-3">
             <Text weight="semibold" className="text-center">
-              {identity.email}
+              {/* Lets a long address wrap after its @. */}
+              {identity.email?.replace('@', '@\u200B')}
             </Text>
             <Touchable label={t('signIn.change')} onPress={navigation.goBack} className="justify-center">
               <Text weight="semibold" color="infoInk" className="underline">

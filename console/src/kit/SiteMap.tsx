@@ -55,14 +55,16 @@ export function SiteMap({ site, route = [], marks = [] }: SiteMapProps): ReactEl
         strokeLinecap="round"
         className="stroke-label/70"
       />
-      <g transform={`translate(${centre.x} ${centre.y})`}>
-        <path
-          d="M0 0C-3-6-9-10-9-16a9 9 0 0 1 18 0C9-10 3-6 0 0Z"
-          strokeWidth={1.5}
-          className="fill-brand-text stroke-card"
-        />
-        <circle cy={-16} r={3} className="fill-card" />
-      </g>
+      {marks.length === 0 && (
+        <g transform={`translate(${centre.x} ${centre.y})`}>
+          <path
+            d="M0 0C-3-6-9-10-9-16a9 9 0 0 1 18 0C9-10 3-6 0 0Z"
+            strokeWidth={1.5}
+            className="fill-brand-text stroke-card"
+          />
+          <circle cy={-16} r={3} className="fill-card" />
+        </g>
+      )}
       {marks.map((mark) => {
         const { x, y } = frame.toPixel(mark);
         const toLeft = mark.labelSide === 'left';
@@ -74,7 +76,8 @@ export function SiteMap({ site, route = [], marks = [] }: SiteMapProps): ReactEl
               y={4}
               textAnchor={toLeft ? 'end' : 'start'}
               paintOrder="stroke"
-              strokeWidth={3}
+              strokeWidth={7}
+              strokeLinejoin="round"
               className="fill-text stroke-page font-semibold"
             >
               {mark.label}

@@ -21,7 +21,9 @@ function PageLink({ page }: { page: ConsolePage }): ReactElement {
       className={({ isActive, isPending }) =>
         clsx(
           'relative flex min-h-10 items-center rounded-lg transition max-lg:flex-col max-lg:gap-0.5 max-lg:py-2 max-lg:text-center max-lg:text-xs lg:gap-3 lg:px-3',
-          isActive ? 'bg-brand-tint font-semibold text-brand-text' : 'font-medium text-label hover:bg-field',
+          isActive
+            ? 'bg-brand-tint font-semibold text-text [&>:first-child]:text-brand-text'
+            : 'font-medium text-label hover:bg-field',
           isPending && 'bg-field',
         )
       }

@@ -33,7 +33,7 @@ const TILES = [
 
 function IconCircle({ icon }: { icon: IconSource }): ReactElement {
   return (
-    <span className="grid size-12 place-items-center rounded-full bg-brand-tint text-brand-text">
+    <span className="grid size-12 shrink-0 place-items-center rounded-full bg-brand-tint text-brand-text">
       <Icon icon={icon} size={24} />
     </span>
   );

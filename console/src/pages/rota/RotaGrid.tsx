@@ -33,7 +33,13 @@ function RowHeading({ row }: { row: RotaRow }): ReactElement {
   const plannedMs = sumOf(planned, ({ start, end }) => toMs(end) - toMs(start));
   return (
     <div className="whitespace-normal">
-      <p className={clsx('line-clamp-3 font-medium', row.kind === 'unassigned' && 'text-warn-ink')}>
+      <p
+        title={row.name}
+        className={clsx(
+          'line-clamp-3 text-ellipsis break-normal font-medium',
+          row.kind === 'unassigned' && 'text-warn-ink',
+        )}
+      >
         {row.name}
       </p>
       {row.hasLeft && <p className="text-caption font-medium text-bad-ink">Has left</p>}
