@@ -49,8 +49,10 @@ async function recordApprovals(
        insert into pay_lines (workspace_id, user_id, paid_week, worked_week, shift_id, shift_starts_at, shift_ends_at,
          site_id, site_name, minutes)
        select $1, a.user_id, $2, $2, s.id, s.starts_at, s.ends_at, site.id, site.name, a.worked_minutes
-       from attendance a join shifts s on s.id = a.shift_id join sites site on site.id = s.site_id
-       where a.week_start = $2 and a.user_id = any($3)
+       from unnest($3::uuid[]) person(id),
+         lateral (select * from attendance where week_start = $2 and user_id = person.id offset 0) a,
+         lateral (select * from shifts where id = a.shift_id limit 1) s,
+         lateral (select id, name from sites where id = s.site_id limit 1) site
        returning shift_id)
      select distinct unnest(array(select user_id from shift_assignments where shift_id = lines.shift_id)) as id from lines`,
     [by.workspaceId, weekStart, userIds, by.id, tx.now()],
