@@ -15,7 +15,9 @@ export interface Cache {
    * Refetches the queries in use that the changes touch, and leaves the others until they are next shown. Every
    * saved query that `written` touches is fetched and saved anew. Gives the subjects of those that failed.
    */
-  refresh(changes: readonly Subject[] | 'everything', written?: readonly Subject[]): Promise<Subject[]>;
+  refresh(changes: readonly Subject[], written?: readonly Subject[]): Promise<Subject[]>;
+  /** The same for every query but those that the subjects touch. */
+  refreshAllBut(current: readonly Subject[]): Promise<Subject[]>;
   /** Resolves once nothing more will be written. Call it after the signal has aborted. */
   close(): Promise<void>;
 }
@@ -24,6 +26,9 @@ type AnyQuery = Pick<Query<unknown, unknown>, 'queryKey' | 'meta' | 'state'>;
 
 /** A query that was read from storage has no traits until something asks for it. */
 const traitsOf = (query: AnyQuery): Partial<QueryTraits> => query.meta ?? {};
+
+const isTouched = (query: AnyQuery, changes: readonly Subject[]): boolean =>
+  touches(changes, traitsOf(query).changedBy ?? []);
 
 export async function openCache(
   api: Api,
@@ -74,13 +79,11 @@ export async function openCache(
     });
   }
 
-  function markStale(changes: readonly Subject[] | 'everything'): Query[] {
-    const stale = queries.findAll({
-      predicate: (query) => changes === 'everything' || touches(changes, traitsOf(query).changedBy ?? []),
-    });
+  /** Without `changes`, anything about those queries may have changed. */
+  function markStale(stale: Query[], changes?: readonly Subject[]): Query[] {
     for (const query of stale) {
       const { onChange, changedBy = [] } = traitsOf(query);
-      onChange?.(changes === 'everything' ? changedBy : changes);
+      onChange?.(changes ?? changedBy);
       query.invalidate();
     }
     return stale;
@@ -88,30 +91,38 @@ export async function openCache(
 
   const isWanted = (query: Query): boolean => query.isActive() || query.state.fetchStatus === 'fetching';
 
+  async function renew(stale: Query[], written: readonly Subject[]): Promise<Subject[]> {
+    const failed = await Promise.all(
+      stale.map(async (query) => {
+        const { persist, changedBy = [] } = traitsOf(query);
+        const mustSave = persist && touches(written, changedBy);
+        try {
+          if (mustSave || isWanted(query)) await refetch(query);
+          if (mustSave) await save(query);
+          return [];
+        } catch {
+          return changedBy;
+        }
+      }),
+    );
+    return failed.flat();
+  }
+
   for (const { key, data, updatedAt } of await saved.load()) client.setQueryData(key, data, { updatedAt });
-  markStale('everything');
+  markStale(queries.getAll());
 
   return {
     client,
     fetch: (query) => client.fetchQuery(optionsOf(api, query)),
 
-    async refresh(changes, written = []) {
-      const stale = markStale(changes === 'everything' ? changes : [...changes, ...written]);
-      const failed = await Promise.all(
-        stale.map(async (query) => {
-          const { persist, changedBy = [] } = traitsOf(query);
-          const mustSave = persist && touches(written, changedBy);
-          try {
-            if (mustSave || isWanted(query)) await refetch(query);
-            if (mustSave) await save(query);
-            return [];
-          } catch {
-            return changedBy;
-          }
-        }),
-      );
-      return failed.flat();
+    refresh(heard, written = []) {
+      const changes = [...heard, ...written];
+      const touched = queries.getAll().filter((query) => isTouched(query, changes));
+      return renew(markStale(touched, changes), written);
     },
+
+    refreshAllBut: (current) =>
+      renew(markStale(queries.getAll().filter((query) => !isTouched(query, current))), []),
 
     async close() {
       await saved.idle();

@@ -124,6 +124,31 @@ test('a new shift arrives by itself, and leaves when it is given to someone else
   await expect.poll(() => shiftsOn(handset)).toHaveLength(1);
 });
 
+test('a return to the app fetches only what a resync in the pocket left out, and a pull fetches it all', async () => {
+  const { handset, phone } = await beginStory(server);
+  const { sync } = handset.session;
+  const fetched = () => handset.network.delivered.map(({ path }) => path.split('?')[0]);
+  async function takeOutAt(time: string) {
+    await expect.poll(() => sync.isInStep()).toBe(true);
+    phone.set({ onScreen: false });
+    await handset.sync();
+    await handset.waitUntil(at(time));
+    handset.network.delivered.length = 0;
+    phone.set({ onScreen: true });
+    await expect.poll(() => sync.isInStep()).toBe(true);
+    await expect.poll(() => handset.session.cache.client.isFetching()).toBe(0);
+  }
+
+  await takeOutAt('09:00');
+  expect(fetched()).toContain('/me');
+  expect(fetched()).not.toContain('/shifts');
+  await sync.resync();
+  expect(fetched()).toContain('/shifts');
+
+  await takeOutAt('15:01');
+  expect(fetched()).toContain('/shifts');
+});
+
 test('a shift cancelled while she worked it offline becomes a claim, and she can still clock out', async () => {
   const { company, shift, handset, timesheet } = await beginStory(server);
   handset.setReach('offline');

@@ -51,6 +51,7 @@ export function createSync(
   let troubleAtMs = -Infinity;
   /** The last resync that the socket has been listening since. */
   let inStep: { atMs: number; whole: boolean } | null = null;
+  let isAllWanted = false;
   let isAwaitingSocket = false;
   let announced: Subject[] = [];
   let gathering: ReturnType<typeof setTimeout> | undefined;
@@ -109,7 +110,11 @@ export function createSync(
 
   const prefetch = coalesced(() => Promise.allSettled(prefetches.map((run) => run(session))));
 
-  const resync = coalesced(async () => {
+  const isRecent = (atMs: number): boolean => Math.abs(device.now() - atMs) < TRUST_SOCKET_MS;
+
+  const getInStep = coalesced(async () => {
+    const mayKeep = !isAllWanted;
+    isAllWanted = false;
     retry.cancel();
     void outbox.flush();
     // Whatever is fetched before the socket listens has to be fetched again after, so it gets a head start.
@@ -120,19 +125,26 @@ export function createSync(
     const wasListening = socket.isConnected();
     const whole = device.lifecycle.isOnScreen();
     const isAnswered = !whole || (await refreshAccount());
-    const isFetched = isAnswered && (await cache.refresh(whole ? 'everything' : IN_POCKET)).length === 0;
-    if (!isFetched) return retryLater();
+    if (!isAnswered) return retryLater();
+    // What was fetched in the pocket is still good, if the socket has been heard ever since.
+    const kept = mayKeep && inStep && socket.isConnected() && isRecent(inStep.atMs) ? inStep : null;
+    const failed = await (whole ? cache.refreshAllBut(kept ? IN_POCKET : []) : cache.refresh(IN_POCKET));
+    if (failed.length > 0) return retryLater();
 
     account.markSynced(clock.now());
-    inStep = wasListening && socket.isConnected() ? { atMs: device.now(), whole } : null;
+    inStep = wasListening && socket.isConnected() ? { atMs: kept?.atMs ?? device.now(), whole } : null;
     if (whole) void prefetch();
     await absorbChanges();
   });
 
+  function resync(): Promise<void> {
+    isAllWanted = true;
+    return getInStep();
+  }
+
   function isInStep(): boolean {
     if (!inStep || !socket.isConnected()) return false;
-    const isRecent = Math.abs(device.now() - inStep.atMs) < TRUST_SOCKET_MS;
-    return !device.lifecycle.isOnScreen() || (inStep.whole && isRecent);
+    return !device.lifecycle.isOnScreen() || (inStep.whole && isRecent(inStep.atMs));
   }
 
   const socket = createSocket({
@@ -169,7 +181,7 @@ export function createSync(
     isInStep,
 
     async catchUp() {
-      await Promise.all([outbox.flush(), !isInStep() && resync()]);
+      await Promise.all([outbox.flush(), !isInStep() && getInStep()]);
     },
 
     nudge() {
