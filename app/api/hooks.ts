@@ -48,9 +48,15 @@ export function usePages<Item>(query: PagedQuery): LoadedPages<Item> {
   const result = useInfiniteQuery(pagedOptionsOf<Page<Item>>(useSession().api, query));
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const pageCount = data?.pages.length;
   const loadMore = useCallback(() => {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [hasNextPage, fetchNextPage]);
+    // During a refetch the call only joins that, and a list does not report its end a second time.
+    async function addPage(): Promise<void> {
+      const after = await fetchNextPage({ cancelRefetch: false });
+      if (after.isSuccess && after.hasNextPage && after.data.pages.length === pageCount) await addPage();
+    }
+    if (hasNextPage) void addPage();
+  }, [hasNextPage, fetchNextPage, pageCount]);
   return { ...withData(result, items), hasMore: hasNextPage, loadingMore: isFetchingNextPage, loadMore };
 }
 
