@@ -12,15 +12,18 @@ export interface View {
   screenfuls: number;
 }
 
-/** Each size, scheme and text size once, in place of their product. Tours are walked in the first. */
+/** Tours are walked in the first. */
 export const VIEWS: Record<Sight['client'], [View, ...View[]]> = {
   app: [
     { name: 'small-light', width: 360, height: 640, colorScheme: 'light', textScale: 1, screenfuls: 3 },
+    { name: 'small-dark', width: 360, height: 640, colorScheme: 'dark', textScale: 1, screenfuls: 1 },
     { name: 'large-dark', width: 430, height: 932, colorScheme: 'dark', textScale: 1, screenfuls: 1 },
+    { name: 'large-light', width: 430, height: 932, colorScheme: 'light', textScale: 1, screenfuls: 1 },
     { name: 'text-200', width: 360, height: 640, colorScheme: 'light', textScale: 2, screenfuls: 4 },
   ],
   console: [
     { name: 'laptop-light', width: 1280, height: 800, colorScheme: 'light', screenfuls: 2 },
+    { name: 'laptop-dark', width: 1280, height: 800, colorScheme: 'dark', screenfuls: 1 },
     { name: 'tablet-dark', width: 768, height: 1024, colorScheme: 'dark', screenfuls: 1 },
   ],
 };
