@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
-import { ToastHost } from './components/Toast';
+import { ToastHost } from './components/ToastHost';
 import type { DeviceViews } from './device';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignInNavigator } from './navigation/SignInNavigator';

@@ -6,6 +6,7 @@ import type { IconButtonProps } from './Button';
 import { Header, TitleBar } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { PageBody, useInTabs, type PageBodyProps } from './PageBody';
+import { AboveToasts } from './ToastHost';
 
 interface ScreenProps extends PageBodyProps {
   title: string;
@@ -23,8 +24,10 @@ export function Screen({ title, action, header, refreshable, ...body }: ScreenPr
   const pullToRefresh = usePullToRefresh();
   return (
     <View className="flex-1 bg-page">
-      <Header>{header ?? <TitleBar title={title} onBack={onBack} action={action} />}</Header>
-      <OfflineBanner />
+      <AboveToasts>
+        <Header>{header ?? <TitleBar title={title} onBack={onBack} action={action} />}</Header>
+        <OfflineBanner />
+      </AboveToasts>
       <PageBody {...body} refreshControl={refreshable ? pullToRefresh : undefined} />
     </View>
   );

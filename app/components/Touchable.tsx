@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { hideFailureToast } from './toast';
 
 interface TouchableProps extends Omit<PressableProps, 'aria-label' | 'children' | 'onPress' | 'style'> {
   /** What a screen reader says. Null has it read the text inside. */
@@ -16,7 +17,10 @@ export function Touchable({ label, onPress, className = '', ...props }: Touchabl
       role="button"
       aria-label={label ?? undefined}
       className={`min-h-12 min-w-12 active:opacity-70 ${className}`}
-      onPress={() => void onPress()}
+      onPress={() => {
+        hideFailureToast();
+        onPress();
+      }}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast';
+import { showToast } from '../components/toast';
 import type { Permission } from '../device';
 import { captureShot, type CameraOrigin, type Shot } from '../photos/capture';
 import { useSession } from '../store/hooks';

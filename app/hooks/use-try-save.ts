@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast';
+import { showToast } from '../components/toast';
 
 /** Waits for a write and says whether the phone saved it. If it did not, the worker is told. */
 export function useTrySave(): (write: Promise<unknown>) => Promise<boolean> {

@@ -13,7 +13,7 @@ import { CodeField } from '../../components/CodeField';
 import { CompanyLogo } from '../../components/CompanyLogo';
 import { Hero } from '../../components/Hero';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
+import { showToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { useCountdown } from '../../hooks/use-countdown';
 import { useKeyboardOpen } from '../../hooks/use-keyboard';

@@ -121,6 +121,7 @@ export const badDay = tour('A bad day at a near-black firm with very long names'
   ],
   ['Home', 'offline', /waiting to be sent$/, 'Done'],
   ['Clock', 'not saved', 'Not saved', phoneIs({ storageFull: true, position: USUAL_SITE }), 'Start break'],
+  ['ShiftDetail', 'toast', 'Not saved', 'Back', new RegExp(SITE), choose('checkbox', /^Disinfect/)],
   ['ShiftDetail', 'offline', 'Navigate', phoneIs({ storageFull: false }), 'Back', new RegExp(SITE)],
   [
     'PhotoGrid',

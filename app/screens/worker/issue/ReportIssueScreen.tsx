@@ -14,7 +14,7 @@ import { Notice } from '../../../components/Notice';
 import { Phrases } from '../../../components/Phrases';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
-import { showToast } from '../../../components/Toast';
+import { showToast } from '../../../components/toast';
 import { useLeaveGuard } from '../../../hooks/use-leave-guard';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation, useParams } from '../../../navigation/routes';

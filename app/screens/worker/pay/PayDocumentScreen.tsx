@@ -11,7 +11,7 @@ import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toast';
+import { showToast } from '../../../components/toast';
 import { useFormats } from '../../../hooks/use-formats';
 import { useParams } from '../../../navigation/routes';
 import { useConnection } from '../../../store/hooks';

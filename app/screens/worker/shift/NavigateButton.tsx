@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '@shiftlark/core/rota/types';
 import { Button } from '../../../components/Button';
-import { showToast } from '../../../components/Toast';
+import { showToast } from '../../../components/toast';
 import { useRuntime } from '../../../store/hooks';
 
 export function NavigateButton({ site, variant }: { site: Site; variant?: 'secondary' }): ReactElement {

@@ -6,7 +6,7 @@ import { useShift, useShiftUpdated } from '../../../api/shifts';
 import { QueryState } from '../../../components/QueryState';
 import { Row, RowGroup } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { showToast } from '../../../components/Toast';
+import { showToast } from '../../../components/toast';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
 import { BreakButton, ClockBar } from '../clock/ClockBar';
 import { PhotosSection } from '../photos/PhotosSection';

@@ -17,7 +17,7 @@ import { Phrases } from '../../../components/Phrases';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toast';
+import { showToast } from '../../../components/toast';
 import { useFormats } from '../../../hooks/use-formats';
 import { useLeaveGuard } from '../../../hooks/use-leave-guard';
 import { useTrySave } from '../../../hooks/use-try-save';
