@@ -1,4 +1,4 @@
-import { use, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { countCharacters } from '@shiftlark/core/fields';
 import { useTheme } from '../theme/theme';
@@ -6,7 +6,6 @@ import { typeStyle } from '../theme/type';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { useKeptInView } from './PageScroll';
-import { InSheetContext } from './Sheet';
 import { Text } from './Text';
 
 interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -33,50 +32,47 @@ export function Field({
   ref,
   ...input
 }: FieldProps): ReactElement {
-  const { colors, dark, textScale, views } = useTheme();
-  const inSheet = use(InSheetContext);
+  const { colors, dark, textScale } = useTheme();
   const [focused, setFocused] = useState(false);
   const frame = useKeptInView(focused, error);
   const { fontSize, lineHeight } = typeStyle('body', textScale);
   const count = countCharacters(input.value.trim());
 
-  const props: TextInputProps = {
-    ...input,
-    'aria-label': label,
-    allowFontScaling: false,
-    keyboardAppearance: dark ? 'dark' : 'light',
-    placeholderTextColor: colors.secondary,
-    textAlignVertical: input.multiline ? 'top' : 'center',
-    onFocus(event) {
-      setFocused(true);
-      input.onFocus?.(event);
-    },
-    onBlur(event) {
-      setFocused(false);
-      input.onBlur?.(event);
-    },
-    // The sheet's input is not one that NativeWind knows, so it takes no classes.
-    style: {
-      minHeight: 34 + lineHeight * (input.multiline ? lines : 1),
-      maxHeight: 34 + lineHeight * (lines + 3),
-      paddingHorizontal: 14,
-      paddingVertical: 14,
-      borderWidth: 2,
-      borderRadius: 8,
-      borderColor: error ? colors.badInk : colors[focused ? 'brandText' : 'outline'],
-      outlineColor: error ? colors.badInk : colors.brandText,
-      outlineStyle: 'solid',
-      outlineWidth: focused ? 1 : 0,
-      backgroundColor: inSheet ? colors.field : colors.card,
-      color: colors.text,
-      fontSize,
-    },
-  };
-
   return (
-    <View ref={inSheet ? null : frame} className="gap-1.5">
+    <View ref={frame} className="gap-1.5">
       {!hideLabel && <FieldLabel label={label} />}
-      {inSheet ? <views.SheetInput {...props} /> : <TextInput ref={ref} {...props} />}
+      <TextInput
+        {...input}
+        ref={ref}
+        aria-label={label}
+        allowFontScaling={false}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        placeholderTextColor={colors.secondary}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={{
+          minHeight: 34 + lineHeight * (input.multiline ? lines : 1),
+          maxHeight: 34 + lineHeight * (lines + 3),
+          paddingHorizontal: 14,
+          paddingVertical: 14,
+          borderWidth: 2,
+          borderRadius: 8,
+          borderColor: error ? colors.badInk : colors[focused ? 'brandText' : 'outline'],
+          outlineColor: error ? colors.badInk : colors.brandText,
+          outlineStyle: 'solid',
+          outlineWidth: focused ? 1 : 0,
+          backgroundColor: colors.card,
+          color: colors.text,
+          fontSize,
+        }}
+      />
       {hint !== undefined && error === undefined && (
         <Text variant="caption" color="secondary">
           {hint}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,8 +9,6 @@ import { useTheme } from '../theme/theme';
 import { ColorScope } from '../theme/ThemeProvider';
 import { IconButton } from './Button';
 import { Text } from './Text';
-
-export const InSheetContext = createContext(false);
 
 export interface SheetProps {
   open: boolean;
@@ -70,7 +68,6 @@ export function Sheet({ open, title, onClose, flush, unasked, children }: SheetP
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
-            keyboardBlurBehavior="restore"
             topInset={insets.top + 16}
             backgroundComponent={Surface}
             handleComponent={Grip}
@@ -90,7 +87,7 @@ export function Sheet({ open, title, onClose, flush, unasked, children }: SheetP
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </View>
               <View className={flush ? '' : 'gap-3 px-4'} style={{ paddingBottom: insets.bottom + 16 }}>
-                <InSheetContext value>{children}</InSheetContext>
+                {children}
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
