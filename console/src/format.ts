@@ -1,8 +1,8 @@
 import { sundayOf } from '@shiftlark/core/time/calendar';
-import { formatDateRange } from '@shiftlark/core/time/format';
+import { formatDate, formatDateRange } from '@shiftlark/core/time/format';
 import type { LocalDate, Moment } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
-import { toMs } from '@shiftlark/core/time/zone';
+import { localDateOf, toMs } from '@shiftlark/core/time/zone';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 const numbers = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 });
@@ -29,6 +29,11 @@ export function countOfPeople(count: number): string {
 
 export function formatWeek(weekStart: LocalDate): string {
   return formatDateRange(weekStart, sundayOf(weekStart));
+}
+
+/** "9 Jun 2027" */
+export function formatDayOf(moment: Moment, zone: string): string {
+  return formatDate(localDateOf(moment, zone), 'date');
 }
 
 /** "just now", "5 minutes ago" */

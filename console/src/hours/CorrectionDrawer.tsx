@@ -24,7 +24,7 @@ import { useCorrect } from '../api/timesheets';
 import { useNow } from '../hooks/use-now';
 import { Button, IconButton } from '../kit/Button';
 import { TextAreaField, TextField } from '../kit/Fields';
-import { FormDrawer } from '../kit/Form';
+import { FormDrawer } from '../kit/FormDrawer';
 import { Notice } from '../kit/Notice';
 import { toast } from '../kit/Toasts';
 import { EventList } from './EventList';

@@ -20,6 +20,15 @@ interface FieldFrameProps extends FieldWords {
   children: (input: { id: string; 'aria-invalid': boolean; 'aria-describedby': string }) => ReactNode;
 }
 
+export function FieldError({ message }: { message?: string }): ReactElement {
+  return (
+    <p role="alert" className="flex gap-1.5 text-caption font-medium text-bad-ink">
+      <Icon icon={alertCircleOutline} size={16} className="mt-0.5" />
+      {message}
+    </p>
+  );
+}
+
 export function FieldFrame({ label, hint, optional, error, children }: FieldFrameProps): ReactElement {
   const id = useId();
   return (
@@ -32,14 +41,7 @@ export function FieldFrame({ label, hint, optional, error, children }: FieldFram
       </div>
       {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': `${id}-help` })}
       <div id={`${id}-help`} className="text-caption text-secondary empty:hidden">
-        {error ? (
-          <p role="alert" className="flex gap-1.5 font-medium text-bad-ink">
-            <Icon icon={alertCircleOutline} size={16} className="mt-0.5" />
-            {error}
-          </p>
-        ) : (
-          hint
-        )}
+        {error ? <FieldError message={error} /> : hint}
       </div>
     </div>
   );

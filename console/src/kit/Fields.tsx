@@ -1,6 +1,7 @@
 import { useId, type ComponentProps, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DropArrow, FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
+import { Select, type SelectProps } from './Select';
 
 type InputProps = Pick<
   ComponentProps<'input'>,
@@ -70,29 +71,13 @@ export function TextAreaField<Values extends FieldValues, Checked>(
 }
 
 export function SelectField<Values extends FieldValues, Checked>(
-  props: FieldProps<Values, Checked> & { options: readonly { value: string; label: string }[] },
+  props: FieldProps<Values, Checked> & Pick<SelectProps, 'options'>,
 ): ReactElement {
   const { control, name, options, ...words } = props;
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame {...words} error={fieldState.error?.message}>
-      {(aria) => (
-        <div className="relative">
-          <select
-            className="input appearance-none truncate pr-9"
-            {...aria}
-            {...field}
-            value={field.value ?? ''}
-          >
-            {options.map((option) => (
-              <option key={option.value} value={option.value}>
-                {option.label}
-              </option>
-            ))}
-          </select>
-          <DropArrow />
-        </div>
-      )}
+      {(aria) => <Select options={options} {...aria} {...field} value={field.value ?? ''} />}
     </FieldFrame>
   );
 }
@@ -122,15 +107,9 @@ export function CheckboxField<Values extends FieldValues, Checked>({
         <label htmlFor={id} className="block cursor-pointer font-medium text-label">
           {label}
         </label>
-        <p id={`${id}-help`} className="text-caption text-secondary">
-          {error ? (
-            <span role="alert" className="font-medium text-bad-ink">
-              {error.message}
-            </span>
-          ) : (
-            hint
-          )}
-        </p>
+        <div id={`${id}-help`} className="text-caption text-secondary">
+          {error ? <FieldError message={error.message} /> : hint}
+        </div>
       </div>
     </div>
   );

@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import type { ChipLook } from './Chip';
-import { Icon } from './Icon';
-import { TINTS } from './tones';
+import { IconCircle } from './IconCircle';
 
 interface TileProps extends ChipLook {
   value: ReactNode;
@@ -15,9 +14,7 @@ export function Tile({ tone, icon, label, value, selected = false, onClick }: Ti
   const frame = 'card flex min-w-0 items-center gap-3 border-2 p-3 text-left lg:gap-4 lg:p-4';
   const content = (
     <>
-      <span className={clsx('grid size-10 shrink-0 place-items-center rounded-full lg:size-12', TINTS[tone])}>
-        <Icon icon={icon} size={22} />
-      </span>
+      <IconCircle icon={icon} tone={tone} size="large" className="max-lg:size-10" />
       <span className="min-w-0">
         <span className="block text-2xl font-bold tabular-nums leading-7">{value}</span>{' '}
         <span className="block text-secondary">{label}</span>

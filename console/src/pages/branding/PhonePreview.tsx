@@ -16,7 +16,8 @@ import {
 import type { ReactElement } from 'react';
 import { useAccount } from '../../api/account';
 import { CompanyMark } from '../../kit/CompanyMark';
-import { Icon, type IconSource } from '../../kit/Icon';
+import { Icon } from '../../kit/Icon';
+import { IconCircle } from '../../kit/IconCircle';
 import { StatusChip } from '../../kit/StatusChip';
 
 const TABS = {
@@ -30,14 +31,6 @@ const TILES = [
   { icon: timeOutline, figure: '22:30', word: 'Hours this week' },
   { icon: notificationsOutline, figure: '0', word: 'Unread alerts' },
 ];
-
-function IconCircle({ icon }: { icon: IconSource }): ReactElement {
-  return (
-    <span className="grid size-12 shrink-0 place-items-center rounded-full bg-brand-tint text-brand-text">
-      <Icon icon={icon} size={24} />
-    </span>
-  );
-}
 
 /** A picture of the app's Home, laid out at a phone's real size with the phone's own tokens, then shrunk. */
 export function PhonePreview({ company, scheme }: { company: Branding; scheme: Scheme }): ReactElement {
@@ -76,7 +69,7 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
               <p className="text-4xl font-bold tabular-nums">06:00–09:00</p>
             </div>
             <div className="flex items-center gap-3 px-4 py-3">
-              <IconCircle icon={businessOutline} />
+              <IconCircle size="large" icon={businessOutline} />
               <div>
                 <p className="font-semibold">Riverside Offices</p>
                 <p className="text-sm text-secondary">4 Mill Lane</p>
@@ -87,7 +80,7 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
             {TILES.map(({ icon, figure, word }) => (
               <div key={word} className="card p-4">
                 <p className="mb-2 flex items-center gap-3 text-2xl font-bold">
-                  <IconCircle icon={icon} /> {figure}
+                  <IconCircle size="large" icon={icon} /> {figure}
                 </p>
                 <p className="text-sm text-secondary">{word}</p>
               </div>

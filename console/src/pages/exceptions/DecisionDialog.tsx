@@ -8,7 +8,7 @@ import { useDecide } from '../../api/exceptions';
 import { countOf } from '../../format';
 import { CONCERN_NAMES } from '../../hours/words';
 import { TextField } from '../../kit/Fields';
-import { FormDialog } from '../../kit/Form';
+import { FormDialog } from '../../kit/FormDialog';
 import { toast, toastProblem } from '../../kit/Toasts';
 import { KIND_WORDS, minutesIf } from './words';
 

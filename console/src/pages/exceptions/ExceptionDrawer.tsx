@@ -10,7 +10,6 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useZone } from '../../api/account';
 import { useTimesheet } from '../../api/timesheets';
-import { CorrectionDrawer } from '../../hours/CorrectionDrawer';
 import { EventList } from '../../hours/EventList';
 import { PresenceBar } from '../../hours/PresenceBar';
 import { RouteMap } from '../../hours/RouteMap';
@@ -18,7 +17,6 @@ import { TimeChanges } from '../../hours/TimeChanges';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
 import { Drawer } from '../../kit/Drawer';
-import { QueryState } from '../../kit/QueryState';
 import { Section } from '../../kit/Section';
 import { KIND_WORDS, kindLook, minutesIf, storyOf } from './words';
 
@@ -105,23 +103,5 @@ export function ExceptionDrawer({
         </Link>
       </p>
     </Drawer>
-  );
-}
-
-export function ExceptionCorrection({
-  exception: { userId, userName, shiftId, shift, weekStart },
-  onClose,
-}: Pick<ExceptionDrawerProps, 'exception' | 'onClose'>): ReactElement {
-  return (
-    <QueryState query={useTimesheet(weekStart, userId)}>
-      {(timesheet) => (
-        <CorrectionDrawer
-          personName={userName}
-          timesheet={timesheet}
-          shift={{ ...shift, id: shiftId }}
-          onClose={onClose}
-        />
-      )}
-    </QueryState>
   );
 }

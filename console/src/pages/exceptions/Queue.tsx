@@ -13,7 +13,8 @@ import { Lines, PersonLines } from '../../kit/Lines';
 import { SelectionBar } from '../../kit/SelectionBar';
 import { Table, type Column } from '../../kit/Table';
 import { DecisionDialog, type Deciding } from './DecisionDialog';
-import { ExceptionCorrection, ExceptionDrawer } from './ExceptionDrawer';
+import { ExceptionCorrection } from './ExceptionCorrection';
+import { ExceptionDrawer } from './ExceptionDrawer';
 import { kindLook, minutesIf } from './words';
 
 /** The worker's own words, where there are any. */

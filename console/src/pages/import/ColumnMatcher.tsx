@@ -2,6 +2,7 @@ import type { Column, TableLayout } from '@shiftlark/core/imports/types';
 import type { ReactElement } from 'react';
 import { columnTitle } from '../../format';
 import { FieldFrame } from '../../kit/FieldFrame';
+import { Select } from '../../kit/Select';
 
 interface ColumnMatcherProps {
   column: Column;
@@ -22,6 +23,7 @@ export function ColumnMatcher({ column, layout, chosen, onChange }: ColumnMatche
     if (index === 0) return column.required ? 'Choose a column' : 'Leave out';
     return index < chosen.length ? 'Leave out' : 'Join another column';
   };
+  const headers = layout.headers.map((header) => ({ value: header, label: header }));
   const isSettled = slots[0] !== '' || (!column.required && chosen.length === 0);
 
   return (
@@ -33,18 +35,13 @@ export function ColumnMatcher({ column, layout, chosen, onChange }: ColumnMatche
     >
       {(aria) =>
         slots.map((header, index) => (
-          <select
+          <Select
             key={index}
-            className="input"
+            options={[{ value: '', label: emptyLabel(index) }, ...headers]}
             {...(index === 0 ? aria : { 'aria-label': `${label}, part ${index + 1}` })}
             value={header}
             onChange={({ target }) => onChange(slots.with(index, target.value).filter(Boolean))}
-          >
-            <option value="">{emptyLabel(index)}</option>
-            {layout.headers.map((option) => (
-              <option key={option}>{option}</option>
-            ))}
-          </select>
+          />
         ))
       }
     </FieldFrame>

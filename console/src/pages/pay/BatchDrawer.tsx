@@ -10,7 +10,7 @@ import { refusalOf } from '../../api/errors';
 import { previewBatch, type Batch } from '../../api/pay-documents';
 import { countOf } from '../../format';
 import { FileDrop, PDF_TYPES, SPREADSHEET_TYPES } from '../../kit/FileDrop';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { Notice } from '../../kit/Notice';
 import { Section } from '../../kit/Section';
 import { WrongRows } from '../../kit/WrongRows';

@@ -1,8 +1,7 @@
 import type { IssuedDocument } from '@shiftlark/core/pay/types';
-import { formatDate } from '@shiftlark/core/time/format';
-import { localDateOf } from '@shiftlark/core/time/zone';
 import type { ReactElement, ReactNode } from 'react';
 import { useZone } from '../../api/account';
+import { formatDayOf } from '../../format';
 import { useSelection } from '../../hooks/use-selection';
 import { useUrlDrawer } from '../../hooks/use-url-state';
 import { Lines } from '../../kit/Lines';
@@ -37,7 +36,7 @@ export function DocumentsTable({
       align: 'right',
       className: 'w-36',
       wideOnly: true,
-      cell: ({ issuedAt }) => formatDate(localDateOf(issuedAt, zone), 'date'),
+      cell: ({ issuedAt }) => formatDayOf(issuedAt, zone),
     },
   ];
   return (

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { usePayDocuments } from '../../api/pay-documents';
 import { useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { Button } from '../../kit/Button';
-import { DropArrow } from '../../kit/FieldFrame';
 import { EmptyState, NoMatches } from '../../kit/EmptyState';
 import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
+import { Select } from '../../kit/Select';
 import { ShowMore } from '../../kit/ShowMore';
 import { BatchDrawer } from './BatchDrawer';
 import { DocumentsTable } from './DocumentsTable';
@@ -23,26 +23,18 @@ const KINDS = [
 
 function PeriodFilter({ periods }: { periods: PayPeriod[] }): ReactElement {
   const [chosen, choose] = useUrlText('period');
+  const options = periods.map((period) => ({
+    value: `${period.periodStart}_${period.periodEnd}`,
+    label: formatPeriod(period),
+  }));
   return (
-    <div className="relative w-56">
-      <select
-        aria-label="Period"
-        className="input min-h-10 appearance-none bg-card pr-9"
-        value={chosen}
-        onChange={({ target }) => choose(target.value)}
-      >
-        <option value="">All periods</option>
-        {periods.map((period) => {
-          const value = `${period.periodStart}_${period.periodEnd}`;
-          return (
-            <option key={value} value={value}>
-              {formatPeriod(period)}
-            </option>
-          );
-        })}
-      </select>
-      <DropArrow />
-    </div>
+    <Select
+      filter
+      aria-label="Period"
+      options={[{ value: '', label: 'All periods' }, ...options]}
+      value={chosen}
+      onChange={({ target }) => choose(target.value)}
+    />
   );
 }
 

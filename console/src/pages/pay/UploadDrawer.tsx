@@ -11,7 +11,7 @@ import { EmptyState } from '../../kit/EmptyState';
 import { FieldRow } from '../../kit/FieldFrame';
 import { TextField } from '../../kit/Fields';
 import { FileDrop, PDF_TYPES } from '../../kit/FileDrop';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { PersonLines } from '../../kit/Lines';
 import { Notice } from '../../kit/Notice';
 import { PersonField } from '../../kit/PersonField';

@@ -1,10 +1,9 @@
 import type { DeletionCase } from '@shiftlark/core/deletion/types';
-import { formatDate } from '@shiftlark/core/time/format';
 import type { Instant } from '@shiftlark/core/time/types';
-import { localDateOf } from '@shiftlark/core/time/zone';
 import { trashOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useZone } from '../../api/account';
+import { formatDayOf } from '../../format';
 import { useUrlDrawer } from '../../hooks/use-url-state';
 import { EmptyState } from '../../kit/EmptyState';
 import { StatusChip } from '../../kit/StatusChip';
@@ -25,8 +24,7 @@ export function DeletionRequests({ requests }: { requests: readonly DeletionCase
   const zone = useZone();
   const drawer = useUrlDrawer('request');
   const opened = requests.find(({ id }) => id === drawer.id);
-  const dayOf = (moment: Instant | null): string =>
-    moment ? formatDate(localDateOf(moment, zone), 'date') : '–';
+  const dayOf = (moment: Instant | null): string => (moment ? formatDayOf(moment, zone) : '–');
   const columns: Column<DeletionCase>[] = [
     PERSON_COLUMN,
     { header: 'Asked', className: 'w-36', cell: ({ createdAt }) => dayOf(createdAt) },

@@ -1,17 +1,15 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
-import { formatDate } from '@shiftlark/core/time/format';
-import { localDateOf } from '@shiftlark/core/time/zone';
-import { arrowUndoOutline, logOutOutline, mailOutline, personRemoveOutline } from 'ionicons/icons';
+import { arrowUndoOutline, logOutOutline, mailOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { useSavePerson, useSignOutEverywhere } from '../../api/people';
-import { formatAgo } from '../../format';
+import { formatAgo, formatDayOf } from '../../format';
 import { useNow } from '../../hooks/use-now';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
 import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { toast, toastError } from '../../kit/Toasts';
-import { InviteDialog } from './Invitations';
+import { InviteDialog } from './InviteDialog';
 import { appLook } from './words';
 
 function SignOutDialog({ person, onClose }: { person: Person; onClose: () => void }): ReactElement {
@@ -44,7 +42,7 @@ export function PersonAccess({ person }: { person: Person }): ReactElement {
       .mutateAsync({ active: true })
       .then(() => toast(`${person.displayName} can sign in again`), toastError);
   const history =
-    (deactivatedAt && `On ${formatDate(localDateOf(deactivatedAt, zone), 'date')}`) ??
+    (deactivatedAt && `On ${formatDayOf(deactivatedAt, zone)}`) ??
     (lastSyncedAt && `Phone last synced ${formatAgo(lastSyncedAt, nowMs)}`) ??
     (invitedAt && `Sent ${formatAgo(invitedAt, nowMs)}`);
   return (
@@ -82,41 +80,5 @@ export function PersonAccess({ person }: { person: Person }): ReactElement {
       {asking === 'invite' && <InviteDialog people={[person]} onClose={() => setAsking(null)} />}
       {asking === 'sign-out' && <SignOutDialog person={person} onClose={() => setAsking(null)} />}
     </div>
-  );
-}
-
-export function LeaverButton({ person }: { person: Person }): ReactElement {
-  const save = useSavePerson(person.id);
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        variant="quietDanger"
-        icon={personRemoveOutline}
-        label="Mark as leaver"
-        className="-ml-3"
-        onClick={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmDialog
-          title={`Has ${person.displayName} left?`}
-          confirmLabel="Mark as leaver"
-          danger
-          onConfirm={() =>
-            save.mutateAsync({ active: false }).then(() => toast(`${person.displayName} is now a leaver`))
-          }
-          onClose={() => setAsking(false)}
-        >
-          <ul className="flex list-disc flex-col gap-1 pl-5">
-            <li>They are signed out at once, and cannot sign in again.</li>
-            <li>Their hours and pay documents are kept, and hours still on their phone can yet arrive.</li>
-            <li>Give their coming shifts to someone else in the rota.</li>
-            {person.role === 'supervisor' && <li>Their team has no supervisor until you choose one.</li>}
-            {person.isAdmin && <li>The API keys that they made stop working.</li>}
-          </ul>
-          <p>You can bring them back at any time.</p>
-        </ConfirmDialog>
-      )}
-    </>
   );
 }

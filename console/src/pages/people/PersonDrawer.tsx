@@ -7,10 +7,11 @@ import { useForm } from 'react-hook-form';
 import { useSavePerson } from '../../api/people';
 import { FieldRow } from '../../kit/FieldFrame';
 import { CheckboxField, SelectField, TextField } from '../../kit/Fields';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { PersonField } from '../../kit/PersonField';
 import { toast } from '../../kit/Toasts';
-import { LeaverButton, PersonAccess } from './PersonAccess';
+import { LeaverButton } from './LeaverButton';
+import { PersonAccess } from './PersonAccess';
 import { LANGUAGE_NAMES } from './words';
 
 const schema = personSchema.omit(['active']);

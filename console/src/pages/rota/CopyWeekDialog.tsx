@@ -8,7 +8,7 @@ import { useCopyWeek, useRotaWeek } from '../../api/rota';
 import { countOf, formatWeek } from '../../format';
 import { FieldRow } from '../../kit/FieldFrame';
 import { SelectField } from '../../kit/Fields';
-import { FormDialog } from '../../kit/Form';
+import { FormDialog } from '../../kit/FormDialog';
 import { toast } from '../../kit/Toasts';
 
 const WEEKS_EACH_WAY = 8;

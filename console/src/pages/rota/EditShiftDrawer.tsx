@@ -6,7 +6,7 @@ import { useZone } from '../../api/account';
 import { useRotaShift, useUpdateShift } from '../../api/rota';
 import { Button, LinkButton } from '../../kit/Button';
 import { Drawer } from '../../kit/Drawer';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { StatusChip } from '../../kit/StatusChip';

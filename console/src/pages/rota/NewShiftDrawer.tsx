@@ -9,7 +9,7 @@ import { useZone } from '../../api/account';
 import { useCreateShift } from '../../api/rota';
 import { useSites } from '../../api/sites';
 import { useSetUrlParams } from '../../hooks/use-url-state';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { toast } from '../../kit/Toasts';
 import { RepeatFields } from './RepeatFields';
 import { requestOf, useShiftForm, type ShiftForm, type ShiftValues } from './shift-form';

@@ -5,7 +5,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useThisWeek } from '../../hooks/use-week';
-import { FieldRow } from '../../kit/FieldFrame';
+import { FieldError, FieldRow } from '../../kit/FieldFrame';
 import { SelectField, TextField } from '../../kit/Fields';
 import type { ShiftForm } from './shift-form';
 
@@ -18,8 +18,8 @@ const INTERVALS = Array.from({ length: MOST_WEEKS_BETWEEN_REPEATS }, (_, index) 
 function Weekdays({ control }: Pick<ShiftForm, 'control'>): ReactElement {
   const { field, fieldState } = useController({ control, name: 'repeat.weekdays' });
   return (
-    <fieldset onBlur={field.onBlur}>
-      <legend className="mb-1.5 font-medium text-label">On these days</legend>
+    <fieldset className="space-y-1.5" onBlur={field.onBlur}>
+      <legend className="font-medium text-label">On these days</legend>
       <div className="grid grid-cols-7 gap-1.5">
         {daysOfWeek(useThisWeek()).map((date) => {
           const weekday = weekdayOf(date);
@@ -47,11 +47,7 @@ function Weekdays({ control }: Pick<ShiftForm, 'control'>): ReactElement {
           );
         })}
       </div>
-      {fieldState.error && (
-        <p role="alert" className="mt-1.5 text-caption font-medium text-bad-ink">
-          {fieldState.error.message}
-        </p>
-      )}
+      {fieldState.error && <FieldError message={fieldState.error.message} />}
     </fieldset>
   );
 }

@@ -1,7 +1,7 @@
 import { REPEAT_REACH_DAYS } from '@shiftlark/core/rota/repeat';
 import { DAYS_PER_WEEK, daysBetween, mondayOf } from '@shiftlark/core/time/calendar';
 import { localDateOf } from '@shiftlark/core/time/zone';
-import { addOutline, businessOutline, cloudUploadOutline, copyOutline, searchOutline } from 'ionicons/icons';
+import { addOutline, businessOutline, cloudUploadOutline, copyOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { usePeople } from '../../api/people';
@@ -9,11 +9,11 @@ import { useRotaWeek } from '../../api/rota';
 import { useSites } from '../../api/sites';
 import { formatNumber } from '../../format';
 import { useNow } from '../../hooks/use-now';
-import { useSetUrlParams, useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
+import { useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { useWeek } from '../../hooks/use-week';
 import { Button, LinkButton } from '../../kit/Button';
 import { Card } from '../../kit/Card';
-import { EmptyState } from '../../kit/EmptyState';
+import { EmptyState, NoMatches } from '../../kit/EmptyState';
 import { Notice } from '../../kit/Notice';
 import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
@@ -43,7 +43,6 @@ export function RotaPage(): ReactElement {
   const [grouping, setGrouping] = useUrlChoice('by', GROUPINGS);
   const [concern, setConcern] = useUrlChoice('show', CONCERNS);
   const [typed, setTyped] = useUrlText('search');
-  const setUrlParams = useSetUrlParams();
   const drawer = useUrlDrawer('shift');
   const [seed, setSeed] = useState<Partial<ShiftSeed>>({});
   const [copying, setCopying] = useState(false);
@@ -58,16 +57,13 @@ export function RotaPage(): ReactElement {
   }
 
   function grid(heading: string, rows: RotaRow[]): ReactElement {
-    const showAll = (
-      <Button label="Show the whole week" onClick={() => setUrlParams({ search: null, show: null })} />
-    );
     return (
       <RotaGrid
         key={heading}
         heading={heading}
         weekStart={weekStart}
         rows={search(narrowTo(rows, concern), typed, ({ name }) => name)}
-        empty={<EmptyState icon={searchOutline} title="Nothing this week matches" action={showAll} />}
+        empty={<NoMatches />}
         onOpen={drawer.open}
         onAdd={(row, date) =>
           addShift({ date, personId: personIdOf(row), site: sites.data?.find(({ id }) => id === row.id) })

@@ -14,7 +14,7 @@ import { Copyable } from '../../kit/Copyable';
 import { Dialog } from '../../kit/Dialog';
 import { EmptyState } from '../../kit/EmptyState';
 import { TextField } from '../../kit/Fields';
-import { FormDialog } from '../../kit/Form';
+import { FormDialog } from '../../kit/FormDialog';
 import { Lines } from '../../kit/Lines';
 import { Notice } from '../../kit/Notice';
 import { QueryState } from '../../kit/QueryState';

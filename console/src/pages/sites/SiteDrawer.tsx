@@ -8,7 +8,7 @@ import { string, type InferType } from 'yup';
 import { useAccount } from '../../api/account';
 import { useSaveSite } from '../../api/sites';
 import { NumberField, TextAreaField, TextField } from '../../kit/Fields';
-import { FormDrawer } from '../../kit/Form';
+import { FormDrawer } from '../../kit/FormDrawer';
 import { SiteMap } from '../../kit/SiteMap';
 import { TaskListField } from '../../kit/TaskListField';
 import { toast } from '../../kit/Toasts';

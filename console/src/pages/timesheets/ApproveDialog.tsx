@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Facts } from '../../kit/Facts';
 import { Notice } from '../../kit/Notice';
 import { toast, toastProblem } from '../../kit/Toasts';
-import { unclockedShiftsOf } from './columns';
+import { unclockedShiftsOf } from './Standing';
 
 const MOST_NAMED = 5;
 

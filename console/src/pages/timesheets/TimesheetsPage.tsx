@@ -19,8 +19,9 @@ import { Tile, Tiles } from '../../kit/Tile';
 import { WeekPager } from '../../kit/WeekPager';
 import { search } from '../../lists';
 import { ApproveDialog } from './ApproveDialog';
-import { READINESS_LOOKS, weekColumns } from './columns';
+import { weekColumns } from './columns';
 import { PayrollDownload } from './PayrollDownload';
+import { READINESS_LOOKS } from './Standing';
 import { WeekDrawer } from './WeekDrawer';
 
 function Week({ weekStart, rows }: { weekStart: LocalDate; rows: TimesheetRow[] }): ReactElement {
