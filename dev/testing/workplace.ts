@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Alert } from '@shiftlark/core/alerts/types';
-import type { Decision, Exception, ExceptionKind } from '@shiftlark/core/attendance/exception-types';
+import type {
+  CorrectionRequest,
+  Decision,
+  Exception,
+  ExceptionKind,
+} from '@shiftlark/core/attendance/exception-types';
 import type { ApprovalResult, Timesheet } from '@shiftlark/core/attendance/timesheet-types';
 import type { ClockEvent, ClockEventType, EventDraft } from '@shiftlark/core/attendance/types';
 import type { Page } from '@shiftlark/core/http';
@@ -25,6 +30,11 @@ export function at(when: string): Instant {
 }
 
 export type Taps = [type: ClockEventType, when: string][];
+
+export const stint = (from: string, to: string): Taps => [
+  ['in', from],
+  ['out', to],
+];
 
 export const drafts = (taps: Taps): EventDraft[] =>
   taps.map(([type, when]) => ({ type, effectiveAt: at(when) }));
@@ -105,6 +115,14 @@ export class Workplace {
       shiftId: shift.id,
       ...change,
     });
+  }
+
+  /** Amara asks for a correction. */
+  ask(shift: Shift, taps: Taps, voids: { id: string }[] = []): Promise<CorrectionRequest> {
+    const request = { voids: voids.map(({ id }) => id), events: drafts(taps), reason: 'I stayed to lock up' };
+    return succeed(
+      this.amara.post('/correction-requests', { id: randomUUID(), shiftId: shift.id, ...request }),
+    );
   }
 
   approve(weekStart = WEEK, people = [this.amara]): Promise<ApprovalResult> {

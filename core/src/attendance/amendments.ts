@@ -2,8 +2,8 @@ import { toInstant } from '../time/zone';
 import { stintCutoffMs } from './clock-in';
 import { overdueOut, untappedEvent } from './flags';
 import { effectiveMsOf, toEntry, type LedgerEntry } from './ledger-entry';
-import type { ClockEvent, EventDraft, ShiftTimes } from './types';
-import { counts, countWorkedTime, timeOnShift, type Stint, type WorkedTime } from './worked-time';
+import type { ClockEvent, EventDraft, PlannedShift } from './types';
+import { countWorkedTime, timeOnShift, type Stint } from './worked-time';
 
 /** What a correction or a decision does to a worker's events on one shift. */
 export interface Amendment {
@@ -18,7 +18,7 @@ export interface Amendment {
 interface Amending {
   decisionId: string;
   userId: string;
-  shift: ShiftTimes & { id: string };
+  shift: PlannedShift;
   weekApproved: boolean;
   nowMs: number;
   newId: () => string;
@@ -65,12 +65,17 @@ function extendCutoffs(
   return ledger.map((entry) => ({ ...entry, cutoffAt: cutoffs.get(entry.id) ?? entry.cutoffAt }));
 }
 
-/** Gives the ledger after the amendment, and the events that it added. */
+/** The ledger after an amendment, and the events that it added. */
+export interface Amended {
+  ledger: LedgerEntry[];
+  entered: ClockEvent[];
+}
+
 export function amend(
   ledger: readonly LedgerEntry[],
   { voids = [], adds = [], accepts = [], reviews }: Amendment,
   amending: Amending,
-): { ledger: LedgerEntry[]; entered: ClockEvent[] } {
+): Amended {
   const marked = ledger.map((entry) => ({
     ...entry,
     voided: entry.voided || voids.includes(entry.id),
@@ -84,45 +89,4 @@ export function amend(
     ledger: extendCutoffs([...marked, ...entered.map(toEntry)], ledger, amending),
     entered,
   };
-}
-
-export type CorrectionFault = 'in_the_future' | 'overlaps_other_work' | 'unpaired_event';
-
-export const liesInTheFuture = (drafts: readonly EventDraft[], nowMs: number): boolean =>
-  drafts.some((draft) => effectiveMsOf(draft) > nowMs);
-
-function overlapsIn(time: WorkedTime): string[] {
-  return [...time.shifts.values()]
-    .flatMap((shift) => shift.stints)
-    .filter((stint) => stint.endedBy === 'overlap')
-    .map((stint) => `${stint.shiftId}@${stint.endMs}`);
-}
-
-/** Why the times that an amendment entered cannot stand. Faults that were there before are not held against it. */
-export function correctionFault(
-  ledgerBefore: readonly LedgerEntry[],
-  { ledger, entered }: ReturnType<typeof amend>,
-  nowMs: number,
-): CorrectionFault | null {
-  if (entered.length === 0) return null;
-  if (liesInTheFuture(entered, nowMs)) return 'in_the_future';
-
-  const before = countWorkedTime(ledgerBefore, nowMs);
-  const after = countWorkedTime(ledger, nowMs);
-  const isNewlyIgnored = ({ id }: LedgerEntry): boolean =>
-    after.ignoredIds.has(id) && !before.ignoredIds.has(id);
-  const cutsAnotherShift = overlapsIn(after).some((overlap) => !overlapsIn(before).includes(overlap));
-  const startsInsideAStint = ledger.some((entry) => entry.type === 'in' && isNewlyIgnored(entry));
-  if (cutsAnotherShift || startsInsideAStint) return 'overlaps_other_work';
-  // An entered clock-out may be the very time of an overdue one, and then either of the two ends the stint.
-  const revivesTap = (event: LedgerEntry): boolean =>
-    ledger.some(
-      (tap) =>
-        tap.type === event.type &&
-        effectiveMsOf(tap) === effectiveMsOf(event) &&
-        counts(tap) &&
-        before.ignoredIds.has(tap.id) &&
-        !after.ignoredIds.has(tap.id),
-    );
-  return entered.some((event) => isNewlyIgnored(event) && !revivesTap(event)) ? 'unpaired_event' : null;
 }

@@ -3,11 +3,11 @@ import type { Amendment } from './amendments';
 import type { CorrectionRequest, Verdict } from './exception-types';
 import { effectiveMsOf, enteredTwinOf, rivalOf, type LedgerEntry } from './ledger-entry';
 import type { Question } from './questions';
-import type { ShiftTimes } from './types';
+import type { PlannedShift } from './types';
 import { counts, timeOnShift, type Stint, type WorkedTime } from './worked-time';
 
 interface Facts {
-  shift: ShiftTimes & { id: string };
+  shift: PlannedShift;
   /** The worker's events on the shift. */
   events: LedgerEntry[];
   time: WorkedTime;

@@ -1,7 +1,7 @@
 import { untappedEvent } from './flags';
 import type { ClockEvent, ClockEventType } from './types';
 import { expect, test } from 'vitest';
-import { changeOfTimes, likeliestDate, outcomeOf, startingLines } from './correction-form';
+import { changeOfTimes, likeliestDate, nextToAdd, outcomeOf, startingLines } from './correction-form';
 
 const ZONE = 'Europe/London';
 const at = (time: string) => new Date(`2027-06-08T${time}+01:00`).toISOString();
@@ -51,10 +51,37 @@ test('the form offers the planned times for a missed shift, and an empty line fo
   ]);
 });
 
+test.each<[ClockEventType[], string]>([
+  [[], '+in +out'],
+  [['in', 'out'], 'in out +in +out'],
+  [['in', 'break_start', 'break_end'], 'in break_start break_end +out'],
+  [['break_start', 'break_end', 'out'], '+in break_start break_end out'],
+  [['in', 'in', 'out'], 'in +out in out'],
+  [['in', 'out', 'out'], 'in out +in out'],
+])('to the lines %j the form offers to add what makes whole stints: %s', (lines, expected) => {
+  const { types, place } = nextToAdd(lines.map((type) => ({ type })));
+  const added = types.map((type) => `+${type}`);
+  expect([...lines.slice(0, place), ...added, ...lines.slice(place)].join(' ')).toBe(expected);
+});
+
 test('a clock-out before the clock-in is a fault', () => {
   expect(correctClockOut([event('in', '09:00'), event('out', '17:00')], '08:00').fault).toBe(
     'unpaired_event',
   );
+});
+
+test('a time on the wrong day is a fault, but a stint that was already too long can be mended bit by bit', () => {
+  const dayBefore = (time: string) => `2027-06-07T${time}+01:00`;
+  const faultOfClockIn = (effectiveAt: string, was: ClockEvent) => {
+    const week = { userId: 'amara', clockEvents: [was, event('out', '17:00')] };
+    return outcomeOf({ voids: [was.id], events: [{ type: 'in', effectiveAt }] }, week, shift, NEXT_DAY_MS)
+      .fault;
+  };
+  expect(faultOfClockIn(dayBefore('09:00'), event('in', '09:10'))).toBe('too_long');
+  expect(faultOfClockIn(dayBefore('17:00'), event('in', '09:10'))).toBeNull();
+  expect(
+    faultOfClockIn(dayBefore('09:00'), event('in', '08:00', { effectiveAt: dayBefore('08:00') })),
+  ).toBeNull();
 });
 
 test('on a night shift an evening time is on its first day, and a morning time on the next', () => {

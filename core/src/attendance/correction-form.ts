@@ -1,4 +1,5 @@
-import { amend, correctionFault, type CorrectionFault } from './amendments';
+import { amend } from './amendments';
+import { correctionFault, type CorrectionFault } from './correction-faults';
 import { overdueOut } from './flags';
 import { effectiveMsOf } from './ledger-entry';
 import { correctionSchema } from './schemas';
@@ -7,6 +8,7 @@ import {
   type ClockEvent,
   type ClockEventType,
   type EventDraft,
+  type PlannedShift,
   type ShiftTimes,
 } from './types';
 import { counts, countWorkedTime, timeOnShift } from './worked-time';
@@ -73,6 +75,28 @@ export function placeForBreak(lines: readonly TimeLine[]): number {
   return lines.at(-1)?.type === 'out' ? lines.length - 1 : lines.length;
 }
 
+/** What the form offers to add, and where: the first clock-in or clock-out that a stint lacks, or else a new stint. */
+export function nextToAdd(lines: readonly Pick<TimeLine, 'type'>[]): {
+  what: 'in' | 'out' | 'stint';
+  types: ClockEventType[];
+  place: number;
+} {
+  let isOpen = false;
+  let stintPlace = 0;
+  for (const [place, { type }] of lines.entries()) {
+    if (type === 'in') {
+      if (isOpen) return { what: 'out', types: ['out'], place };
+      isOpen = true;
+    } else if (type === 'out') {
+      if (!isOpen) return { what: 'in', types: ['in'], place: stintPlace };
+      isOpen = false;
+      stintPlace = place + 1;
+    }
+  }
+  const place = lines.length;
+  return isOpen ? { what: 'out', types: ['out'], place } : { what: 'stint', types: ['in', 'out'], place };
+}
+
 export const changesNothing = ({ voids, events }: ChangeOfTimes): boolean =>
   voids.length + events.length === 0;
 
@@ -119,7 +143,7 @@ export function likeliestDate(
 export function outcomeOf(
   change: ChangeOfTimes,
   week: { userId: string; clockEvents: readonly ClockEvent[] },
-  shift: ShiftTimes & { id: string },
+  shift: PlannedShift,
   nowMs: number,
 ): { minutes: number | null; fault: CorrectionFault | null } {
   let drafted = 0;
@@ -135,6 +159,6 @@ export function outcomeOf(
   const endsBeforeItStarts = findings.some(({ flag }) => flag === 'no_clock_in');
   return {
     minutes: time.open?.shiftId === shift.id ? null : workedMinutes,
-    fault: correctionFault(stored, amended, nowMs) ?? (endsBeforeItStarts ? 'unpaired_event' : null),
+    fault: correctionFault(stored, amended, shift, nowMs) ?? (endsBeforeItStarts ? 'unpaired_event' : null),
   };
 }

@@ -14,6 +14,10 @@ export interface ShiftTimes {
   end: Instant;
 }
 
+export interface PlannedShift extends ShiftTimes {
+  id: string;
+}
+
 /** A position as the phone reports it. `atMs` is the fix's own time, on the phone's clock. */
 export interface Fix extends Coordinates {
   accuracyM: number | null;

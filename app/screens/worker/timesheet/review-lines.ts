@@ -1,4 +1,4 @@
-import type { CorrectionFault } from '@shiftlark/core/attendance/amendments';
+import type { CorrectionFault } from '@shiftlark/core/attendance/correction-faults';
 import {
   changeOfTimes,
   changesNothing,

@@ -4,15 +4,11 @@ import { HOUR_MS } from '@shiftlark/core/time/units';
 import { afterAll, describe, expect, test } from 'vitest';
 import { succeed } from '../../../../dev/testing/client';
 import { startTestServer } from '../../../../dev/testing/server';
-import { at, drafts, Workplace, type Taps } from '../../../../dev/testing/workplace';
+import { at, drafts, stint, Workplace } from '../../../../dev/testing/workplace';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const stint = (from: string, to: string): Taps => [
-  ['in', from],
-  ['out', to],
-];
 const NINE_TO_FIVE = stint('09:00', '17:00');
 const NO_FIX = { lat: null, lng: null, accuracyM: null, overrideReason: 'No signal in the basement' };
 
@@ -219,6 +215,54 @@ describe('a correction', () => {
     ] as const;
     for (const [reply, code] of refusals) expect((await reply).body).toMatchObject({ error: { code } });
     expect(await work.timesheet()).toEqual(before);
+  });
+});
+
+describe('a wrong date', () => {
+  const TOO_LONG = { status: 409, body: { error: { code: 'too_long' } } };
+
+  async function onFriday() {
+    const work = await Workplace.open(server, 'Fri 18:00');
+    return { work, shift: await work.shift() };
+  }
+
+  async function acceptTheException(work: Workplace) {
+    const [exception] = await work.exceptions();
+    return work.office.post(`/employer/exceptions/${exception?.id ?? ''}/accept`, { reason: 'Agreed' });
+  }
+
+  test('in a correction is refused, unless the shift is that long', async () => {
+    const { work, shift } = await onFriday();
+    expect(await work.correct(shift, stint('09:00', 'Fri 17:00'))).toMatchObject(TOO_LONG);
+    expect(await work.correct(shift, stint('09:00', 'Tue 09:01'))).toMatchObject(TOO_LONG);
+    expect(await work.minutes()).toBe(0);
+
+    await work.editShift(shift, { end: at('Fri 09:00') });
+    await succeed(work.correct(shift, stint('09:00', 'Fri 17:00')));
+    expect(await work.minutes()).toBe(104 * 60);
+  });
+
+  test('on the clock-in of someone still at work is refused', async () => {
+    const { work } = await onFriday();
+    const tonight = await work.shift('Fri 17:00', 'Fri 20:00');
+    expect(await work.correct(tonight, [['in', 'Thu 17:00']])).toMatchObject(TOO_LONG);
+  });
+
+  test('in a request reaches the office, who cannot accept it', async () => {
+    const { work, shift } = await onFriday();
+    await work.ask(shift, stint('09:00', 'Fri 17:00'));
+    expect(await acceptTheException(work)).toMatchObject(TOO_LONG);
+    expect([await work.minutes(), await work.blockers()]).toEqual([0, ['request']]);
+  });
+
+  test("on the phone's own clock makes a claim that cannot be accepted, and can be corrected", async () => {
+    const { work, shift } = await onFriday();
+    await work.amara.clock(shift, 'in', { deviceAt: '2000-01-01T00:00:00Z' });
+    await work.sync(shift, ['out', '17:00']);
+    expect(await acceptTheException(work)).toMatchObject(TOO_LONG);
+    await work.decide('decline', 'claim');
+    await succeed(work.correct(shift, [['in', '09:00']]));
+    expect([await work.minutes(), await work.blockers()]).toEqual([480, []]);
   });
 });
 

@@ -1,36 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { isAutomatic } from '@shiftlark/core/attendance/correction-form';
-import type { Shift } from '@shiftlark/core/rota/types';
 import { afterAll, describe, expect, test } from 'vitest';
 import { succeed } from '../../../../dev/testing/client';
 import { startTestServer } from '../../../../dev/testing/server';
-import { at, drafts, Workplace, type Taps } from '../../../../dev/testing/workplace';
+import { at, drafts, stint, Workplace, type Taps } from '../../../../dev/testing/workplace';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-
-const stint = (from: string, to: string): Taps => [
-  ['in', from],
-  ['out', to],
-];
 
 async function theDayAfter() {
   const work = await Workplace.open(server, 'Tue 08:00');
   return { work, shift: await work.shift() };
 }
 
-function ask(work: Workplace, shift: Shift, taps: Taps, voids: { id: string }[] = []) {
-  const request = { voids: voids.map(({ id }) => id), events: drafts(taps), reason: 'I stayed to lock up' };
-  return succeed(
-    work.amara.post('/correction-requests', { id: randomUUID(), shiftId: shift.id, ...request }),
-  );
-}
-
 describe('a request that the office has overtaken', () => {
   test('is still paid as asked after the automatic clock-out was declined', async () => {
     const { work, shift } = await theDayAfter();
     await work.sync(shift, ['in', '09:00']);
-    await ask(work, shift, [['out', '17:40']]);
+    await work.ask(shift, [['out', '17:40']]);
     await work.decide('decline', 'automatic');
     expect(await work.exceptions()).toMatchObject([{ effect: { minutesNow: 480, minutesIfAccepted: 520 } }]);
     expect((await work.decide('accept', 'request')).voided).toMatchObject(drafts([['out', '17:00']]));
@@ -40,7 +26,7 @@ describe('a request that the office has overtaken', () => {
   test('replaces the time that the office had put in place of the one it names', async () => {
     const { work, shift } = await theDayAfter();
     const clockIn = (await work.sync(shift, ...stint('09:30', '17:00'))).slice(0, 1);
-    await ask(work, shift, [['in', '09:00']], clockIn);
+    await work.ask(shift, [['in', '09:00']], clockIn);
     await succeed(work.correct(shift, [['in', '09:15']], clockIn));
     await work.decide('accept', 'request');
     expect(await work.minutes()).toBe(480);
@@ -49,8 +35,8 @@ describe('a request that the office has overtaken', () => {
   test('pays missing time once when it was asked for twice, and leaves the morning that was entered', async () => {
     const { work, shift } = await theDayAfter();
     await succeed(work.correct(shift, stint('09:00', '12:00')));
-    await ask(work, shift, stint('13:00', '17:00'));
-    await ask(work, shift, stint('13:00', '17:00'));
+    await work.ask(shift, stint('13:00', '17:00'));
+    await work.ask(shift, stint('13:00', '17:00'));
     await work.decide('accept', 'request');
     await work.decide('accept', 'request');
     expect([await work.minutes(), await work.blockers()]).toEqual([420, []]);

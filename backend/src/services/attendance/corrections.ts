@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { liesInTheFuture } from '@shiftlark/core/attendance/amendments';
+import { liesInTheFuture } from '@shiftlark/core/attendance/correction-faults';
 import { CLOCK_TOLERANCE_MS } from '@shiftlark/core/attendance/effective-time';
 import type { CorrectionRequest, Decision } from '@shiftlark/core/attendance/exception-types';
 import { automaticOutId } from '@shiftlark/core/attendance/flags';

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertDetails } from '@shiftlark/core/alerts/types';
+import { amend, type Amended, type Amendment } from '@shiftlark/core/attendance/amendments';
 import {
-  amend,
+  CORRECTION_FAULTS,
   correctionFault,
-  type Amendment,
+  stretchesTooFar,
   type CorrectionFault,
-} from '@shiftlark/core/attendance/amendments';
+} from '@shiftlark/core/attendance/correction-faults';
 import type { Decision } from '@shiftlark/core/attendance/exception-types';
 import { effectiveMsOf, type LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import { counts, timeOnShift } from '@shiftlark/core/attendance/worked-time';
@@ -19,14 +20,8 @@ import { commitChange } from './ledger-write';
 import { trimRoute } from './route-trimming';
 import type { Worker } from './workers';
 
-const FAULTS: Record<CorrectionFault, string> = {
-  in_the_future: 'A corrected time cannot be in the future.',
-  overlaps_other_work: 'These times overlap other work by the same person. Change or remove that first.',
-  unpaired_event: 'A clock-out needs a clock-in before it, and a break must lie between the two.',
-};
-
 export const refuseTimes = (fault: CorrectionFault): ApiError =>
-  conflict(fault, FAULTS[fault], { events: FAULTS[fault] });
+  conflict(fault, CORRECTION_FAULTS[fault], { events: CORRECTION_FAULTS[fault] });
 
 /** Reads far enough back to see all the work that the amendment's new times could touch. */
 export function readLedgerFor(
@@ -47,7 +42,7 @@ export function amendView(
   amendment: Amendment,
   decisionId: string,
   nowMs: number,
-): ReturnType<typeof amend> {
+): Amended {
   const weekApproved = view.own.paidMinutes !== null;
   return amend(view.ledger, amendment, {
     decisionId,
@@ -93,14 +88,24 @@ async function insertDecision(
   );
 }
 
+/** Typed times can be wrong in any way. A phone's own are held only to their length, in case its date was wrong. */
+function faultOf(
+  kind: Ruling['kind'],
+  { ledger, shift }: LedgerView,
+  amended: Amended,
+  nowMs: number,
+): CorrectionFault | null {
+  if (kind === 'correction' || kind === 'request') return correctionFault(ledger, amended, shift, nowMs);
+  return stretchesTooFar(ledger, amended, shift, nowMs) ? 'too_long' : null;
+}
+
 /** Applies a correction or an answer, and records who made it, when and why. The worker's ledger must be locked. */
 export async function applyRuling(tx: Context, view: LedgerView, ruling: Ruling): Promise<Decision> {
   const { id, kind, verdict, reason, by } = ruling;
   const { worker, shift } = view;
   const now = tx.now();
   const amended = amendView(view, ruling.amendment, id, now.getTime());
-  const timesWereTyped = kind === 'correction' || kind === 'request';
-  const fault = timesWereTyped ? correctionFault(view.ledger, amended, now.getTime()) : null;
+  const fault = faultOf(kind, view, amended, now.getTime());
   if (fault) throw refuseTimes(fault);
 
   const change = planChange(

@@ -1,6 +1,6 @@
 import type { LedgerEntry } from '@shiftlark/core/attendance/ledger-entry';
 import type { ShiftStanding } from '@shiftlark/core/attendance/questions';
-import type { Geofence, ShiftTimes } from '@shiftlark/core/attendance/types';
+import type { Geofence, PlannedShift, ShiftTimes } from '@shiftlark/core/attendance/types';
 import type { Instant, LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekStartOf } from '@shiftlark/core/time/zone';
 import { batched } from '../../db/batched';
@@ -43,7 +43,7 @@ interface LedgerKey {
 export interface LedgerView {
   worker: Worker;
   version: number;
-  shift: ShiftTimes & { id: string };
+  shift: PlannedShift;
   site: Geofence;
   withdrawn: boolean;
   colleagueIds: string[];
