@@ -173,6 +173,7 @@ export interface System {
 
 export interface Device {
   platform: 'android' | 'ios';
+  appVersion: string;
   serverUrl: string;
   /** The phone's own clock, which may be wrong. */
   now(): number;

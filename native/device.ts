@@ -6,12 +6,13 @@ import { files } from './files';
 import { lifecycle } from './lifecycle';
 import { location } from './location';
 import { notifications } from './notifications';
-import { platform, settings } from './settings';
+import { appVersion, platform, settings } from './settings';
 import { secrets, storage } from './storage';
 import { system } from './system';
 
 export const device: Device = {
   platform,
+  appVersion,
   serverUrl: settings.serverUrl,
   now: () => Date.now(),
   newId: randomUUID,

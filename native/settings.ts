@@ -5,6 +5,8 @@ import type { Device } from '../app/device';
 
 export const platform: Device['platform'] = Platform.OS === 'ios' ? 'ios' : 'android';
 
+export const appVersion = string().required().validateSync(Constants.expoConfig?.version);
+
 /** What `config/settings.js` put into the build. */
 export const settings = object({
   serverUrl: string().required(),

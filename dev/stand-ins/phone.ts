@@ -92,6 +92,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     running = app;
     return {
       platform: store.getState().platform,
+      appVersion: '1.0.0',
       serverUrl: options.serverUrl,
       now,
       newId,
