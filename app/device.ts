@@ -3,7 +3,6 @@
  * point hands it in.
  */
 import type { ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
 import type { Alert } from '@shiftlark/core/alerts/types';
 import type { Coordinates, Fix } from '@shiftlark/core/attendance/types';
 
@@ -233,8 +232,6 @@ export interface DeviceViews {
   Pdf: ComponentType<PdfProps>;
   /** Mounted while the worker is choosing. */
   Picker: ComponentType<PickerProps>;
-  /** The text input that keeps a bottom sheet above the keyboard. */
-  SheetInput: ComponentType<TextInputProps>;
   /** A hook that gives the phone's text size setting, where 1 is 100%. */
   useTextScale(): number;
 }

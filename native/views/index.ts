@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useWindowDimensions } from 'react-native';
 import type { DeviceViews } from '../../app/device';
 import { platform, settings } from '../settings';
@@ -11,6 +10,5 @@ export const views: DeviceViews = {
   Map: platform === 'ios' || settings.hasGoogleMapsKey ? StreetMap : null,
   Pdf: PdfView,
   Picker: platform === 'ios' ? IosPicker : AndroidPicker,
-  SheetInput: BottomSheetTextInput,
   useTextScale: () => useWindowDimensions().fontScale,
 };

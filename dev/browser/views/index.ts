@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { TextInput } from 'react-native';
 import type { DeviceViews } from '../../../app/device';
 import type { FakePhone } from '../../stand-ins/phone';
 import { HAS_MAP } from '../settings';
@@ -12,8 +11,6 @@ export function browserViews(phone: FakePhone): DeviceViews {
     Map: HAS_MAP ? GridMap : null,
     Pdf: PdfPages,
     Picker: PickerDialog,
-    // The bottom sheet's own input throws on blur in a browser.
-    SheetInput: TextInput,
     useTextScale: () => useSyncExternalStore(phone.subscribe, () => phone.state().textScale),
   };
 }
