@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { choicesOf, preferencesWrite } from '../store/account';
+import { choicesOf, preferencesWrite } from '../outbox/account-writes';
 import { useAccount, useSession } from '../store/hooks';
 import { useQueued, useWrite } from './hooks';
 

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { HOUR_MS } from '@shiftlark/core/time/units';
 import { at, beginStory } from '../../dev/simulation/story';
 import { startTestServer } from '../../dev/testing/server';
-import { preferencesWrite } from '../store/account';
+import { preferencesWrite } from '../outbox/account-writes';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

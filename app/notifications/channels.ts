@@ -1,6 +1,6 @@
 import type { i18n } from 'i18next';
 import type { LocalNotification } from '../device';
-import { choicesOf, preferencesWrite } from '../store/account';
+import { choicesOf, preferencesWrite } from '../outbox/account-writes';
 import type { SessionBase } from '../store/session';
 
 type Channel = LocalNotification['channel'];

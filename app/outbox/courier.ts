@@ -2,7 +2,7 @@ import type { Api } from '../api/client';
 import type { Device } from '../device';
 import { createBackoff } from '../sync/backoff';
 import { coalesced, ignore } from '../sync/flow';
-import { deliver, firstWaiting, type Outcome, type Parcel, type Setback } from './delivery';
+import { deliver, firstWaiting, stopsEveryLane, type Outcome, type Parcel, type Setback } from './delivery';
 import type { ItemTable } from './item-table';
 import { nextRouteBatch } from './route-batches';
 import type { Shelf } from './shelf';
@@ -87,7 +87,7 @@ export function createCourier(
     async function drain(): Promise<Setback | null> {
       if (name !== 'clock' && nextParcel('clock') && nextParcel(name)) {
         const setback = await lanes.clock.flush();
-        if (setback && setback.result !== 'busy') return setback;
+        if (stopsEveryLane(setback)) return setback;
       }
       for (let parcel = nextParcel(name); parcel; parcel = nextParcel(name)) {
         const setback = await send(parcel);

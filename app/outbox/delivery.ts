@@ -20,6 +20,10 @@ export interface Setback {
 export type Outcome =
   { result: 'received'; body: unknown } | { result: 'refused'; failure: Failure } | Setback;
 
+/** A server that is only struggling with one parcel may still take another lane's. */
+export const stopsEveryLane = (setback: Setback | null): boolean =>
+  setback !== null && setback.result !== 'busy';
+
 export const isWaiting = (item: Queued): boolean => item.state === 'queued' || item.state === 'sending';
 
 export function firstWaiting(items: Iterable<Queued>): Parcel | null {

@@ -2,7 +2,7 @@ import { NotSavedError } from '../api/errors';
 import type { Device } from '../device';
 import { ignore } from '../sync/flow';
 import { createCourier, type CourierOptions } from './courier';
-import type { Setback } from './delivery';
+import { stopsEveryLane, type Setback } from './delivery';
 import { createItemTable, type ItemTable } from './item-table';
 import { routePointsWrite } from './route-batches';
 import { createShelf } from './shelf';
@@ -90,8 +90,7 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     },
 
     async flush() {
-      const setback = await lanes.clock.flush();
-      if (setback && setback.result !== 'busy') return;
+      if (stopsEveryLane(await lanes.clock.flush())) return;
       await Promise.all([lanes.general.flush(), lanes.route.flush(), lanes.photos.flush()]);
     },
 

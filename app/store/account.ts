@@ -1,11 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Account, Branding, Language } from '@shiftlark/core/account/types';
+import type { Account, Branding } from '@shiftlark/core/account/types';
 import { usableZone } from '@shiftlark/core/time/zone';
 import type { Api } from '../api/client';
 import type { Device } from '../device';
-import type { Queued } from '../outbox/types';
-import { defineWrite } from '../outbox/writes';
 import { coalesced, ignore } from '../sync/flow';
 import { foldersOf, storedRecord, type StoredRecord } from './records';
 
@@ -24,25 +22,6 @@ export interface AccountStore extends StoreApi<AccountState> {
   refresh(): Promise<void>;
   loadBranding(): Promise<void>;
   markSynced(atMs: number): void;
-}
-
-interface Choices {
-  pushEnabled: boolean;
-  language: Language;
-}
-
-type ChangedChoices = Partial<Choices> & { id: string };
-
-export const preferencesWrite = defineWrite<ChangedChoices>({
-  kind: 'preferences',
-  request: () => ({ path: '/me/preferences' }),
-  changes: () => [{ resource: 'account', id: null }],
-});
-
-export function choicesOf(user: Choices, queued: readonly Queued<ChangedChoices>[]): Choices {
-  return queued
-    .filter((item) => item.state !== 'failed')
-    .reduce<Choices>((choices, { payload }) => ({ ...choices, ...payload }), user);
 }
 
 export function savedAccountOf(device: Device, userId: string): StoredRecord<SavedAccount> {

@@ -6,7 +6,6 @@ import { toInstant } from '@shiftlark/core/time/zone';
 import type { Queued } from '../outbox/types';
 import type { ClockTap, TaskTap } from '../outbox/work-writes';
 import { expectedServerMs } from './server-clock';
-import { oncePerObject } from '../sync/flow';
 
 /** The event as the server stored it or, until it has, as the phone expects it to. */
 function toLedgerEvent({ payload, state, reply }: Queued<ClockTap>): LedgerEvent {
@@ -31,6 +30,18 @@ export interface Taps {
   userId: string;
   clock: readonly Queued<ClockTap>[];
   tasks: readonly Queued<TaskTap>[];
+}
+
+/** Remembers each result for as long as its object lives. The objects must never change. */
+function oncePerObject<Source extends object, Result>(
+  derive: (source: Source) => Result,
+): (source: Source) => Result {
+  const results = new WeakMap<Source, Result>();
+  return (source) => {
+    const result = results.get(source) ?? derive(source);
+    results.set(source, result);
+    return result;
+  };
 }
 
 /** After days without signal there are hundreds of taps, and one more must not mean judging them all again. */

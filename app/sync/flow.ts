@@ -26,18 +26,6 @@ export function coalesced<Result>(job: () => Promise<Result>): () => Promise<Res
     }));
 }
 
-/** Remembers each result for as long as its object lives. The objects must never change. */
-export function oncePerObject<Source extends object, Result>(
-  derive: (source: Source) => Result,
-): (source: Source) => Result {
-  const results = new WeakMap<Source, Result>();
-  return (source) => {
-    const result = results.get(source) ?? derive(source);
-    results.set(source, result);
-    return result;
-  };
-}
-
 /** Waits for the work to end either way, but no longer than `limitMs`. The work itself carries on. */
 export function waitAtMost(limitMs: number, work: Promise<unknown>): Promise<void> {
   return new Promise((resolve) => {

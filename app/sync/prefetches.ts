@@ -1,17 +1,9 @@
-import type { Api } from '../api/client';
-import type { Device } from '../device';
-import type { AccountFolders } from '../store/records';
-import type { Cache } from './cache';
+import type { SessionBase } from '../store/session';
 import { payDocumentsQuery, prefetchPay } from './pay-files';
 import type { Subject } from './queries';
 import { prefetchPeople } from './team-queries';
 
-export interface PrefetchTools {
-  api: Api;
-  cache: Cache;
-  device: Device;
-  folder: AccountFolders;
-}
+export type PrefetchTools = Pick<SessionBase, 'api' | 'cache' | 'device' | 'folder'>;
 
 /** What each sync fetches beyond the schedule and the alerts, so that it is there without signal. */
 export const prefetches: ((tools: PrefetchTools) => Promise<void>)[] = [prefetchPeople, prefetchPay];
