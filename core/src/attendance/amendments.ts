@@ -78,7 +78,8 @@ export function amend(
 ): Amended {
   const marked = ledger.map((entry) => ({
     ...entry,
-    voided: entry.voided || voids.includes(entry.id),
+    // A worker's request can name any event, and the office is shown only its effect on this shift.
+    voided: entry.voided || (entry.shiftId === amending.shift.id && voids.includes(entry.id)),
     claim: entry.claim && !accepts.includes(entry.id),
     reviewed: reviews?.eventIds.includes(entry.id)
       ? [...(entry.reviewed ?? []), reviews.mark]

@@ -59,7 +59,6 @@ export function correctionFault(
   const { ledger, entered } = amended;
   if (entered.length === 0) return null;
   if (liesInTheFuture(entered, nowMs)) return 'in_the_future';
-  if (stretchesTooFar(ledgerBefore, amended, shift, nowMs)) return 'too_long';
 
   const before = countWorkedTime(ledgerBefore, nowMs);
   const after = countWorkedTime(ledger, nowMs);
@@ -78,5 +77,7 @@ export function correctionFault(
         before.ignoredIds.has(tap.id) &&
         !after.ignoredIds.has(tap.id),
     );
-  return entered.some((event) => isNewlyIgnored(event) && !revivesTap(event)) ? 'unpaired_event' : null;
+  if (entered.some((event) => isNewlyIgnored(event) && !revivesTap(event))) return 'unpaired_event';
+
+  return stretchesTooFar(ledgerBefore, amended, shift, nowMs) ? 'too_long' : null;
 }

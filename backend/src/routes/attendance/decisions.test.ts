@@ -218,6 +218,17 @@ describe('a correction', () => {
   });
 });
 
+test("a request changes only its own shift, though it names another shift's break", async () => {
+  const { work, shift } = await theDayAfter();
+  const evening = await work.shift('18:00', '22:00');
+  await work.sync(evening, ...stint('18:00', '22:00'));
+  const pause = await work.sync(evening, ['break_start', '19:00'], ['break_end', '20:00']);
+  await work.ask(shift, NINE_TO_FIVE, pause);
+  await work.decide('accept', 'request');
+  await work.approve();
+  expect((await work.timesheet()).shifts.map(({ workedMinutes }) => workedMinutes)).toEqual([480, 180]);
+});
+
 describe('a wrong date', () => {
   const TOO_LONG = { status: 409, body: { error: { code: 'too_long' } } };
 
