@@ -15,6 +15,8 @@ export const LIMITS = {
   logoBytes: 5 * MB,
   importBytes: 10 * MB,
   importRows: 50_000,
+  /** How many rows of titles and notes may stand above a table's header. */
+  importTitleRows: 30,
   tasksPerShift: 100,
   assigneesPerShift: 100,
   signInCodeDigits: 6,

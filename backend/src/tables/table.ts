@@ -22,6 +22,12 @@ export interface TableRow<Name extends string> {
   cells: Record<Name, string>;
 }
 
+export interface Table<Name extends string> {
+  rows: TableRow<Name>[];
+  /** Whether one column of the file fills both of these. */
+  sharesCell: (one: Name, other: Name) => boolean;
+}
+
 /** One way to read a file: a sheet of a workbook, or text with one of the separators. */
 interface Reading {
   sheet: string | null;
@@ -29,8 +35,6 @@ interface Reading {
   delimiter: string;
 }
 
-/** How many rows of titles and notes may stand above the header. */
-const MOST_TITLE_ROWS = 30;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|SPILL|DIV\/0)!)$/;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -56,7 +60,7 @@ async function topOf({ bytes, delimiter }: Reading): Promise<{ records: CsvRecor
   try {
     for await (const record of readRecords(bytes, delimiter)) {
       if (record.cells.some(isFilled)) records.push(record);
-      if (record.row > MOST_TITLE_ROWS + 1) break;
+      if (record.row > LIMITS.importTitleRows + 1) break;
     }
     return { records };
   } catch (fault) {
@@ -91,7 +95,7 @@ async function findTable(
       firstFault ??
       unprocessable(
         'empty_file',
-        `This file is empty, or has no headers in its first ${MOST_TITLE_ROWS} rows.`,
+        `This file is empty, or has no headers in its first ${LIMITS.importTitleRows} rows.`,
       )
     );
 
@@ -163,7 +167,7 @@ export async function readTable<Name extends string>(
   columns: readonly Column<Name>[],
   problems: Problems,
   { mapping, sheet }: TableOptions = {},
-): Promise<TableRow<Name>[]> {
+): Promise<Table<Name>> {
   const { reading, header, layout } = await findTable(path, columns, sheet);
   checkLength(reading.bytes.subarray(header.endByte));
   const places = locate(columns, layout, { ...layout.mapping, ...mapping });
@@ -192,5 +196,8 @@ export async function readTable<Name extends string>(
       rows.push({ row, cells: named as Record<Name, string> });
     }
   }
-  return rows;
+  const placesOf = new Map(columns.map(({ name }, index) => [name, places[index] ?? []]));
+  const sharesCell = (one: Name, other: Name): boolean =>
+    placesOf.get(one)?.some((place) => placesOf.get(other)?.includes(place)) ?? false;
+  return { rows, sharesCell };
 }

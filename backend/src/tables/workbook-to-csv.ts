@@ -13,17 +13,22 @@ const FIRST_REAL_YEAR = 1910;
 class TooLarge extends Error {}
 
 /** The reader fills every cell up to the farthest one, so a sheet is measured before it is read. */
-function checkExtent(part: Buffer, { maxRows, maxCells }: ConversionRequest): void {
-  let [rows, lastRow, width] = [0, 0, 0];
+function checkExtent(part: Buffer, { maxTitleRows, maxRows, maxCells }: ConversionRequest): void {
+  const cellsInTopRows = Array<number>(maxTitleRows + 1).fill(0);
+  let [rows, cellsInRow, lastRow, width] = [0, 0, 0, 0];
   for (const [, letters = '', row] of part.toString('latin1').matchAll(FILLED_CELL)) {
-    if (Number(row) !== lastRow) rows += 1;
+    if (Number(row) !== lastRow) [rows, cellsInRow] = [rows + 1, 0];
+    if (rows <= cellsInTopRows.length) cellsInTopRows[rows - 1] = ++cellsInRow;
     lastRow = Number(row);
     width = Math.max(
       width,
       [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
     );
-    if (rows > maxRows || lastRow * width > maxCells) throw new TooLarge();
+    if (rows > maxTitleRows + maxRows || lastRow * width > maxCells) throw new TooLarge();
   }
+  // Titles fill fewer cells than the header does. The rows are counted exactly once the header has been read.
+  const titleRows = cellsInTopRows.indexOf(Math.max(...cellsInTopRows));
+  if (rows - titleRows > maxRows) throw new TooLarge();
 }
 
 /** The reader takes a cell that shows #N/A for an empty one, which would leave a shift unassigned without a word. */

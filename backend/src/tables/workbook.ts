@@ -9,7 +9,8 @@ import { tooLarge, unavailable, unprocessable } from '../http/errors';
 const WORKBOOK_LIMITS = {
   maxBytes: 6 * LIMITS.importBytes,
   maxParts: 1000,
-  // One is the header. Titles count as rows, since only reading the whole sheet would tell them apart.
+  maxTitleRows: LIMITS.importTitleRows,
+  /** With the header. */
   maxRows: LIMITS.importRows + 1,
   maxCells: 100 * LIMITS.importRows,
 };

@@ -5,6 +5,8 @@ export interface GuidedColumn<Name extends string = string> extends Column<Name>
   example: string;
 }
 
+const WHOLE_NAME = ['full name', 'employee name', 'staff name', 'name'];
+
 /** Each import's columns, in the order of its template. */
 export const IMPORT_COLUMNS = {
   people: [
@@ -19,13 +21,15 @@ export const IMPORT_COLUMNS = {
       name: 'first name',
       required: true,
       synonyms: ['forename', 'forenames', 'given name', 'first names', 'first'],
-      hint: 'As colleagues will see it.',
+      combined: WHOLE_NAME,
+      hint: 'As colleagues will see it. One “Name” column will do for both, as “Maria Silva” or “Silva, Maria”.',
       example: 'Maria',
     },
     {
       name: 'last name',
       required: true,
       synonyms: ['surname', 'family name', 'last'],
+      combined: WHOLE_NAME,
       hint: 'As payroll knows it.',
       example: 'Silva',
     },

@@ -15,23 +15,28 @@ export function labelHeaders(cells: readonly string[]): string[] {
 /** Which of a row's cells are the headers of which columns. A header that appears twice is given twice. */
 export function matchHeaders(cells: readonly string[], columns: readonly Column[]): Mapping {
   const labels = labelHeaders(cells);
+  function headersFor(candidates: readonly string[], { parts = [], numbered }: Column): string[] {
+    const keys = cells.map((cell) => (numbered ? headerKey(cell).replace(/\d{1,2}$/, '') : headerKey(cell)));
+    const best = candidates.find((candidate) => keys.includes(headerKey(candidate)));
+    const wanted = new Set<string | undefined>((best ? [best] : parts).map(headerKey));
+    return labels.filter((_, index) => wanted.has(keys[index]));
+  }
+  const ownHeaders = (column: Column): string[] => headersFor([column.name, ...column.synonyms], column);
+  // Beside "Surname", "Name" could be the first name or the whole one, so that is left for the office to say.
+  const areCombined = columns.every((column) => !column.combined || ownHeaders(column).length === 0);
   return Object.fromEntries(
-    columns.map(({ name, synonyms, parts = [], numbered }) => {
-      const keys = cells.map((cell) =>
-        numbered ? headerKey(cell).replace(/\d{1,2}$/, '') : headerKey(cell),
-      );
-      const best = [name, ...synonyms].find((candidate) => keys.includes(headerKey(candidate)));
-      const wanted = new Set<string | undefined>((best ? [best] : parts).map(headerKey));
-      return [name, labels.filter((_, index) => wanted.has(keys[index]))];
-    }),
+    columns.map((column) => [
+      column.name,
+      areCombined && column.combined ? headersFor(column.combined, column) : ownHeaders(column),
+    ]),
   );
 }
 
 /** Ranks rows as the header: by how many columns they name and, among equals, by how many words they hold. */
 export function headerScorer(columns: readonly Column[]): (cells: readonly string[]) => number {
   const columnOf = new Map(
-    columns.flatMap(({ name, synonyms, parts = [] }) =>
-      [name, ...synonyms, ...parts].map((header) => [headerKey(header), name] as const),
+    columns.flatMap(({ name, synonyms, parts = [], combined = [] }) =>
+      [name, ...synonyms, ...parts, ...combined].map((header) => [headerKey(header), name] as const),
     ),
   );
   return (cells) => {

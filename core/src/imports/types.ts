@@ -13,6 +13,8 @@ export interface Column<Name extends string = string> {
   synonyms: readonly string[];
   /** Headers that each hold a piece of the value. Only a column that has these can be joined from several. */
   parts?: readonly string[];
+  /** Headers that hold this value together with others. One is used only if none of those has a header of its own. */
+  combined?: readonly string[];
   /** "Worker", "Worker 2" and "Worker 3" are all read, and joined. It needs `parts`, if only an empty list. */
   numbered?: boolean;
 }

@@ -54,6 +54,52 @@ test('people arrive with a supervisor listed below them, and a second file chang
   expect([amara, tomasz]).toMatchObject([{ payrollId: '007' }, { payrollId: 'P-1', supervisorId: dana!.id }]);
 });
 
+test('a staff list with one column of names is split, and leaves a stored split as it is', async () => {
+  const { send, list, wrongCells } = await office();
+  await succeed(send('people', `${PEOPLE}mary@example.com,Mary Jane,Smith,,,\nali@example.com,Ali,Ali,,,`));
+  const rows = [
+    'Mary Jane Smith,mary@example.com',
+    'OKAFOR Amara,amara@example.com',
+    '"Nowak, Tomasz Jan",tomasz@example.com',
+    'Inês da Silva,ines@example.com',
+    '"Bo Lee, Jr.",bo@example.com',
+    'Sukarno,sukarno@example.com',
+  ].join('\n');
+  expect((await send('people', `Staff list\nName,E-mail\n${rows}`)).body).toEqual({
+    created: 4,
+    updated: 0,
+    unchanged: 2,
+  });
+  expect((await list<User>('people')).map(({ firstName, lastName }) => `${firstName}|${lastName}`)).toEqual([
+    'Ali|Ali',
+    'Amara|Okafor',
+    'Bo|Lee, Jr.',
+    'Helen|Marsh',
+    'Inês|da Silva',
+    'Mary Jane|Smith',
+    'Sukarno|',
+    'Tomasz Jan|Nowak',
+  ]);
+
+  const mapping = JSON.stringify({ 'first name': ['Pracownik'], 'last name': ['Pracownik'] });
+  expect((await send('people', `Pracownik,E-mail\n${rows}`, { mapping })).body).toMatchObject({
+    unchanged: 6,
+  });
+  expect(await wrongCells('people', 'Name,Surname,E-mail\nCy Ng,Ng,cy@example.com')).toEqual([
+    expect.stringContaining('No column is headed “first name”'),
+  ]);
+});
+
+test('a supervisor whom a file makes an operative no longer oversees the leavers from their team', async () => {
+  const { company, send } = await office();
+  const dana = await company.hire('Dana Whitfield', { role: 'supervisor' });
+  const ben = await company.hire('Ben Carter', { supervisorId: dana.id });
+  await succeed(company.admin.patch(`/employer/people/${ben.id}`, { active: false }));
+  await succeed(send('people', `${PEOPLE}${dana.email},Dana,Whitfield,operative,,`));
+  await succeed(company.admin.patch(`/employer/people/${ben.id}`, { active: true }));
+  expect((await dana.get(`/team/members/${ben.id}/shifts`)).status).toBe(404);
+});
+
 test('every wrong cell is named by the row that a spreadsheet shows, and nothing is stored', async () => {
   const { wrongCells, list } = await office();
   const rows = [
@@ -244,6 +290,13 @@ test('a file that cannot be read is refused with its cause', async () => {
       body: { error: { message: expect.stringContaining(cause) } },
     });
   }
+});
+
+test('a workbook’s titles do not count towards its 50,000 rows', async () => {
+  const { send } = await office();
+  const top = [['Our sites'], ['March 2027'], ['no', 'name', 'address', 'lat', 'lon'], [1, 'A', 'B', 1, 1]];
+  const file = workbook({ Sites: [...top, ...Array<number[]>(49_999).fill([1])] });
+  expect((await send('sites', file)).body).toMatchObject({ created: 1 });
 });
 
 test('each template is the header that its import reads', async () => {

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { splitName } from '@shiftlark/core/account/full-name';
 import type { WorkspaceInput } from '@shiftlark/core/account/schemas';
 import type { Account, Workspace } from '@shiftlark/core/account/types';
 import { DEFAULT_BRAND_COLOR } from '@shiftlark/core/theme/brand';
@@ -38,7 +39,7 @@ export async function getAccount(ctx: Context, userId: string): Promise<Account>
 
 /** Makes a company and its first administrator. */
 export async function createWorkspace({ db }: Pick<Context, 'db'>, input: WorkspaceInput): Promise<Created> {
-  const [firstName, ...otherNames] = input.adminName.split(/\s+/);
+  const { firstName, lastName } = splitName(input.adminName);
   const created = await db.first<Created>(
     `with workspace as (
        insert into workspaces (name, code, timezone, primary_color) values ($1, upper($2), $3, $4)
@@ -46,15 +47,7 @@ export async function createWorkspace({ db }: Pick<Context, 'db'>, input: Worksp
      insert into users (workspace_id, email, first_name, last_name, role, is_admin)
      select id, lower($5), $6, $7, 'supervisor', true from workspace
      returning workspace_id as "workspaceId", id as "adminId"`,
-    [
-      input.name,
-      input.code,
-      input.timezone,
-      DEFAULT_BRAND_COLOR,
-      input.adminEmail,
-      firstName,
-      otherNames.join(' '),
-    ],
+    [input.name, input.code, input.timezone, DEFAULT_BRAND_COLOR, input.adminEmail, firstName, lastName],
   );
   if (!created) throw conflict('code_taken', `The company code ${input.code} is taken. Choose another.`);
   return created;

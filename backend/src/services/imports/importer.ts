@@ -2,13 +2,12 @@ import type { ColumnName } from '@shiftlark/core/imports/columns';
 import type { DateOrder, ImportKind, ImportOutcome } from '@shiftlark/core/imports/types';
 import type { Context } from '../../context';
 import type { Problems } from '../../tables/problems';
-import type { TableRow } from '../../tables/table';
+import type { Table, TableRow } from '../../tables/table';
 import type { Workplace } from '../rota/plans';
 
 export type Row<Kind extends ImportKind> = TableRow<ColumnName<Kind>>;
 
-export interface ImportInput<Kind extends ImportKind> extends Workplace {
-  rows: Row<Kind>[];
+export interface ImportInput<Kind extends ImportKind> extends Workplace, Table<ColumnName<Kind>> {
   problems: Problems;
   dateOrder?: DateOrder;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { splitName, type NameParts } from '@shiftlark/core/account/full-name';
 import { personSchema } from '@shiftlark/core/account/schemas';
 import { ROLES, type Role } from '@shiftlark/core/account/types';
 import { oneLine } from '@shiftlark/core/imports/cells';
@@ -18,11 +19,13 @@ type ByEmail<Item> = Map<string, Item>;
 
 const COLUMN_OF_FIELD = { firstName: 'first name', lastName: 'last name', payrollId: 'payroll id' };
 
-const ROLE_NAMES: Record<Role, string[]> = {
+const ROLE_SPELLINGS: Record<Role, string[]> = {
   operative: ['operative', 'cleaning operative', 'cleaner'],
   supervisor: ['supervisor', 'cleaning supervisor'],
 };
-const ROLE_BY_KEY = new Map(ROLES.flatMap((role) => ROLE_NAMES[role].map((name) => [headerKey(name), role])));
+const ROLE_BY_KEY = new Map(
+  ROLES.flatMap((role) => ROLE_SPELLINGS[role].map((name) => [headerKey(name), role])),
+);
 const NOBODY = /^(\p{Pd}*|n\/a|none)$/iu;
 
 function valuesOf(person: KnownPerson): Record<string, unknown> {
@@ -36,19 +39,29 @@ function valuesOf(person: KnownPerson): Record<string, unknown> {
   };
 }
 
+/** A whole name does not say where "Mary Jane Smith" divides, so it never changes how the same name is stored. */
+function partsOfWholeName(name: string, known: KnownPerson | undefined): NameParts {
+  const isStored = known && namesOf(known).some((stored) => stored && nameKey(stored) === nameKey(name));
+  return isStored ? known : splitName(name);
+}
+
 async function readEntries(
-  { rows, problems }: ImportInput<'people'>,
+  { rows, sharesCell, problems }: ImportInput<'people'>,
   stored: ByEmail<KnownPerson>,
 ): Promise<ByEmail<PersonEntry>> {
   const entries: ByEmail<PersonEntry> = new Map();
+  const hasWholeNames = sharesCell('first name', 'last name');
   for await (const { row, cells } of paced(rows)) {
     const known = stored.get(cells.email.toLowerCase());
     const role = cells.role ? ROLE_BY_KEY.get(headerKey(cells.role)) : (known?.role ?? 'operative');
+    const { firstName, lastName } = hasWholeNames
+      ? partsOfWholeName(cells['first name'], known)
+      : { firstName: oneLine(cells['first name']), lastName: oneLine(cells['last name']) };
     const person: KnownPerson = {
       id: known?.id ?? randomUUID(),
       email: cells.email.toLowerCase(),
-      firstName: oneLine(cells['first name']),
-      lastName: oneLine(cells['last name']),
+      firstName,
+      lastName,
       role: role ?? 'operative',
       supervisorId: known?.supervisorId ?? null,
       payrollId: cells['payroll id'] || (known?.payrollId ?? null),
@@ -164,6 +177,13 @@ export const peopleImporter: Importer<'people', PersonEntry> = {
          as person(id uuid, email text, "firstName" text, "lastName" text, role text, "supervisorId" uuid, "payrollId" text)
        on conflict (id) do update set first_name = excluded.first_name, last_name = excluded.last_name,
          role = excluded.role, supervisor_id = excluded.supervisor_id, payroll_id = excluded.payroll_id`,
+      [workspaceId],
+    );
+    // Leavers do not stand in the way of a demotion, so they are released from the team here.
+    await tx.db.run(
+      `update users set supervisor_id = null
+       where workspace_id = $1 and not active
+         and (select role from users head where head.id = users.supervisor_id) <> 'supervisor'`,
       [workspaceId],
     );
     tx.live.changed({ everyoneIn: workspaceId }, 'person', null);

@@ -32,12 +32,12 @@ export async function runImport<Kind extends ImportKind>(
   { workspaceId, timezone }: Workplace,
   kind: Kind,
   path: string,
-  { dryRun, dateOrder, ...table }: ImportOptions,
+  { dryRun, dateOrder, ...options }: ImportOptions,
 ): Promise<ImportResult> {
   const importer = IMPORTERS[kind];
   const problems = new Problems();
-  const rows = await readTable<ColumnName<Kind>>(path, IMPORT_COLUMNS[kind], problems, table);
-  const input = { workspaceId, timezone, rows, problems, dateOrder };
+  const table = await readTable<ColumnName<Kind>>(path, IMPORT_COLUMNS[kind], problems, options);
+  const input = { workspaceId, timezone, ...table, problems, dateOrder };
 
   async function apply(tx: Context): Promise<ImportResult> {
     if (!dryRun) await importer.lock(tx, workspaceId);

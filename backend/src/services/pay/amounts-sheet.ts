@@ -56,7 +56,7 @@ function withoutSumRow(rows: AmountsRow[]): AmountsRow[] {
 /** Any amount that cannot be read exactly stops the whole sheet, with its row and column. */
 export async function readAmounts(path: string, currency: Currency): Promise<AmountsRow[]> {
   const problems = new Problems();
-  const table = (await readTable(path, columnsIn(currency), problems)).filter(
+  const table = (await readTable(path, columnsIn(currency), problems)).rows.filter(
     ({ cells }) => !isFooter(cells),
   );
   const read = amountReader(
