@@ -1,5 +1,5 @@
 import type { User } from '@shiftlark/core/account/types';
-import type { Delivery } from '@shiftlark/core/attendance/effective-time';
+import type { DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import { judgeClockEvent } from '@shiftlark/core/attendance/judge';
 import { admitPoints, recordableSpans } from '@shiftlark/core/attendance/route';
 import type { ClockEventRequest, RouteBatchRequest } from '@shiftlark/core/attendance/schemas';
@@ -49,7 +49,7 @@ export function judge(
   records: Records,
   user: User,
   request: ClockEventRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): ClockEvent {
   const shift = records.shiftOf(user, request.shiftId);
   const verdict = judgeClockEvent(request, {
@@ -73,7 +73,7 @@ export function storePoints(
   records: Records,
   user: User,
   batch: RouteBatchRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): RouteReceipt {
   const shift = records.shiftOf(user, batch.shiftId);
   const spans = recordableSpans(records.ledgerOf(user.id), shift.id, delivery.arrivedMs);

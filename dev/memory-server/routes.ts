@@ -2,7 +2,7 @@ import { brandingOf } from '@shiftlark/core/account/branding';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { lookupSchema, verificationSchema } from '@shiftlark/core/account/schemas';
 import type { User } from '@shiftlark/core/account/types';
-import type { Delivery } from '@shiftlark/core/attendance/effective-time';
+import type { DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import { clockEventSchema, routeBatchSchema } from '@shiftlark/core/attendance/schemas';
 import { SERVER_TIME_HEADER } from '@shiftlark/core/http';
 import { LIMITS } from '@shiftlark/core/limits';
@@ -26,7 +26,7 @@ const page = (items: unknown[]): Answer => ({ body: { items, nextCursor: null } 
 interface Visit {
   req: Request;
   res: Response;
-  delivery: Delivery;
+  delivery: DeliveryTimes;
   read<Value>(schema: InputSchema<Value>): Promise<Value>;
 }
 

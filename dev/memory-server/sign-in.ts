@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { brandingOf } from '@shiftlark/core/account/branding';
-import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
+import type { Lookup, EnteredCode } from '@shiftlark/core/account/schemas';
 import type { SignedIn, SignInChallenge } from '@shiftlark/core/account/types';
 import { LIMITS } from '@shiftlark/core/limits';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
@@ -30,7 +30,7 @@ export function lookUp(records: Records, { companyCode, email }: Lookup): SignIn
   return { workspace, challengeId };
 }
 
-export function verify(records: Records, { challengeId, code }: Verification): SignedIn {
+export function verify(records: Records, { challengeId, code }: EnteredCode): SignedIn {
   const user = records.users.find(({ id }) => records.codes.get(id)?.challengeId === challengeId);
   const sent = user && records.codes.get(user.id);
   const oldestMs = records.now().getTime() - LIMITS.signInCodeMinutes * MINUTE_MS;

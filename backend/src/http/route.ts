@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { User } from '@shiftlark/core/account/types';
-import type { Delivery } from '@shiftlark/core/attendance/effective-time';
+import type { DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import type { Instant } from '@shiftlark/core/time/types';
 import type { SchemaFieldDescription, ValidateOptions } from 'yup';
 import type { Context } from '../context';
@@ -77,7 +77,7 @@ interface RouteRequest<
   /** The first file of the upload's first field. */
   file: File;
   files: UploadedFile[];
-  delivery: Delivery;
+  delivery: DeliveryTimes;
   credential: Credential | undefined;
   /** The sender's network address, as the trusted proxies report it. */
   address: () => string;

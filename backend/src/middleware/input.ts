@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import type { Delivery } from '@shiftlark/core/attendance/effective-time';
+import type { DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import { isInstant } from '@shiftlark/core/fields';
 import { DEVICE_TIME_HEADER } from '@shiftlark/core/http';
 import { LIMITS } from '@shiftlark/core/limits';
@@ -56,7 +56,7 @@ export async function readJson(req: Request, res: Response): Promise<unknown> {
   return req.body ?? {};
 }
 
-export function readDelivery(req: Request, receivedAt: Date): Delivery {
+export function readDelivery(req: Request, receivedAt: Date): DeliveryTimes {
   const arrivedMs = receivedAt.getTime();
   const sent = req.headers[DEVICE_TIME_HEADER];
   if (typeof sent !== 'string') return { arrivedMs, sentMs: arrivedMs };

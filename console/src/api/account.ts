@@ -1,4 +1,4 @@
-import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
+import type { Lookup, EnteredCode } from '@shiftlark/core/account/schemas';
 import type { Account, SignInChallenge } from '@shiftlark/core/account/types';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -47,7 +47,7 @@ export function requestSignInCode(lookup: Lookup): Promise<SignInChallenge> {
   return send('post', '/auth/lookup', lookup);
 }
 
-export async function signIn(proof: Verification): Promise<void> {
+export async function signIn(proof: EnteredCode): Promise<void> {
   const account = await send<Account>('post', '/auth/console', proof);
   const isBack = queryClient.getQueryData<Account | null>([SESSION_KEY])?.user.id === account.user.id;
   if (isBack) void queryClient.invalidateQueries();

@@ -35,7 +35,7 @@ export const verificationSchema = object({
     'Use only digits.',
   ),
 });
-export type Verification = InferType<typeof verificationSchema>;
+export type EnteredCode = InferType<typeof verificationSchema>;
 
 export const preferencesSchema = object({
   id: uuid(),

@@ -7,7 +7,7 @@ const TIME_GAP_MS = 10 * MINUTE_MS;
 const LIVE_MS = 2 * MINUTE_MS;
 
 /** Both clocks at the moment of a request. */
-export interface Delivery {
+export interface DeliveryTimes {
   /** The server's clock on arrival. */
   arrivedMs: number;
   /** The phone's clock at sending. Without one, pass `arrivedMs`: the clock counts as right. */
@@ -23,10 +23,11 @@ interface EffectiveTime {
 
 const exceedsTolerance = (differenceMs: number): boolean => Math.abs(differenceMs) > CLOCK_TOLERANCE_MS;
 
-const notAfterArrival = (ms: number, { arrivedMs }: Delivery): number => Math.max(0, Math.min(ms, arrivedMs));
+const notAfterArrival = (ms: number, { arrivedMs }: DeliveryTimes): number =>
+  Math.max(0, Math.min(ms, arrivedMs));
 
 /** Moves a time from the phone's clock to the server's. */
-export function toServerClockMs(deviceMs: number, delivery: Delivery): number {
+export function toServerClockMs(deviceMs: number, delivery: DeliveryTimes): number {
   const offsetMs = delivery.arrivedMs - delivery.sentMs;
   const wentBack = delivery.sentMs < deviceMs;
   return notAfterArrival(exceedsTolerance(offsetMs) && !wentBack ? deviceMs + offsetMs : deviceMs, delivery);
@@ -36,7 +37,7 @@ export function toServerClockMs(deviceMs: number, delivery: Delivery): number {
 export function effectiveTime(
   deviceMs: number,
   knownOffsetMs: number | null,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): EffectiveTime {
   const offsetMs = delivery.arrivedMs - delivery.sentMs;
   const changed = knownOffsetMs !== null && exceedsTolerance(knownOffsetMs - offsetMs);

@@ -1,6 +1,6 @@
 import { toInstant } from '../time/zone';
 import { liveClockInRefusal, rotaObjection, stintCutoffMs, type ClockInRefusal } from './clock-in';
-import { CLOCK_TOLERANCE_MS, effectiveTime, isLive, type Delivery } from './effective-time';
+import { CLOCK_TOLERANCE_MS, effectiveTime, isLive, type DeliveryTimes } from './effective-time';
 import { effectiveMsOf, rivalOf, type LedgerEntry } from './ledger-entry';
 import type { ClockEventRequest } from './schemas';
 import type { ClaimCause, ClockEvent, Geofence, ShiftTimes } from './types';
@@ -17,7 +17,7 @@ interface Circumstances {
   weekApproved: boolean;
   /** The worker's events on this shift and on those around it. */
   ledger: readonly LedgerEntry[];
-  delivery: Delivery;
+  delivery: DeliveryTimes;
 }
 
 /**

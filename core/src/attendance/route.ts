@@ -1,6 +1,6 @@
 import type { Bounds } from '../time/types';
 import { DAY_MS, SECOND_MS } from '../time/units';
-import { CLOCK_TOLERANCE_MS, toServerClockMs, type Delivery } from './effective-time';
+import { CLOCK_TOLERANCE_MS, toServerClockMs, type DeliveryTimes } from './effective-time';
 import type { Coordinates, LedgerEvent, RoutePointInput } from './types';
 import { haversineM } from './verification';
 import { asIfAccepted, countWorkedTime, timeOnShift } from './worked-time';
@@ -46,7 +46,7 @@ export const isWithin = (spans: readonly Bounds[], atMs: number): boolean =>
 export function admitPoints(
   points: readonly RoutePointInput[],
   spans: readonly Bounds[],
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): TrackPoint[] {
   const latestMs = Math.max(delivery.sentMs, delivery.arrivedMs) + CLOCK_TOLERANCE_MS;
   const admitted: TrackPoint[] = [];

@@ -1,5 +1,5 @@
 import { brandingOf } from '@shiftlark/core/account/branding';
-import type { Lookup, Verification } from '@shiftlark/core/account/schemas';
+import type { Lookup, EnteredCode } from '@shiftlark/core/account/schemas';
 import type { SignedIn, SignInChallenge, User } from '@shiftlark/core/account/types';
 import ipaddr from 'ipaddr.js';
 import type { Context } from '../../context';
@@ -81,7 +81,7 @@ export function lookUp(
 export function signIn(
   ctx: Context,
   address: string,
-  { challengeId, code }: Verification,
+  { challengeId, code }: EnteredCode,
   client: Client,
 ): Promise<SignedIn> {
   return countingFailures(ctx, address, () =>

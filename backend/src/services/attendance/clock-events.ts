@@ -1,5 +1,5 @@
 import { OPENS_BEFORE_START_MINUTES, type ClockInRefusal } from '@shiftlark/core/attendance/clock-in';
-import { toServerClockMs, type Delivery } from '@shiftlark/core/attendance/effective-time';
+import { toServerClockMs, type DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import { presentEvent } from '@shiftlark/core/attendance/flags';
 import { judgeClockEvent } from '@shiftlark/core/attendance/judge';
 import { effectiveMsOf, toEntry } from '@shiftlark/core/attendance/ledger-entry';
@@ -35,7 +35,12 @@ interface Recorded extends Written<ClockEvent> {
   time: WorkedTime;
 }
 
-function judge(caller: Caller, view: LedgerView, request: ClockEventRequest, delivery: Delivery): ClockEvent {
+function judge(
+  caller: Caller,
+  view: LedgerView,
+  request: ClockEventRequest,
+  delivery: DeliveryTimes,
+): ClockEvent {
   const { shift, site, withdrawn, ledger, own } = view;
   const weekApproved = own.paidMinutes !== null;
   const result = judgeClockEvent(request, {
@@ -56,7 +61,7 @@ async function tryToRecord(
   ctx: Context,
   caller: Caller,
   request: ClockEventRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): Promise<Recorded | null> {
   const fromMs = toServerClockMs(Date.parse(request.deviceAt), delivery);
   if (caller.deactivatedAt !== null && fromMs > Date.parse(caller.deactivatedAt)) {
@@ -89,7 +94,7 @@ export async function recordClockEvent(
   ctx: Context,
   caller: Caller,
   request: ClockEventRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): Promise<Written<ClockEvent>> {
   let recorded: Recorded | null = null;
   while (!recorded) recorded = await tryToRecord(ctx, caller, request, delivery);

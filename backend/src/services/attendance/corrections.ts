@@ -12,14 +12,14 @@ import type { Written } from '../../http/written';
 import { findDecision, listDecisions, REQUESTS, toRequest, type RequestRow } from './decision-records';
 import { alertWorker, announceExceptions, applyRuling, readLedgerFor, refuseTimes } from './decisions';
 import { derivedId } from './derived-id';
-import type { Standing } from './ledger-read';
+import type { StoredStanding } from './ledger-read';
 import { lockLedgers } from './ledger-write';
 import { getWorker, type Worker } from './workers';
 
 const changesNothing = (): ApiError => invalid({ events: 'Add, change or remove at least one time.' });
 
 /** An automatic clock-out may be named, but only another clock-out does away with it. */
-function checkVoids({ voids, events }: CorrectionInput, own: Standing): void {
+function checkVoids({ voids, events }: CorrectionInput, own: StoredStanding): void {
   const storedIds = voids.filter(
     (id) => !own.events.some((entry) => entry.type === 'in' && automaticOutId(entry.id) === id),
   );

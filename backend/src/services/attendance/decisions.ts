@@ -15,7 +15,7 @@ import { conflict, type ApiError } from '../../http/errors';
 import type { Caller } from '../../http/route';
 import { createAlerts } from '../alerts/create-alerts';
 import { planChange } from './ledger-change';
-import { readLedger, type LedgerView, type Standing } from './ledger-read';
+import { readLedger, type LedgerView, type StoredStanding } from './ledger-read';
 import { commitChange } from './ledger-write';
 import { trimRoute } from './route-trimming';
 import type { Worker } from './workers';
@@ -58,7 +58,7 @@ export interface Ruling extends Pick<Decision, 'id' | 'kind' | 'verdict' | 'reas
   by: Caller;
   amendment: Amendment;
   exceptionId?: string;
-  own?: Partial<Standing>;
+  own?: Partial<StoredStanding>;
 }
 
 /** The entries of `after` that pass the test and did not in `before`. */

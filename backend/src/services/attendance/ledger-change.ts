@@ -8,7 +8,7 @@ import type { Instant } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
 import { toInstant } from '@shiftlark/core/time/zone';
 import { derivedId } from './derived-id';
-import type { LedgerView, Standing } from './ledger-read';
+import type { LedgerView, StoredStanding } from './ledger-read';
 import type { Worker } from './workers';
 
 /** A phone sends its clock events first, and the route after them. */
@@ -22,9 +22,9 @@ export interface LedgerChange {
   before: WorkedTime;
   after: WorkedTime;
   /** The view's own shift as the change leaves it. */
-  own: Standing;
+  own: StoredStanding;
   /** That one, and the others whose time it alters. */
-  touched: Standing[];
+  touched: StoredStanding[];
   eventRows: TableRow[];
   attendanceRows: TableRow[];
   exceptionRows: TableRow[];
@@ -62,7 +62,7 @@ function eventRow(event: ClockEvent): TableRow {
   };
 }
 
-function attendanceRow(userId: string, standing: Standing, time: WorkedTime, nowMs: number): TableRow {
+function attendanceRow(userId: string, standing: StoredStanding, time: WorkedTime, nowMs: number): TableRow {
   const { shiftId, events } = standing;
   const { stints, workedMinutes } = timeOnShift(time, shiftId);
   const open = time.open?.shiftId === shiftId ? time.open : undefined;
@@ -90,7 +90,11 @@ function attendanceRow(userId: string, standing: Standing, time: WorkedTime, now
   };
 }
 
-function exceptionRows(worker: Worker, standing: Standing, time: WorkedTime): (TableRow & { id: string })[] {
+function exceptionRows(
+  worker: Worker,
+  standing: StoredStanding,
+  time: WorkedTime,
+): (TableRow & { id: string })[] {
   return openQuestions(standing, time).map((question) => ({
     id: exceptionIdOf(worker.id, standing.shiftId, question),
     workspace_id: worker.workspaceId,
@@ -107,7 +111,7 @@ function exceptionRows(worker: Worker, standing: Standing, time: WorkedTime): (T
 interface NextState {
   ledger: LedgerEntry[];
   newEvents?: ClockEvent[];
-  own?: Partial<Standing>;
+  own?: Partial<StoredStanding>;
 }
 
 /** Works out what the view's ledger becoming `next` means for hours and exceptions. It writes nothing. */
@@ -115,7 +119,7 @@ export function planChange(view: LedgerView, next: NextState, nowMs: number): Le
   const { worker } = view;
   const before = countWorkedTime(view.ledger, nowMs);
   const after = countWorkedTime(next.ledger, nowMs);
-  const stateOf = (time: WorkedTime, { shiftId }: Standing): unknown[] => [
+  const stateOf = (time: WorkedTime, { shiftId }: StoredStanding): unknown[] => [
     timeOnShift(time, shiftId),
     time.open?.shiftId === shiftId && time.open,
   ];

@@ -9,7 +9,7 @@ import { notFound } from '../../http/errors';
 import type { Worker } from './workers';
 
 /** A row of `attendance`, with what has been paid for it and asked about it. */
-export interface Standing extends ShiftStanding {
+export interface StoredStanding extends ShiftStanding {
   weekStart: LocalDate;
   geofence: Geofence;
   hasPresenceGap: boolean;
@@ -17,7 +17,7 @@ export interface Standing extends ShiftStanding {
   exceptionIds: string[];
 }
 
-/** A `Standing` for the row `a` of `attendance`. */
+/** A `StoredStanding` for the row `a` of `attendance`. */
 export const STANDING_JSON = `json_build_object(
   'shiftId', a.shift_id, 'weekStart', a.week_start, 'events', a.events, 'geofence', a.geofence,
   'declinedMinutes', a.declined_minutes, 'hasPresenceGap', 'presence_gap' = any(a.flags),
@@ -50,8 +50,8 @@ export interface LedgerView {
   colleaguesOpenUntil: Instant | null;
   hasEvent: boolean;
   /** On this shift. Before the worker's first event, it is what that event would fix. */
-  own: Standing;
-  others: Standing[];
+  own: StoredStanding;
+  others: StoredStanding[];
   ledger: LedgerEntry[];
 }
 
@@ -62,7 +62,7 @@ interface ViewRow
     Pick<LedgerView, 'version' | 'withdrawn' | 'colleagueIds' | 'colleaguesOpenUntil' | 'hasEvent'> {
   index: number;
   approvedWeeks: LocalDate[] | null;
-  standings: Standing[] | null;
+  standings: StoredStanding[] | null;
 }
 
 // A shift's hours depend only on the events inside its reach. So a change from some moment on needs the shifts

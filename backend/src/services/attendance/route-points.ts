@@ -1,4 +1,4 @@
-import type { Delivery } from '@shiftlark/core/attendance/effective-time';
+import type { DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import { admitPoints, recordableSpans } from '@shiftlark/core/attendance/route';
 import type { RouteBatchRequest } from '@shiftlark/core/attendance/schemas';
 import type { RoutePoint, RouteReceipt } from '@shiftlark/core/attendance/types';
@@ -58,7 +58,7 @@ export async function recordRoutePoints(
   ctx: Context,
   worker: Worker,
   { id, shiftId, points: sent }: RouteBatchRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): Promise<RouteReceipt> {
   for (;;) {
     const view = await readLedger(ctx, { worker, shiftId });

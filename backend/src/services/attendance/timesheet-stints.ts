@@ -5,7 +5,7 @@ import { timeOnShift, type Stint, type WorkedTime } from '@shiftlark/core/attend
 import type { Bounds, Instant } from '@shiftlark/core/time/types';
 import { toInstant } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
-import type { Standing } from './ledger-read';
+import type { StoredStanding } from './ledger-read';
 import { readRoute } from './route-batches';
 
 const toTimes = ({ startMs, endMs }: Bounds): { start: Instant; end: Instant } => ({
@@ -17,7 +17,7 @@ const toTimes = ({ startMs, endMs }: Bounds): { start: Instant; end: Instant } =
 export async function readStints(
   ctx: Context,
   userId: string,
-  standing: Standing,
+  standing: StoredStanding,
   time: WorkedTime,
 ): Promise<TimesheetStint[]> {
   const nowMs = ctx.now().getTime();

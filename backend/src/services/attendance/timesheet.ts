@@ -15,7 +15,7 @@ import { readWeekFacts } from './approval';
 import { listDecisions, REQUESTS, toRequest, type RequestRow } from './decision-records';
 import { derivedId } from './derived-id';
 import { readClockEvents } from './event-records';
-import { STANDING_JSON, type Standing } from './ledger-read';
+import { STANDING_JSON, type StoredStanding } from './ledger-read';
 import { readStints } from './timesheet-stints';
 import { WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
 import type { Worker } from './workers';
@@ -64,7 +64,7 @@ async function readHours(
   ctx: Context,
   userId: string,
   shift: ShiftRow,
-  standing: Standing,
+  standing: StoredStanding,
   time: WorkedTime,
 ): Promise<Hours> {
   const { workedMinutes, breakMinutes } = timeOnShift(time, shift.shiftId);
@@ -109,9 +109,9 @@ async function readPaperwork(
 export async function getTimesheet(ctx: Context, worker: Worker, weekStart: LocalDate): Promise<Timesheet> {
   const nowMs = ctx.now().getTime();
   const week = await readWeekFacts(ctx, worker, weekStart);
-  const nearby = (await ctx.db.rows<{ standing: Standing }>(READ_STANDINGS, [worker.id, weekStart])).map(
-    (row) => row.standing,
-  );
+  const nearby = (
+    await ctx.db.rows<{ standing: StoredStanding }>(READ_STANDINGS, [worker.id, weekStart])
+  ).map((row) => row.standing);
   const standings = nearby.filter((standing) => standing.weekStart === weekStart);
   const time = countWorkedTime(
     nearby.flatMap((standing) => standing.events),

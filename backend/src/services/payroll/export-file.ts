@@ -6,13 +6,18 @@ import { conflict } from '../../http/errors';
 import type { Download } from '../../http/route';
 import { inChunks } from '../chunks';
 import { LAYOUTS } from './layouts';
-import type { Layout, PayRun } from './layouts/layout';
-import { readPayLines, readPayRun } from './pay-run';
+import type { Layout, PayrollRun } from './layouts/layout';
+import { readPayLines, readPayrollRun } from './payroll-run';
 
 /** Only this many timesheets are in memory at once, and other requests are served in between. */
 const TIMESHEETS_PER_PART = 250;
 
-async function* writeParts(ctx: Context, layout: Layout, run: PayRun, bom: boolean): AsyncGenerator<string> {
+async function* writeParts(
+  ctx: Context,
+  layout: Layout,
+  run: PayrollRun,
+  bom: boolean,
+): AsyncGenerator<string> {
   const holdsHours = layout.header.map((column) => layout.hourColumns.includes(column));
   const options: Options = {
     record_delimiter: 'windows',
@@ -23,14 +28,14 @@ async function* writeParts(ctx: Context, layout: Layout, run: PayRun, bom: boole
   yield stringify([layout.header], { ...options, bom });
 
   const peoplePerPart = Math.ceil(TIMESHEETS_PER_PART / run.weeks.length);
-  for await (const payees of inChunks(run.payees, peoplePerPart)) {
+  for await (const people of inChunks(run.people, peoplePerPart)) {
     const lines = await readPayLines(
       ctx,
       run,
-      payees.map(({ id }) => id),
+      people.map(({ id }) => id),
     );
     yield stringify(
-      payees.flatMap((payee) => layout.rows(payee, lines.get(payee.id) ?? [], run)),
+      people.flatMap((person) => layout.rows(person, lines.get(person.id) ?? [], run)),
       options,
     );
   }
@@ -43,7 +48,7 @@ export async function exportPayroll(
   request: PayrollRequest & { bom?: boolean },
 ): Promise<Download> {
   const layout = LAYOUTS[request.layout];
-  const run = await readPayRun(ctx, workspaceId, request);
+  const run = await readPayrollRun(ctx, workspaceId, request);
   const refusal = layout.refusal?.(run);
   if (refusal) throw conflict(refusal.code, refusal.message);
   return {

@@ -10,8 +10,8 @@ import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
 import { HAS_SHIFT, WEEK_FACTS } from '../attendance/week-queries';
 import { LAYOUTS } from './layouts';
-import type { PayRun } from './layouts/layout';
-import { readPayRun } from './pay-run';
+import type { PayrollRun } from './layouts/layout';
+import { readPayrollRun } from './payroll-run';
 
 const MOST_NAMED = 1000;
 /** Two monthly paydays. */
@@ -64,7 +64,7 @@ const READ_CHANGES_SINCE_APPROVAL = `
 type EarlierRow = Omit<LeftOutWeek, 'reason' | 'blockers'>;
 
 /** Time that no file has paid, and that the period's own unapproved weeks do not account for. */
-async function findStrays(ctx: Context, { workspace, from, to }: PayRun): Promise<LeftOutWeek[]> {
+async function findStrays(ctx: Context, { workspace, from, to }: PayrollRun): Promise<LeftOutWeek[]> {
   const earlierWeeks = mondaysIn({
     from: addDays(from, -WEEKS_LOOKED_BACK * DAYS_PER_WEEK),
     to: addDays(from, -1),
@@ -104,7 +104,7 @@ function explain(row: UnapprovedRow, weekStart: LocalDate, nowMs: number): LeftO
 
 async function findLeftOut(
   ctx: Context,
-  run: PayRun,
+  run: PayrollRun,
 ): Promise<Pick<PayrollSummary, 'leftOut' | 'leftOutCount'>> {
   const nowMs = ctx.now().getTime();
   const { workspace, weeks } = run;
@@ -130,11 +130,11 @@ export async function summarisePayroll(
   workspaceId: string,
   request: PayrollRequest,
 ): Promise<PayrollSummary> {
-  const run = await readPayRun(ctx, workspaceId, request);
+  const run = await readPayrollRun(ctx, workspaceId, request);
   return {
     weeks: run.weeks,
-    people: run.payees.length,
-    minutes: sumOf(run.payees, (payee) => payee.minutes),
+    people: run.people.length,
+    minutes: sumOf(run.people, (person) => person.minutes),
     ...(await findLeftOut(ctx, run)),
     refusal: LAYOUTS[request.layout].refusal?.(run) ?? null,
   };

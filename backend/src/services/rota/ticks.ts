@@ -1,4 +1,4 @@
-import { toServerClockMs, type Delivery } from '@shiftlark/core/attendance/effective-time';
+import { toServerClockMs, type DeliveryTimes } from '@shiftlark/core/attendance/effective-time';
 import type { TaskTickRequest } from '@shiftlark/core/rota/schemas';
 import type { TaskTick } from '@shiftlark/core/rota/types';
 import { toInstant } from '@shiftlark/core/time/zone';
@@ -17,7 +17,7 @@ export function tickTask(
   ctx: Context,
   user: Caller,
   { id, shiftId, taskId, done, deviceAt }: TaskTickRequest,
-  delivery: Delivery,
+  delivery: DeliveryTimes,
 ): Promise<Written<TaskTick>> {
   const at = toInstant(toServerClockMs(Date.parse(deviceAt), delivery));
   return ctx.transaction(async (tx) => {

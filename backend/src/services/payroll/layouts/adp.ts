@@ -6,9 +6,9 @@ export const adp: Layout = {
   hourColumns: ['Reg Hours', 'O/T hours'],
   // Workforce Now knows a paydata file by this name.
   fileName: ({ workspace }) => `PR${(workspace.adpCompanyCode ?? '').padEnd(3, '_')}EPI.csv`,
-  refusal: ({ workspace, payees }) =>
+  refusal: ({ workspace, people }) =>
     workspace.adpCompanyCode
-      ? needPayrollIds(payees, 'ADP knows people only by their file number.')
+      ? needPayrollIds(people, 'ADP knows people only by their file number.')
       : { code: 'no_adp_company_code', message: 'ADP needs your company code. Add it in Settings.' },
   rows({ payrollId }, lines, { workspace, from }) {
     const { regular, overtime } = splitHours(lines, workspace.overtimeThresholdMinutes);

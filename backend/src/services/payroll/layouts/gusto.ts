@@ -1,12 +1,12 @@
 import { splitHours } from '@shiftlark/core/payroll/hours';
-import { needPayrollIds, type Layout, type Payee } from './layout';
+import { needPayrollIds, type Layout, type PayrollPerson } from './layout';
 
-function namesakes(payees: Payee[]): Payee[] {
-  const nameOf = (payee: Payee): string => payee.displayName.toLowerCase();
+function namesakes(people: PayrollPerson[]): PayrollPerson[] {
+  const nameOf = (person: PayrollPerson): string => person.displayName.toLowerCase();
   const seen = new Set<string>();
   const shared = new Set<string>();
-  for (const name of payees.map(nameOf)) (seen.has(name) ? shared : seen).add(name);
-  return payees.filter((payee) => shared.has(nameOf(payee)));
+  for (const name of people.map(nameOf)) (seen.has(name) ? shared : seen).add(name);
+  return people.filter((person) => shared.has(nameOf(person)));
 }
 
 export const gusto: Layout = {
@@ -21,8 +21,8 @@ export const gusto: Layout = {
   ],
   hourColumns: ['regular_hours', 'overtime_hours'],
   fileName: ({ from, to }) => `gusto-${from}-to-${to}.csv`,
-  refusal: ({ payees }) =>
-    needPayrollIds(namesakes(payees), 'Gusto cannot tell people of the same name apart.'),
+  refusal: ({ people }) =>
+    needPayrollIds(namesakes(people), 'Gusto cannot tell people of the same name apart.'),
   rows({ lastName, firstName, payrollId }, lines, { workspace }) {
     const { regular, overtime } = splitHours(lines, workspace.overtimeThresholdMinutes);
     // A blank leaves what was entered in Gusto as it is, where a zero would overwrite it.

@@ -2,12 +2,12 @@ import type { PayLine } from '@shiftlark/core/payroll/types';
 import { mondaysIn, type Period } from '@shiftlark/core/time/period';
 import type { Context } from '../../context';
 import { getSettings } from '../account/settings';
-import type { PayRun } from './layouts/layout';
+import type { PayrollRun } from './layouts/layout';
 
 // Both statements look lines up person by person. A file is asked for just after its lines were written, when the
 // planner still takes their week to be empty, and a join of its choosing could grow with the square of the staff.
 
-const READ_PAYEES = `
+const READ_PEOPLE = `
   select u.id, u.payroll_id as "payrollId", u.first_name as "firstName", u.last_name as "lastName",
     u.display_name as "displayName", u.email, paid.minutes
   from users u cross join lateral (
@@ -34,21 +34,25 @@ const READ_LINES = `
     offset 0) line
   order by line.start, line."shiftId", line."paidWeek", line.minutes`;
 
-export async function readPayRun(ctx: Context, workspaceId: string, { from, to }: Period): Promise<PayRun> {
+export async function readPayrollRun(
+  ctx: Context,
+  workspaceId: string,
+  { from, to }: Period,
+): Promise<PayrollRun> {
   const weeks = mondaysIn({ from, to });
   return {
     from,
     to,
     weeks,
     workspace: await getSettings(ctx, workspaceId),
-    payees: await ctx.db.rows(READ_PAYEES, [workspaceId, weeks]),
+    people: await ctx.db.rows(READ_PEOPLE, [workspaceId, weeks]),
   };
 }
 
 /** Each person's approved lines, the earliest shift first. */
 export async function readPayLines(
   ctx: Context,
-  run: PayRun,
+  run: PayrollRun,
   userIds: string[],
 ): Promise<Map<string, PayLine[]>> {
   const byPerson = new Map<string, PayLine[]>(userIds.map((id) => [id, []]));
