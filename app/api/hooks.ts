@@ -8,6 +8,7 @@ import type { Write } from '../outbox/writes';
 import { useSession } from '../store/hooks';
 import { useScreenStore } from '../store/screen-store';
 import { optionsOf, pagedOptionsOf, type PagedQuery, type ServerQuery } from '../sync/queries';
+import { addNextPage } from './next-page';
 
 /** `data` can be there beside an `error`: it is then the saved copy. */
 export interface Loaded<Data> {
@@ -48,14 +49,9 @@ export function usePages<Item>(query: PagedQuery): LoadedPages<Item> {
   const result = useInfiniteQuery(pagedOptionsOf<Page<Item>>(useSession().api, query));
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  const pageCount = data?.pages.length;
+  const pageCount = data?.pages.length ?? 0;
   const loadMore = useCallback(() => {
-    // During a refetch the call only joins that, and a list does not report its end a second time.
-    async function addPage(): Promise<void> {
-      const after = await fetchNextPage({ cancelRefetch: false });
-      if (after.isSuccess && after.hasNextPage && after.data.pages.length === pageCount) await addPage();
-    }
-    if (hasNextPage) void addPage();
+    if (hasNextPage) void addNextPage(fetchNextPage, pageCount);
   }, [hasNextPage, fetchNextPage, pageCount]);
   return { ...withData(result, items), hasMore: hasNextPage, loadingMore: isFetchingNextPage, loadMore };
 }
