@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { blankLine, placeForBreak, type TimeLine } from '@shiftlark/core/attendance/correction-form';
+import {
+  blankLine,
+  nextToAdd,
+  placeForBreak,
+  type TimeLine,
+} from '@shiftlark/core/attendance/correction-form';
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
 import type { ShiftToCorrect } from '../../../api/timesheets';
 import { Pill } from '../../../components/ChoicePills';
@@ -18,8 +23,7 @@ interface TimeLinesProps {
 export function TimeLines({ shift, lines, onChange }: TimeLinesProps): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
-  const types = lines.map(({ type }) => type);
-  const isOpen = types.lastIndexOf('in') > types.lastIndexOf('out');
+  const next = nextToAdd(lines);
 
   const replace = (from: number, to: number, others: TimeLine[]): void =>
     onChange([...lines.slice(0, from), ...others, ...lines.slice(to)]);
@@ -48,13 +52,13 @@ export function TimeLines({ shift, lines, onChange }: TimeLinesProps): ReactElem
       <View className="flex-row flex-wrap gap-2">
         <Pill
           icon="add"
-          label={t('timesheet.correction.addBreak')}
+          label={t('timesheet.correction.add.break')}
           onPress={() => add(placeForBreak(lines), ['break_start', 'break_end'])}
         />
         <Pill
           icon="add"
-          label={t(`timesheet.correction.${isOpen ? 'addOut' : 'addStint'}`)}
-          onPress={() => add(lines.length, isOpen ? ['out'] : ['in', 'out'])}
+          label={t(`timesheet.correction.add.${next.what}`)}
+          onPress={() => add(next.place, next.types)}
         />
       </View>
     </>
