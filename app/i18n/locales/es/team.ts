@@ -13,7 +13,7 @@ export const team: Translation<'es'>['team'] = {
     missed: 'Ausencia',
     automatic: 'Salida automática',
     unverified: 'Sin verificar',
-    presence_gap: 'Un rato sin señal en el centro',
+    presence_gap: 'Un rato sin aparecer en el centro',
   },
   message: 'Enviar mensaje',
   review: 'Turnos y fotos',

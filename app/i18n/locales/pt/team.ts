@@ -13,7 +13,7 @@ export const team: Translation<'pt'>['team'] = {
     missed: 'Falta',
     automatic: 'Saída automática',
     unverified: 'Não verificado',
-    presence_gap: 'Algum tempo sem sinal no local',
+    presence_gap: 'Algum tempo sem aparecer no local',
   },
   message: 'Enviar mensagem',
   review: 'Turnos e fotos',
