@@ -1,5 +1,6 @@
 import { tailwindTheme } from '@shiftlark/core/theme/tailwind';
 import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
@@ -31,4 +32,6 @@ export default {
       },
     },
   },
+  // A laptop's window zoomed to 200%. As a `screen`, this would switch off Tailwind's `max-*` variants.
+  plugins: [plugin((api) => api.addVariant('short', '@media (max-height: 30rem)'))],
 } satisfies Config;

@@ -6,14 +6,10 @@ import { localDateOf, toMs } from '@shiftlark/core/time/zone';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 const numbers = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 });
-const lists = new Intl.ListFormat('en-GB');
 
 export const formatNumber = (value: number): string => numbers.format(value);
 
 export const formatMegabytes = (bytes: number): string => `${formatNumber(bytes / 2 ** 20)} MB`;
-
-/** "Amara, Ioana and Tom" */
-export const formatList = (names: readonly string[]): string => lists.format(names);
 
 /** A sheet's column as a heading: "First name", "Payroll ID" */
 export const columnTitle = (name: string): string => name.replace(/^.|\bid$/g, (part) => part.toUpperCase());

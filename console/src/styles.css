@@ -34,7 +34,21 @@
     @apply aria-[invalid=true]:border-bad-ink aria-[invalid=true]:outline-bad-ink;
   }
   .tick-box {
-    @apply size-[18px] shrink-0 cursor-pointer accent-brand-text;
+    @apply grid size-5 shrink-0 cursor-pointer appearance-none place-content-center rounded-md transition;
+    @apply border-2 border-outline hover:border-brand-text disabled:cursor-not-allowed disabled:border-divider;
+    @apply forced-colors:appearance-auto;
+  }
+
+  .tick-box:is(:checked, :indeterminate) {
+    @apply border-brand-edge bg-brand-fill;
+  }
+
+  .tick-box:checked::before {
+    @apply mb-0.5 h-2.5 w-1.5 rotate-45 border-b-2 border-r-2 border-on-brand content-[''];
+  }
+
+  .tick-box:indeterminate::before {
+    @apply h-0.5 w-2.5 bg-on-brand content-[''];
   }
   .link {
     @apply rounded font-medium text-brand-text underline underline-offset-2 hover:no-underline;

@@ -63,10 +63,16 @@ test('a no-show turns out to have had no signal, and the board follows without a
   await expect(page.getByText('1 open issue.')).toBeHidden();
 });
 
-test('a page that does not arrive says so, and opens after a reload', async ({ company, scene }) => {
+test('in a zoomed window, a page that does not arrive says so, and opens after a reload', async ({
+  company,
+  scene,
+}) => {
   const page = await scene.console(company.admin);
   await page.route('**/SitesPage-*.js', (script) => script.abort());
 
+  await page.setViewportSize({ width: 640, height: 400 });
+  await press(page, 'Menu');
+  await expectAccessible(page);
   await page.getByRole('navigation').getByRole('link', { name: 'Sites' }).click();
   await expect(page.getByText('This page could not be opened')).toBeVisible();
 

@@ -63,13 +63,17 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     await clockOut.getByLabel('Clock-out', { exact: true }).fill('21:20');
     await expect(clockOut.getByLabel('Date')).toHaveValue('2027-06-01');
     await expect(page.getByText('Hours on this shift 3:20')).toBeVisible();
+    await clockOut.getByLabel('Date').fill('2027-06-03');
+    await expect(page.getByText('These times run far longer than the shift')).toBeVisible();
+    await clockOut.getByLabel('Date').fill('2027-06-01');
     await page.getByLabel('Reason').fill('The alarm was set at 21:20');
     await press(page, 'Save correction');
-    await expect(page.getByText('Nothing to decide')).toBeVisible();
+    await expect(page.getByText('Nothing to decide for this person')).toBeVisible();
   });
 
   await test.step('declining needs a reason, and the rest are accepted together', async () => {
-    await press(page, 'Show everyone');
+    await page.getByRole('combobox', { name: 'Person' }).selectOption('Tom Reilly');
+    await expect(page.locator('tbody tr')).toHaveText([/Tom Reilly/]);
     await row('Tom Reilly').getByRole('button').click();
     await expect(page.getByText('Clock-out from 17:00 to 17:45')).toBeVisible();
     await press(page, 'Decline');
@@ -79,6 +83,8 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
     await page.keyboard.press('Enter');
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
+    await press(page, 'Show everyone');
+    await expect(page.locator('tbody tr')).toHaveText([/Amara Okafor/, /Amara Okafor/]);
     await page.getByLabel('Select all').check();
     await press(page, 'Accept selected');
     await answer(page, 'Accept 2 exceptions?', 'Accept');
@@ -86,7 +92,8 @@ test('Helen clears last week’s exceptions, corrects a forgotten clock-out and 
   });
 
   await test.step('a week shows the gap between two shifts, and all three are approved', async () => {
-    await page.goto(`/console/timesheets?week=${WEEK}&person=${amara.id}`);
+    await page.getByRole('link', { name: 'Go to timesheets' }).click();
+    await row('Amara Okafor').getByRole('button').click();
     await expect(page.getByText('0:45 between shifts (09:00–09:45)')).toBeVisible();
     await page.getByText('Planned 06:00–09:00').click();
     await expect(page.getByText('640 m from the site')).toBeVisible();
@@ -147,7 +154,9 @@ test('Helen is warned of a shift with no clock-in, and of its hours when they ar
 }) => {
   const tom = await company.hire('Tom Reilly');
   const shift = await company.addShift([tom], { start: at('09:00'), end: at('17:00') });
-  const page = await scene.console(company.admin, `/timesheets?week=${WEEK}`);
+  const page = await scene.console(company.admin, '/timesheets');
+  await page.locator('input[type=date]').fill('2027-06-01');
+  await expect(page).toHaveURL(new RegExp(`week=${WEEK}`));
   await page.getByRole('link', { name: '1 shift not clocked' }).click();
   await page.getByRole('button', { name: 'Approve week' }).click();
   const question = page.getByRole('dialog', { name: 'Approve 1 timesheet?' });

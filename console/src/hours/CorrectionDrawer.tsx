@@ -1,10 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { CORRECTION_FAULTS } from '@shiftlark/core/attendance/correction-faults';
 import {
   blankLine,
   changeOfTimes,
   changesNothing,
   correctionFormSchema,
   likeliestDate,
+  nextToAdd,
   outcomeOf,
   placeForBreak,
   startingLines,
@@ -37,12 +39,20 @@ interface CorrectionDrawerProps {
   onClose: () => void;
 }
 
+const ADD_LABELS = { in: 'Add clock-in', out: 'Add clock-out', stint: 'Add clock-in and out' };
+
 const countedIds = (events: ClockEvent[]): string =>
   events
     .filter(counts)
     .map(({ id }) => id)
     .sort()
     .join();
+
+function hoursOf(outcome: ReturnType<typeof outcomeOf> | null): string {
+  if (!outcome) return '–';
+  if (outcome.fault) return 'Check the times';
+  return outcome.minutes === null ? 'Still clocked in' : formatMinutes(outcome.minutes);
+}
 
 export function CorrectionDrawer({
   personName,
@@ -65,21 +75,15 @@ export function CorrectionDrawer({
   const { fields, append, insert, remove, replace } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
-  const countOfType = (type: ClockEventType): number => fields.filter((line) => line.type === type).length;
-  const nextType = countOfType('in') > countOfType('out') ? 'out' : 'in';
-
+  const addition = nextToAdd(fields);
   const isOvertaken = countedIds(latest) !== countedIds(events) && !isSubmitting;
+  const outcome = lines.every((line) => timeLineSchema.isValidSync(line))
+    ? outcomeOf(changeOfTimes(events, lines, zone), timesheet, shift, nowMs)
+    : null;
 
   function startAgain(): void {
     setBasis({ id: newId(), events: latest });
     replace(startingLines(latest, shift, zone, nowMs));
-  }
-
-  function outcome(): string {
-    if (!lines.every((line) => timeLineSchema.isValidSync(line))) return '–';
-    const { minutes, fault } = outcomeOf(changeOfTimes(events, lines, zone), timesheet, shift, nowMs);
-    if (fault) return 'Check the times';
-    return minutes === null ? 'Still clocked in' : formatMinutes(minutes);
   }
 
   /** Until the date is set by hand it follows the time, so that 01:00 changed to 21:20 does not add a day. */
@@ -117,7 +121,7 @@ export function CorrectionDrawer({
       footer={
         <p role="status">
           <span className="block text-caption text-secondary">Hours on this shift</span>{' '}
-          <span className="block text-lg font-bold tabular-nums leading-6">{outcome()}</span>
+          <span className="block text-lg font-bold tabular-nums leading-6">{hoursOf(outcome)}</span>
         </p>
       }
     >
@@ -159,6 +163,7 @@ export function CorrectionDrawer({
           />
         </div>
       ))}
+      {outcome?.fault && !isSubmitting && <Notice tone="warn">{CORRECTION_FAULTS[outcome.fault]}</Notice>}
       <div className="flex flex-wrap gap-2">
         <Button
           size="small"
@@ -169,8 +174,8 @@ export function CorrectionDrawer({
         <Button
           size="small"
           icon={addOutline}
-          label={`Add ${EVENT_NAMES[nextType].toLowerCase()}`}
-          onClick={() => append(blank(nextType))}
+          label={ADD_LABELS[addition.what]}
+          onClick={() => insert(addition.place, addition.types.map(blank))}
         />
       </div>
       <TextAreaField

@@ -71,7 +71,10 @@ export function ShiftHours({ personName, timesheet, shift }: ShiftHoursProps): R
           key={id}
           tone="warn"
           action={
-            <Link className="link text-current" to={`/exceptions?person=${timesheet.userId}&exception=${id}`}>
+            <Link
+              className="link text-current"
+              to={`/exceptions?week=${timesheet.weekStart}&person=${timesheet.userId}&exception=${id}`}
+            >
               Decide
             </Link>
           }

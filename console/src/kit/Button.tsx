@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { downloadOutline } from 'ionicons/icons';
 import type { ComponentProps, ReactElement } from 'react';
 import { Link } from 'react-router';
 import { Icon, type IconSource } from './Icon';
@@ -74,6 +75,17 @@ export function LinkButton({
       {icon && <Icon icon={icon} />}
       {label}
     </Link>
+  );
+}
+
+type DownloadLinkProps = Pick<ButtonLook, 'label' | 'size'> & Omit<ComponentProps<'a'>, 'children'>;
+
+export function DownloadLink({ label, size, className, ...rest }: DownloadLinkProps): ReactElement {
+  return (
+    <a download className={clsx(classesOf('secondary', size), className)} {...rest}>
+      <Icon icon={downloadOutline} />
+      {label}
+    </a>
   );
 }
 

@@ -4,6 +4,8 @@ import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { toast } from './Toasts';
 
+const LETTERS_PER_LINE = 34;
+
 export function Copyable({
   label,
   hint,
@@ -13,7 +15,7 @@ export function Copyable({
   hint?: ReactNode;
   text: string;
 }): ReactElement {
-  const input = useRef<HTMLInputElement>(null);
+  const input = useRef<HTMLTextAreaElement>(null);
 
   async function copy(): Promise<void> {
     try {
@@ -29,8 +31,15 @@ export function Copyable({
   return (
     <FieldFrame label={label} hint={hint}>
       {(aria) => (
-        <div className="flex gap-2">
-          <input ref={input} readOnly value={text} className="input border-divider font-mono" {...aria} />
+        <div className="flex items-start gap-2">
+          <textarea
+            ref={input}
+            readOnly
+            rows={Math.ceil(text.length / LETTERS_PER_LINE)}
+            value={text}
+            className="input resize-none break-all border-divider py-[11px] font-mono"
+            {...aria}
+          />
           <Button label="Copy" icon={copyOutline} onClick={() => void copy()} />
         </div>
       )}

@@ -34,7 +34,7 @@ export function Drawer({
       <Modal labelledBy={titleId} placement="side" onDismiss={requestClose}>
         <div
           className={clsx(
-            'flex max-w-full flex-col bg-card shadow-2xl motion-safe:animate-slide',
+            'flex max-w-full flex-col bg-card shadow-2xl motion-safe:animate-slide short:scroll-pb-20 short:overflow-y-auto',
             wide ? 'w-[52rem]' : 'w-[30rem]',
           )}
         >
@@ -49,12 +49,14 @@ export function Drawer({
           </div>
           <div
             tabIndex={0}
-            className="flex-1 overflow-y-auto overscroll-contain focus-visible:-outline-offset-2"
+            className="flex-1 overflow-y-auto overscroll-contain focus-visible:-outline-offset-2 short:flex-[1_0_auto] short:overflow-visible"
           >
             <div className="flex flex-col gap-6 p-6">{children}</div>
           </div>
           {footer && (
-            <div className="flex flex-wrap items-center justify-end gap-2 border-t px-6 py-4">{footer}</div>
+            <div className="flex flex-wrap items-center justify-end gap-2 border-t bg-card px-6 py-4 short:sticky short:bottom-0 short:py-2">
+              {footer}
+            </div>
           )}
         </div>
       </Modal>

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { cloudUploadOutline } from 'ionicons/icons';
 import { useState, type ReactElement } from 'react';
-import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
 
 export const PDF_TYPES = '.pdf,application/pdf';
 export const SPREADSHEET_TYPES = '.csv,.tsv,.txt,.xlsx';
@@ -20,12 +20,12 @@ export function FileDrop({ label, hint, accept, multiple, onFiles }: FileDropPro
   return (
     <div
       className={clsx(
-        'relative flex flex-col items-center gap-1 rounded-xl border-2 border-dashed px-4 py-6 text-center transition',
+        'relative flex flex-col items-center gap-1 rounded-xl border-2 border-dashed px-4 py-5 text-center transition',
         'outline-2 outline-offset-2 outline-brand-text hover:border-brand-text has-[:focus-visible]:outline',
-        dragging ? 'border-brand-text bg-brand-tint' : 'border-outline/60',
+        dragging ? 'border-brand-text bg-brand-tint' : 'border-brand-text/40 bg-brand-tint/40',
       )}
     >
-      <Icon icon={cloudUploadOutline} size={28} className="text-brand-text" />
+      <IconCircle icon={cloudUploadOutline} className="mb-1" />
       <span className="max-w-full font-semibold text-brand-text">{label}</span>
       <span className="text-caption text-secondary">{hint}</span>
       <input

@@ -5,8 +5,7 @@ import { TINTS, type Tone } from './tones';
 
 const SIZES = {
   small: { circle: 'size-8', iconPx: 16 },
-  regular: { circle: 'size-10', iconPx: 20 },
-  large: { circle: 'size-12', iconPx: 22 },
+  regular: { circle: 'size-12', iconPx: 22 },
 };
 
 interface IconCircleProps {

@@ -2,7 +2,7 @@ import { initialsOf } from '@shiftlark/core/theme/initials';
 import type { ReactElement, ReactNode } from 'react';
 
 interface LinesProps {
-  title: ReactNode;
+  title: string;
   detail?: ReactNode;
 }
 
@@ -10,7 +10,9 @@ interface LinesProps {
 export function Lines({ title, detail }: LinesProps): ReactElement {
   return (
     <span className="block min-w-0">
-      <span className="block truncate font-medium">{title}</span>{' '}
+      <span title={title} className="line-clamp-2 text-ellipsis whitespace-normal break-normal font-medium">
+        {title}
+      </span>{' '}
       {detail && <span className="block truncate text-caption font-normal text-secondary">{detail}</span>}
     </span>
   );

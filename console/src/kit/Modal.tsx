@@ -8,7 +8,7 @@ export const useModals = create<{ open: HTMLDialogElement[] }>(() => ({ open: []
 
 const PLACEMENTS = {
   side: 'justify-end',
-  centre: 'items-center justify-center p-6',
+  centre: 'items-center justify-center p-4 short:py-2',
   cover: '*:flex-1 *:overflow-y-auto',
 };
 

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+const COLUMN = 'mx-auto flex max-w-[1600px] px-4 md:px-6';
+
 interface PageProps {
   title: string;
   subtitle?: ReactNode;
@@ -10,17 +12,19 @@ interface PageProps {
 
 export function Page({ title, subtitle, actions, children }: PageProps): ReactElement {
   return (
-    <div className="mx-auto flex max-w-[1600px] flex-col gap-5 p-6">
+    <>
       <title>{`${title} · Shiftlark`}</title>
-      <div className="flex flex-wrap items-center justify-between gap-x-6 gap-y-3">
-        <div className="min-w-0 flex-1 basis-56">
-          <h1 className="text-2xl font-bold tracking-tight">{title}</h1>
-          {subtitle && <p className="mt-0.5 text-secondary">{subtitle}</p>}
+      <div className="bg-gradient-to-b from-card to-page">
+        <div className={`${COLUMN} flex-wrap items-center justify-between gap-x-6 gap-y-3 pb-5 pt-4 md:pt-6`}>
+          <div className="min-w-0 flex-1 basis-56">
+            <h1 className="text-2xl font-bold tracking-tight">{title}</h1>
+            {subtitle && <p className="mt-0.5 text-secondary">{subtitle}</p>}
+          </div>
+          {actions && <div className="flex max-w-full flex-wrap items-center gap-2">{actions}</div>}
         </div>
-        {actions && <div className="flex flex-wrap items-center gap-2">{actions}</div>}
       </div>
-      {children}
-    </div>
+      <div className={`${COLUMN} flex-col gap-5 pb-6`}>{children}</div>
+    </>
   );
 }
 

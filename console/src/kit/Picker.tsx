@@ -1,9 +1,9 @@
+import { search } from '@shiftlark/core/search';
 import clsx from 'clsx';
 import { useCombobox, type DownshiftEvent } from 'downshift';
 import { checkmarkOutline, closeOutline } from 'ionicons/icons';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { search } from '../lists';
 import { DropArrow, FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Lines } from './Lines';

@@ -29,11 +29,11 @@ export function Pills<Value extends string>({
             className={clsx(
               'inline-flex min-h-9 items-center gap-1.5 rounded-full border px-3.5 font-medium transition',
               chosen
-                ? 'border-brand-text bg-brand-tint text-brand-text'
-                : 'bg-card text-label hover:border-outline',
+                ? 'border-brand-text bg-brand-tint text-text'
+                : 'border-outline/30 bg-card text-label hover:border-outline',
             )}
           >
-            {chosen && <Icon icon={checkmarkOutline} size={16} className="-ml-1" />}
+            {chosen && <Icon icon={checkmarkOutline} size={16} className="-ml-1 text-brand-text" />}
             {option.label}{' '}
             {option.count !== undefined && (
               <span

@@ -15,7 +15,7 @@ export function SelectionBar({
     <div
       role="group"
       aria-label="Selected rows"
-      className="sticky bottom-6 z-20 order-last flex flex-wrap items-center gap-2 self-center rounded-2xl border-2 border-brand-text bg-card py-2 pl-5 pr-2 shadow-2xl motion-safe:animate-rise"
+      className="sticky bottom-6 z-20 order-last flex flex-wrap items-center gap-2 self-center rounded-2xl border-2 border-brand-text bg-card py-2 pl-5 pr-2 shadow-2xl motion-safe:animate-rise short:bottom-2"
     >
       <span role="status" className="font-semibold tabular-nums">
         {selection.ids.length} selected

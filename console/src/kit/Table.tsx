@@ -115,7 +115,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
     props.rowHeightPx ?? ROW_HEIGHT_PX,
     props.drawAllUpTo,
   );
-  const frame = clsx('overflow-clip', plain ? 'rounded-xl border' : 'card max-md:overflow-x-auto');
+  const frame = clsx('relative overflow-clip', plain ? 'rounded-xl border' : 'card max-md:overflow-x-auto');
   if (rows.length === 0) return <div className={frame}>{empty}</div>;
 
   const hasFooter = columns.some((column) => column.footer !== undefined);

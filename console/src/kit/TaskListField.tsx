@@ -26,7 +26,7 @@ export function TaskListField<Values extends FieldValues, Checked>(
       {(aria) => (
         <textarea
           className="input leading-6"
-          placeholder={'Empty the bins\nMop the kitchen floor'}
+          placeholder="Type or paste a checklist"
           rows={Math.min(12, Math.max(3, text.split('\n').length))}
           {...aria}
           {...field}

@@ -14,7 +14,7 @@ export function Tile({ tone, icon, label, value, selected = false, onClick }: Ti
   const frame = 'card flex min-w-0 items-center gap-3 border-2 p-3 text-left lg:gap-4 lg:p-4';
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} size="large" className="max-lg:size-10" />
+      <IconCircle icon={icon} tone={tone} className="max-lg:size-10" />
       <span className="min-w-0">
         <span className="block text-2xl font-bold tabular-nums leading-7">{value}</span>{' '}
         <span className="block text-secondary">{label}</span>

@@ -17,13 +17,17 @@ function watchSystemScheme(onChange: () => void): () => void {
   return () => prefersDark.removeEventListener('change', onChange);
 }
 
-/** Sets the colour tokens of the whole page. */
-export function useTheme(brandColor: string | undefined): void {
+export function useScheme(): Scheme {
   const { appearance } = useAppearance();
   const systemScheme = useSyncExternalStore<Scheme>(watchSystemScheme, () =>
     prefersDark.matches ? 'dark' : 'light',
   );
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return appearance === 'system' ? systemScheme : appearance;
+}
+
+/** Sets the colour tokens of the whole page. */
+export function useTheme(brandColor: string | undefined): void {
+  const scheme = useScheme();
   useLayoutEffect(() => {
     const { style } = document.documentElement;
     style.colorScheme = scheme;

@@ -33,6 +33,14 @@ const fillInPayRun: Step = async ({ page }) => {
     .setInputFiles(file('run.csv', 'Payroll ID,Gross,Net\n00101,420,361.50'));
 };
 
+/** A page's canvas is clear, and then white, before any words are on it. */
+const pdfIsDrawn: Step = ({ page }) =>
+  page.waitForFunction(() => {
+    const canvas = document.querySelector('canvas');
+    const pixels = canvas?.getContext('2d')?.getImageData(0, 0, canvas.width, canvas.height).data;
+    return pixels?.some((channel) => channel > 0 && channel < 255);
+  });
+
 async function setUp({ server, scene }: Venue) {
   const nowMs = Date.parse(STORY_START);
   await seedDemo(server.env, nowMs);
@@ -56,6 +64,7 @@ export const office = tour('The supervisor and the office of the demo firm', set
   ['Chat', 'issues', 'Acknowledge', 'Back', 'Back', choose('tab', 'Chat'), choose('radio', 'Issues')],
 
   ['/board', 'today', 'Amara Okafor', async (hands) => (hands.page = await hands.scene.console(DEMO_ADMIN))],
+  ['/board', 'by site', 'Amara Okafor', 'By site'],
   ['/board', 'issues drawer', 'Acknowledge', 'Review issues'],
   [
     '/board',
@@ -79,7 +88,7 @@ export const office = tour('The supervisor and the office of the demo firm', set
   ['/timesheets', 'approve dialog', 'Cancel', 'Close', choose('checkbox', 'Select all'), 'Approve selected'],
   ['/timesheets', 'payroll drawer', 'Layout', 'Cancel', 'Previous week', 'Payroll file'],
   ['/pay-documents', 'full', /^£/, 'Close', choose('link', 'Pay documents')],
-  ['/pay-documents', 'document drawer', 'Withdraw', openRow('Amara')],
+  ['/pay-documents', 'document drawer', 'Withdraw', openRow('Amara'), pdfIsDrawn],
   ['/pay-documents', 'withdraw dialog', /^Withdraw .*\?$/, 'Withdraw'],
   ['/pay-documents', 'upload drawer', /^Gross/, open('/pay-documents?upload=one')],
   ['/pay-documents', 'pay run drawer', 'Choose the sheet', 'Close', 'Upload a pay run'],
@@ -96,6 +105,7 @@ export const office = tour('The supervisor and the office of the demo firm', set
   ['/import', 'column guide', 'Template', open('/import?kind=people')],
   ['/import', 'wrong rows', /tom\.example/, importing('Forename,Surname,E-mail\nTom,Reilly,tom.example')],
   ['/import', 'preview', 'Import 1 person', importing('Forename,Surname,E-mail\nTom,Reilly,tom@example.com')],
+  ['/import', 'matching columns', /^First row/, 'Match columns'],
   ['/branding', 'with a logo', 'Company code', open('/branding')],
   ['/settings', 'as founded', 'New key', choose('link', 'Settings')],
   ['/settings', 'new key dialog', 'Create key', 'New key', type('Name', 'Payroll bureau')],

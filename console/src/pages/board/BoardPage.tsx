@@ -1,5 +1,6 @@
 import { rankBoard, type Standing } from '@shiftlark/core/board/standing';
 import type { BoardEntry } from '@shiftlark/core/board/types';
+import { search } from '@shiftlark/core/search';
 import { formatDate } from '@shiftlark/core/time/format';
 import { localDateOf, localTimeOf } from '@shiftlark/core/time/zone';
 import { calendarOutline, mailOutline } from 'ionicons/icons';
@@ -7,16 +8,17 @@ import type { ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { useBoard, useOverview } from '../../api/board';
 import { useNow } from '../../hooks/use-now';
-import { useSetUrlParams, useUrlText } from '../../hooks/use-url-state';
+import { useSetUrlParams, useUrlChoice, useUrlText } from '../../hooks/use-url-state';
 import { LinkButton } from '../../kit/Button';
 import type { ChipLook } from '../../kit/Chip';
 import { EmptyState, NoMatches } from '../../kit/EmptyState';
 import { Notice } from '../../kit/Notice';
 import { Page } from '../../kit/Page';
+import { Pills } from '../../kit/Pills';
 import { Loading, QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
 import { Tile, Tiles } from '../../kit/Tile';
-import { search } from '../../lists';
+import { inAlphabeticalOrder } from '../../lists';
 import { BoardTable } from './BoardTable';
 import { OpenIssues } from './OpenIssues';
 import { SetUp } from './SetUp';
@@ -30,7 +32,20 @@ const FILTERS: { name: string; look: ChipLook; standings: Standing[] }[] = [
   { name: 'due', look: { ...STANDING_LOOKS.due, label: 'Due next' }, standings: ['due'] },
 ];
 
-function Today({ entries, nowMs }: { entries: BoardEntry[]; nowMs: number }): ReactElement {
+const ORDERS = [
+  { value: 'status', label: 'By status' },
+  { value: 'site', label: 'By site' },
+] as const;
+
+function Today({
+  entries,
+  nowMs,
+  bySite,
+}: {
+  entries: BoardEntry[];
+  nowMs: number;
+  bySite: boolean;
+}): ReactElement {
   const [typed] = useUrlText('search');
   const [show, setShow] = useUrlText('show');
   const setParams = useSetUrlParams();
@@ -39,6 +54,7 @@ function Today({ entries, nowMs }: { entries: BoardEntry[]; nowMs: number }): Re
     nowMs,
   );
   const chosen = FILTERS.find((filter) => filter.name === show);
+  const shown = ranked.filter((entry) => chosen?.standings.includes(entry.standing) ?? true);
   return (
     <>
       <Tiles>
@@ -54,7 +70,7 @@ function Today({ entries, nowMs }: { entries: BoardEntry[]; nowMs: number }): Re
       </Tiles>
       <OpenIssues />
       <BoardTable
-        entries={ranked.filter((entry) => chosen?.standings.includes(entry.standing) ?? true)}
+        entries={bySite ? inAlphabeticalOrder(shown, (entry) => entry.siteName) : shown}
         nowMs={nowMs}
         onOpen={(entry) => setParams({ shift: entry.shiftId, person: entry.person?.id ?? null }, 'push')}
         empty={
@@ -80,6 +96,7 @@ export function BoardPage(): ReactElement {
   const board = useBoard();
   const overview = useOverview();
   const [typed, setTyped] = useUrlText('search');
+  const [order, setOrder] = useUrlChoice('by', ['status', 'site']);
   const [shiftId] = useUrlText('shift');
   const setParams = useSetUrlParams();
   const setUp = overview.data?.setUp;
@@ -90,7 +107,12 @@ export function BoardPage(): ReactElement {
     <Page
       title="Live board"
       subtitle={`${formatDate(localDateOf(nowMs, zone), 'dayLong')}, ${localTimeOf(nowMs, zone)}`}
-      actions={<SearchBox label="Search people or sites" value={typed} onChange={setTyped} />}
+      actions={
+        <>
+          <Pills label="Order" options={ORDERS} value={order} onChange={setOrder} />
+          <SearchBox label="Search people or sites" value={typed} onChange={setTyped} />
+        </>
+      }
     >
       {setUp?.people && !setUp.invitations && (
         <Notice
@@ -104,7 +126,9 @@ export function BoardPage(): ReactElement {
           their shifts.
         </Notice>
       )}
-      <QueryState query={board}>{(entries) => <Today entries={entries} nowMs={nowMs} />}</QueryState>
+      <QueryState query={board}>
+        {(entries) => <Today entries={entries} nowMs={nowMs} bySite={order === 'site'} />}
+      </QueryState>
       {shiftId && <ShiftDrawer shiftId={shiftId} onClose={() => setParams({ shift: null, person: null })} />}
     </Page>
   );

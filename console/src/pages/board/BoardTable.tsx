@@ -64,8 +64,18 @@ export function BoardTable({ entries, nowMs, empty, onOpen }: BoardTableProps): 
     { header: 'Person', cell: ({ person }) => (person ? <PersonLines name={person.name} /> : <Nobody />) },
     {
       header: 'Shift',
-      cell: ({ siteName, start, end }) => (
-        <Lines title={siteName} detail={formatTimeRange(start, end, zone)} />
+      cell: ({ siteName, start, end, cancelled, standing }) => (
+        <Lines
+          title={siteName}
+          detail={
+            <>
+              {cancelled && standing !== 'cancelled' && (
+                <span className="font-medium text-bad-ink">Cancelled · </span>
+              )}
+              {formatTimeRange(start, end, zone)}
+            </>
+          }
+        />
       ),
     },
     {

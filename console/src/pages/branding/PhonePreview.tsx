@@ -69,7 +69,7 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
               <p className="text-4xl font-bold tabular-nums">06:00–09:00</p>
             </div>
             <div className="flex items-center gap-3 px-4 py-3">
-              <IconCircle size="large" icon={businessOutline} />
+              <IconCircle icon={businessOutline} />
               <div>
                 <p className="font-semibold">Riverside Offices</p>
                 <p className="text-sm text-secondary">4 Mill Lane</p>
@@ -79,8 +79,8 @@ export function PhonePreview({ company, scheme }: { company: Branding; scheme: S
           <div className="grid grid-cols-2 gap-4">
             {TILES.map(({ icon, figure, word }) => (
               <div key={word} className="card p-4">
-                <p className="mb-2 flex items-center gap-3 text-2xl font-bold">
-                  <IconCircle size="large" icon={icon} /> {figure}
+                <p className="mb-2 flex items-center gap-2 text-2xl font-bold">
+                  <IconCircle icon={icon} /> {figure}
                 </p>
                 <p className="text-sm text-secondary">{word}</p>
               </div>

@@ -33,6 +33,7 @@ export function DecisionDialog({
 
   async function submit({ reason }: { reason: string }): Promise<void> {
     const { decided, failed } = await decide.mutateAsync({ ids: exceptions.map(({ id }) => id), reason });
+    if (failed[0] && decided.length === 0) return form.setError('root', { message: failed[0].message });
     if (failed[0])
       toastProblem(`${countOf(failed.length, 'exception')} could not be ${verdict}. ${failed[0].message}`);
     else toast(`${countOf(decided.length, 'exception')} ${verdict}`);

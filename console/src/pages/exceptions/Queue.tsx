@@ -1,14 +1,13 @@
-import type { Exception, ExceptionKind, Verdict } from '@shiftlark/core/attendance/exception-types';
+import type { Exception, Verdict } from '@shiftlark/core/attendance/exception-types';
 import { formatDateTimeRange, formatMinutes } from '@shiftlark/core/time/format';
-import { checkmarkDoneOutline, checkmarkOutline, closeOutline } from 'ionicons/icons';
-import { useState, type ReactElement } from 'react';
+import { checkmarkOutline, closeOutline } from 'ionicons/icons';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useZone } from '../../api/account';
 import { useSelection } from '../../hooks/use-selection';
 import { useUrlDrawer } from '../../hooks/use-url-state';
 import { CONCERN_NAMES } from '../../hours/words';
-import { Button, LinkButton } from '../../kit/Button';
+import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
-import { EmptyState } from '../../kit/EmptyState';
 import { Lines, PersonLines } from '../../kit/Lines';
 import { SelectionBar } from '../../kit/SelectionBar';
 import { Table, type Column } from '../../kit/Table';
@@ -38,7 +37,7 @@ function outcomeColumn(verdict: Verdict): Column<Exception> {
   };
 }
 
-export function Queue({ items, kind }: { items: Exception[]; kind: ExceptionKind | 'all' }): ReactElement {
+export function Queue({ items, empty }: { items: Exception[]; empty: ReactNode }): ReactElement {
   const zone = useZone();
   const drawer = useUrlDrawer('exception');
   const selection = useSelection(items.map(({ id }) => id));
@@ -100,14 +99,7 @@ export function Queue({ items, kind }: { items: Exception[]; kind: ExceptionKind
         rowName={(exception) => `${exception.userName}, ${CONCERN_NAMES[exception.kind]}`}
         selection={selection}
         onOpen={({ id }) => drawer.open(id)}
-        empty={
-          <EmptyState
-            icon={checkmarkDoneOutline}
-            title={kind === 'all' ? 'Nothing to decide' : 'None of these are left'}
-            hint="Forgotten clock-outs, clock-ins away from the site and requests to correct time appear here."
-            action={<LinkButton to="/timesheets" label="Go to timesheets" />}
-          />
-        }
+        empty={empty}
       />
       {opened && (
         <ExceptionDrawer

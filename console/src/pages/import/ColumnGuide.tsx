@@ -1,10 +1,9 @@
 import { IMPORT_COLUMNS, type GuidedColumn } from '@shiftlark/core/imports/columns';
 import type { ImportKind } from '@shiftlark/core/imports/types';
-import { downloadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { templateUrl } from '../../api/imports';
 import { columnTitle } from '../../format';
-import { LinkButton } from '../../kit/Button';
+import { DownloadLink } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Lines } from '../../kit/Lines';
 import { Table, type Column } from '../../kit/Table';
@@ -24,13 +23,11 @@ const COLUMNS: Column<GuidedColumn>[] = [
 ];
 
 export function ColumnGuide({ kind }: { kind: ImportKind }): ReactElement {
-  // A whole address, or the router would put it under the console's own.
-  const template = new URL(templateUrl(kind), window.location.origin).href;
   return (
     <Card
       title="Column guide"
       description="Columns can be in any order, and others are ignored. If yours have other headers, you can match them after choosing the file."
-      action={<LinkButton to={template} download label="Template" icon={downloadOutline} size="small" />}
+      action={<DownloadLink href={templateUrl(kind)} label="Template" size="small" />}
     >
       <Table<GuidedColumn>
         label="Columns"

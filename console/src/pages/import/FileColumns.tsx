@@ -1,13 +1,12 @@
 import { IMPORT_COLUMNS } from '@shiftlark/core/imports/columns';
 import type { TableLayout } from '@shiftlark/core/imports/types';
+import { nameAFew } from '@shiftlark/core/words';
 import { useState, type ReactElement } from 'react';
 import type { ImportDraft } from '../../api/imports';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Pills } from '../../kit/Pills';
 import { ColumnMatcher } from './ColumnMatcher';
-
-const MOST_NAMED = 6;
 
 interface FileColumnsProps {
   draft: ImportDraft;
@@ -19,8 +18,7 @@ interface FileColumnsProps {
 
 function describeUnused(headers: string[]): string {
   if (headers.length === 0) return 'Every column of the file is used.';
-  const more = headers.length > MOST_NAMED ? ` and ${headers.length - MOST_NAMED} more` : '';
-  return `Not used: ${headers.slice(0, MOST_NAMED).join(', ')}${more}.`;
+  return `Not used: ${nameAFew(headers)}.`;
 }
 
 export function FileColumns({ draft, layout, unmatched, onChange }: FileColumnsProps): ReactElement {

@@ -4,6 +4,7 @@ import { formatDateTime } from '@shiftlark/core/time/format';
 import type { ReactElement } from 'react';
 import { useZone } from '../../api/account';
 import { pdfUrl } from '../../api/pay-documents';
+import { DownloadLink } from '../../kit/Button';
 import { Drawer } from '../../kit/Drawer';
 import { Facts } from '../../kit/Facts';
 import { PdfPreview } from './PdfPreview';
@@ -26,13 +27,12 @@ export function DocumentDrawer({
       footer={
         <>
           <WithdrawButton documents={[document]} onWithdrawn={onClose} />
-          <a
-            className="link ml-auto"
+          <DownloadLink
+            label="Download the PDF"
+            className="ml-auto"
             href={pdfUrl(document)}
             download={`${kind} ${payrollId ?? displayName} ${periodEnd}.pdf`}
-          >
-            Download the PDF
-          </a>
+          />
         </>
       }
     >

@@ -56,7 +56,7 @@ export function UploadDrawer({ currency, onClose }: { currency: string; onClose:
           onClose();
         }}
       >
-        <div className="grid items-start gap-6 md:grid-cols-2">
+        <div className="grid gap-6 md:grid-cols-2">
           <div className="flex min-w-0 flex-col gap-5">
             {/* Leavers too: a last payslip comes after the last day. */}
             <PersonField control={control} name="userId" label="Person" offer={() => true} />
@@ -78,7 +78,7 @@ export function UploadDrawer({ currency, onClose }: { currency: string; onClose:
             {chosen ? (
               <PdfPreview source={chosen} />
             ) : (
-              <div className="grid min-h-96 place-items-center rounded-xl bg-page">
+              <div className="grid flex-1 place-items-center rounded-xl bg-page">
                 <EmptyState
                   icon={documentTextOutline}
                   title="No PDF chosen"

@@ -1,4 +1,5 @@
 import type { Person } from '@shiftlark/core/account/employer-types';
+import { search } from '@shiftlark/core/search';
 import { addOutline, cloudUploadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useDeletionRequests } from '../../api/deletion-requests';
@@ -9,7 +10,6 @@ import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
-import { search } from '../../lists';
 import { DeletionRequests } from './DeletionRequests';
 import { Invitations } from './Invitations';
 import { PeopleTable } from './PeopleTable';

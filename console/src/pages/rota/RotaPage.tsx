@@ -1,4 +1,5 @@
 import { REPEAT_REACH_DAYS } from '@shiftlark/core/rota/repeat';
+import { search } from '@shiftlark/core/search';
 import { DAYS_PER_WEEK, daysBetween, mondayOf } from '@shiftlark/core/time/calendar';
 import { localDateOf } from '@shiftlark/core/time/zone';
 import { addOutline, businessOutline, cloudUploadOutline, copyOutline } from 'ionicons/icons';
@@ -7,7 +8,6 @@ import { useZone } from '../../api/account';
 import { usePeople } from '../../api/people';
 import { useRotaWeek } from '../../api/rota';
 import { useSites } from '../../api/sites';
-import { formatNumber } from '../../format';
 import { useNow } from '../../hooks/use-now';
 import { useUrlChoice, useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { useWeek } from '../../hooks/use-week';
@@ -19,24 +19,13 @@ import { Page, Toolbar } from '../../kit/Page';
 import { Pills } from '../../kit/Pills';
 import { QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
-import { Tile, Tiles } from '../../kit/Tile';
 import { WeekPager } from '../../kit/WeekPager';
-import { search } from '../../lists';
+import { ConcernTiles } from './ConcernTiles';
 import { CopyWeekDialog } from './CopyWeekDialog';
 import { EditShiftDrawer } from './EditShiftDrawer';
 import { NewShiftDrawer, type ShiftSeed } from './NewShiftDrawer';
 import { RotaGrid } from './RotaGrid';
-import {
-  CONCERNS,
-  GROUPINGS,
-  hasConcern,
-  narrowTo,
-  personIdOf,
-  rowsByPerson,
-  rowsBySite,
-  type RotaRow,
-} from './rows';
-import { CONCERN_LOOKS } from './words';
+import { CONCERNS, GROUPINGS, narrowTo, personIdOf, rowsByPerson, rowsBySite, type RotaRow } from './rows';
 
 export function RotaPage(): ReactElement {
   const [weekStart, setWeekStart] = useWeek();
@@ -95,6 +84,7 @@ export function RotaPage(): ReactElement {
   return (
     <Page
       title="Rota"
+      subtitle="Who works where, and when"
       actions={
         <>
           <LinkButton
@@ -108,24 +98,7 @@ export function RotaPage(): ReactElement {
         </>
       }
     >
-      <div className="max-lg:text-xs">
-        <Tiles>
-          {CONCERNS.map((each) => {
-            const cards = week.data?.filter((card) =>
-              each === 'all' ? card.status !== 'cancelled' : hasConcern(card, each),
-            );
-            return (
-              <Tile
-                key={each}
-                {...CONCERN_LOOKS[each]}
-                value={cards ? formatNumber(cards.length) : '–'}
-                selected={each === concern}
-                onClick={() => setConcern(each === concern ? 'all' : each)}
-              />
-            );
-          })}
-        </Tiles>
-      </div>
+      <ConcernTiles cards={week.data} chosen={concern} onChoose={setConcern} />
       <Toolbar>
         <WeekPager weekStart={weekStart} onChange={setWeekStart} />
         <div className="flex min-w-0 flex-1 basis-[23rem] items-center justify-end gap-3 first:*:shrink-0 last:*:min-w-0">

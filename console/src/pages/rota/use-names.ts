@@ -1,7 +1,7 @@
+import { formatList } from '@shiftlark/core/words';
 import { useMemo } from 'react';
 import { usePeople } from '../../api/people';
 import { useSites } from '../../api/sites';
-import { formatList } from '../../format';
 
 export interface Names {
   site: (id: string) => string;

@@ -110,6 +110,7 @@ export function ApiKeys(): ReactElement {
   return (
     <Card
       title="API keys"
+      icon={keyOutline}
       description={
         <>
           A key lets other software work with your people, rota and hours. Whoever connects it will want the{' '}

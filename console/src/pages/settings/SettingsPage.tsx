@@ -3,6 +3,7 @@ import type { WorkspaceSettings } from '@shiftlark/core/account/employer-types';
 import { settingsSchema } from '@shiftlark/core/account/schemas';
 import { decimal } from '@shiftlark/core/fields';
 import type { Appearance } from '@shiftlark/core/theme/tokens';
+import { businessOutline, contrastOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
@@ -105,12 +106,12 @@ export function SettingsPage(): ReactElement {
   return (
     <Page title="Settings" subtitle="Defaults for your company, and connections to other software">
       <div className="flex max-w-4xl flex-col gap-5">
-        <Card title="Company">
+        <Card title="Company" icon={businessOutline} description="For everyone in your company.">
           <QueryState query={useSettings()}>
             {(settings) => <CompanySettings settings={settings} />}
           </QueryState>
         </Card>
-        <Card title="Appearance" description="Only for you, on this computer.">
+        <Card title="Appearance" icon={contrastOutline} description="Only for you, on this computer.">
           <Pills
             label="Theme"
             options={APPEARANCES}

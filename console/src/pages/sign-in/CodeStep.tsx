@@ -1,5 +1,6 @@
 import type { Branding } from '@shiftlark/core/account/types';
 import { LIMITS } from '@shiftlark/core/limits';
+import { cssVariables, paletteFor } from '@shiftlark/core/theme/palette';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { errorMessage } from '../../api/errors';
 import { useNow } from '../../hooks/use-now';
 import { Button } from '../../kit/Button';
 import { CompanyMark } from '../../kit/CompanyMark';
+import { useScheme } from '../../shell/theme';
 import { CodeField } from './CodeField';
 
 const DIGITS = LIMITS.signInCodeDigits;
@@ -21,6 +23,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ challengeId, company, email, onResend, onBack }: CodeStepProps): ReactElement {
+  const scheme = useScheme();
   const nowMs = useNow(SECOND_MS);
   const [sentMs] = useState(nowMs);
   const [code, setCode] = useState('');
@@ -42,6 +45,7 @@ export function CodeStep({ challengeId, company, email, onResend, onBack }: Code
   return (
     <form
       className="flex flex-col gap-5"
+      style={cssVariables(paletteFor(scheme, company.primaryColor))}
       onSubmit={(event) => {
         event.preventDefault();
         submit(code);

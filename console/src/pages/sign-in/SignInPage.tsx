@@ -13,10 +13,14 @@ export function SignInPage({ notice }: { notice?: ReactNode }): ReactElement {
   const send = async (lookup: Lookup): Promise<void> =>
     setSent({ ...(await requestSignInCode(lookup)), lookup });
   return (
-    <main className="flex min-h-dvh flex-col items-center justify-center gap-6 bg-gradient-to-b from-entry-from to-entry-to p-6">
+    <main className="flex min-h-dvh flex-col items-center justify-center gap-6 bg-gradient-to-b from-entry-from to-entry-to p-6 short:gap-3 short:p-3">
       <title>Sign in · Shiftlark</title>
-      <p className="flex items-center gap-3.5 text-2xl font-bold tracking-tight">
-        <img src={logo} alt="" className="size-12 rounded-full ring-4 ring-info/20" />
+      <p className="flex flex-col items-center gap-3 text-2xl font-bold tracking-tight short:flex-row">
+        <img
+          src={logo}
+          alt=""
+          className="size-24 rounded-full border-2 border-info/30 bg-info/10 p-1.5 shadow-lg short:size-12 short:p-0.5"
+        />
         Shiftlark
       </p>
       {notice}

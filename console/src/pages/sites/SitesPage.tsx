@@ -1,4 +1,5 @@
 import type { EmployerSite } from '@shiftlark/core/account/employer-types';
+import { search } from '@shiftlark/core/search';
 import { addOutline, businessOutline, cloudUploadOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
 import { useSites } from '../../api/sites';
@@ -6,17 +7,25 @@ import { countOf, formatMetres } from '../../format';
 import { useUrlDrawer, useUrlText } from '../../hooks/use-url-state';
 import { Button, LinkButton } from '../../kit/Button';
 import { EmptyState, NoMatches } from '../../kit/EmptyState';
+import { IconCircle } from '../../kit/IconCircle';
 import { Lines } from '../../kit/Lines';
 import { Page, Toolbar } from '../../kit/Page';
 import { QueryState } from '../../kit/QueryState';
 import { SearchBox } from '../../kit/SearchBox';
 import { Table, type Column } from '../../kit/Table';
-import { search } from '../../lists';
 import { SiteDrawer } from './SiteDrawer';
 import { SiteProof, SiteProofButton } from './SiteProof';
 
 const COLUMNS: Column<EmployerSite>[] = [
-  { header: 'Site', cell: (site) => <Lines title={site.name} detail={site.address} /> },
+  {
+    header: 'Site',
+    cell: (site) => (
+      <span className="flex items-center gap-3">
+        <IconCircle icon={businessOutline} size="small" className="max-lg:hidden" />
+        <Lines title={site.name} detail={site.address} />
+      </span>
+    ),
+  },
   {
     header: 'Access notes',
     wideOnly: true,

@@ -2,9 +2,10 @@ import type { TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import { sumOf } from '@shiftlark/core/lists';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
+import { nameAFew } from '@shiftlark/core/words';
 import type { ReactElement } from 'react';
 import { useApprove } from '../../api/timesheets';
-import { countOf, countOfPeople, formatList, formatWeek } from '../../format';
+import { countOf, countOfPeople, formatWeek } from '../../format';
 import { useThisWeek } from '../../hooks/use-week';
 import { ConfirmDialog } from '../../kit/ConfirmDialog';
 import { Facts } from '../../kit/Facts';
@@ -12,17 +13,14 @@ import { Notice } from '../../kit/Notice';
 import { toast, toastProblem } from '../../kit/Toasts';
 import { unclockedShiftsOf } from './Standing';
 
-const MOST_NAMED = 5;
-
 function UnclockedNotice({ rows }: { rows: readonly TimesheetRow[] }): ReactElement | null {
   const unclocked = rows.filter((row) => unclockedShiftsOf(row) > 0);
   if (unclocked.length === 0) return null;
-  const names = unclocked.slice(0, MOST_NAMED).map((row) => row.displayName);
-  if (unclocked.length > MOST_NAMED) names.push(`${unclocked.length - MOST_NAMED} more`);
+  const names = nameAFew(unclocked.map((row) => row.displayName));
   return (
     <Notice tone="warn">
       <strong>{countOf(sumOf(unclocked, unclockedShiftsOf), 'shift has', 'shifts have')} no clock-in</strong>{' '}
-      and will not be paid: {formatList(names)}. If it was not an absence, add the missing time first.
+      and will not be paid: {names}. If it was not an absence, add the missing time first.
     </Notice>
   );
 }

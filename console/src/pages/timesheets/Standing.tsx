@@ -20,7 +20,8 @@ export const unclockedShiftsOf = (row: TimesheetRow): number => sumOf(row.days, 
 /** What the office should know about a week, and where to go if it calls for action. */
 function concernOf(row: TimesheetRow, weekStart: LocalDate): { text: string; to?: string } {
   const { userId, readiness, blockers } = row;
-  const [week, exceptions] = [`?week=${weekStart}&person=${userId}`, `/exceptions?person=${userId}`];
+  const week = `?week=${weekStart}&person=${userId}`;
+  const exceptions = `/exceptions${week}`;
   const named = (concerns: (keyof typeof CONCERN_NAMES)[]): string =>
     concerns.map((concern) => CONCERN_NAMES[concern]).join(', ');
   if (readiness === 'approved')

@@ -1,5 +1,6 @@
 import { READINESS, type TimesheetRow } from '@shiftlark/core/attendance/timesheet-types';
 import { sumOf } from '@shiftlark/core/lists';
+import { search } from '@shiftlark/core/search';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { checkmarkOutline, timeOutline } from 'ionicons/icons';
@@ -17,7 +18,6 @@ import { SelectionBar } from '../../kit/SelectionBar';
 import { Table } from '../../kit/Table';
 import { Tile, Tiles } from '../../kit/Tile';
 import { WeekPager } from '../../kit/WeekPager';
-import { search } from '../../lists';
 import { ApproveDialog } from './ApproveDialog';
 import { weekColumns } from './columns';
 import { PayrollDownload } from './PayrollDownload';

@@ -36,7 +36,7 @@ function AdjustmentCard({ adjustment }: { adjustment: Adjustment }): ReactElemen
 
 function Summary({ timesheet }: { timesheet: Timesheet }): ReactElement {
   const zone = useZone();
-  const { workedMinutes, status, approval, blockers, userId } = timesheet;
+  const { workedMinutes, status, approval, blockers, userId, weekStart } = timesheet;
   const needsDecision = blockers.some((blocker) => blocker !== 'open_stint');
   return (
     <div className="flex flex-col gap-3">
@@ -57,7 +57,7 @@ function Summary({ timesheet }: { timesheet: Timesheet }): ReactElement {
           tone="warn"
           action={
             needsDecision && (
-              <Link className="link text-current" to={`/exceptions?person=${userId}`}>
+              <Link className="link text-current" to={`/exceptions?week=${weekStart}&person=${userId}`}>
                 Review
               </Link>
             )
