@@ -37,8 +37,3 @@ export function createDatabase(send: (query: pg.QueryConfig) => Promise<pg.Query
     run: async (sql, values) => (await query(sql, values)).rowCount ?? 0,
   };
 }
-
-/** A LIKE pattern that finds the text anywhere, taking its `%` and `_` literally. */
-export function containing(search: string): string {
-  return `%${search.replace(/[\\%_]/g, '\\$&')}%`;
-}

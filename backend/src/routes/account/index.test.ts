@@ -19,9 +19,9 @@ afterAll(() => server.stop());
 const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });
 const at = ({ id }: { id: string }) => `/employer/people/${id}`;
 
-test('the office pages through its people by name, and searches for text literally', async () => {
+test('the office pages through its people by name, and searches for text literally but for its accents', async () => {
   const company = await server.company();
-  for (const name of ['zoe Young', 'Amara Okafor', 'Amara Okafor']) await company.hire(name);
+  for (const name of ['zoë Young', 'Amara Okafor', 'Amara Okafor']) await company.hire(name);
   await company.hire('Ben Carter', { payrollId: '10%', active: false });
   const list = (query: string) => succeed(company.admin.get<Page<Person>>(`/employer/people?${query}`));
 
@@ -31,7 +31,8 @@ test('the office pages through its people by name, and searches for text literal
     names.push(...page.items.map(({ firstName }) => firstName));
     cursor = page.nextCursor;
   }
-  expect(names).toEqual(['Amara', 'Amara', 'Ben', 'Helen', 'zoe']);
+  expect(names).toEqual(['Amara', 'Amara', 'Ben', 'Helen', 'zoë']);
+  expect((await list('search=ZOE+Y')).items).toMatchObject([{ lastName: 'Young' }]);
   expect((await list('search=%25')).items).toMatchObject([{ firstName: 'Ben' }]);
   expect((await list('active=true&role=operative')).items).toHaveLength(3);
   expect(await company.admin.get('/employer/people?cursor=nonsense')).toMatchObject(

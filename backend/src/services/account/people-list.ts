@@ -2,7 +2,7 @@ import type { Person } from '@shiftlark/core/account/employer-types';
 import type { Role } from '@shiftlark/core/account/types';
 import type { Page } from '@shiftlark/core/http';
 import type { Context } from '../../context';
-import { containing } from '../../db/database';
+import { containing, fitsSearch } from '../../db/search';
 import { notFound } from '../../http/errors';
 import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import { sessionCutoffs } from './sessions';
@@ -40,7 +40,7 @@ export async function listPeople(
   const after = readCursor(query.cursor, nameCursor);
   const people = await ctx.db.rows<Person>(
     `${SELECT_PEOPLE} and u.erased_at is null
-       and ($3::text is null or concat_ws(' ', u.display_name, u.email, u.payroll_id) ilike $3)
+       and ($3::text is null or ${fitsSearch('$3', 'u.display_name', 'u.email', 'u.payroll_id')})
        and ($4::boolean is null or u.active = $4) and ($5::text is null or u.role = $5)
        and ($6::text is null or (lower(u.display_name), u.id) > (lower($6), $7))
      order by lower(u.display_name), u.id limit $8`,

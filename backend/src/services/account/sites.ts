@@ -3,8 +3,8 @@ import type { SiteInput, SitePatch } from '@shiftlark/core/account/schemas';
 import type { Page } from '@shiftlark/core/http';
 import { LONGEST_SHIFT_MS } from '@shiftlark/core/rota/plan';
 import type { Context } from '../../context';
-import { containing } from '../../db/database';
 import { patchRow } from '../../db/patch';
+import { containing, fitsSearch } from '../../db/search';
 import { notFound } from '../../http/errors';
 import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import { EMPLOYER_SITE_COLUMNS } from './site-columns';
@@ -22,7 +22,7 @@ export async function listSites(
   const after = readCursor(query.cursor, nameCursor);
   const sites = await ctx.db.rows<EmployerSite>(
     `select ${EMPLOYER_SITE_COLUMNS} from sites s
-     where s.workspace_id = $1 and ($2::text is null or s.name || ' ' || s.address ilike $2)
+     where s.workspace_id = $1 and ($2::text is null or ${fitsSearch('$2', 's.name', 's.address')})
        and ($3::text is null or (lower(s.name), s.id) > (lower($3), $4))
      order by lower(s.name), s.id limit $5`,
     [workspaceId, query.search ? containing(query.search) : null, after?.name, after?.id, query.limit + 1],

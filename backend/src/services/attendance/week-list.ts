@@ -12,7 +12,7 @@ import {
 import type { Instant, LocalDate } from '@shiftlark/core/time/types';
 import { toInstant, weekBounds } from '@shiftlark/core/time/zone';
 import type { Context } from '../../context';
-import { containing } from '../../db/database';
+import { containing, fitsSearch } from '../../db/search';
 import { nameCursor, readCursor, toPage, type PageQuery } from '../../http/paging';
 import type { Caller } from '../../http/route';
 import { HAS_SHIFT, WEEK_FACTS, WORKED_SHIFTS, type WorkedShiftRow } from './week-queries';
@@ -39,7 +39,7 @@ function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: Week
     `select u.id as "userId", u.display_name as "displayName", u.payroll_id as "payrollId", ${WEEK_FACTS},
        coalesce(worked.minutes, 0) as "shiftMinutes", coalesce(paid.minutes, 0) as "paidMinutes",
        coalesce(paid.adjusted, 0) as "adjustmentMinutes",
-       (u.display_name ilike $5 or coalesce(u.payroll_id, '') ilike $5)
+       ($5::text is null or ${fitsSearch('$5', 'u.display_name', 'u.payroll_id')})
          and ($6::text is null or (lower(u.display_name), u.id) > (lower($6), $7::uuid)) as wanted
      from users u
      cross join lateral (
@@ -55,7 +55,7 @@ function readPeople(ctx: Context, { workspaceId, timezone }: Caller, query: Week
       query.weekStart,
       toInstant(startMs),
       toInstant(endMs),
-      containing(query.search ?? ''),
+      query.search ? containing(query.search) : null,
       after?.name,
       after?.id,
     ],

@@ -3,7 +3,7 @@ import type { Page } from '@shiftlark/core/http';
 import type { IssuedDocument, IssuedPage, PayDocument, PayKind, PayPeriod } from '@shiftlark/core/pay/types';
 import { object } from 'yup';
 import type { Context } from '../../context';
-import { containing } from '../../db/database';
+import { containing, fitsSearch } from '../../db/search';
 import { releasingFiles } from '../../files/removal';
 import { notFound } from '../../http/errors';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
@@ -34,7 +34,7 @@ export async function listDocuments(
      where d.workspace_id = $1 and d.withdrawn_at is null
        and ($2::uuid is null or d.user_id = $2) and ($3::text is null or d.kind = $3)
        and ($4::date is null or d.period_start = $4) and ($5::date is null or d.period_end = $5)
-       and ($6::text is null or unaccent(concat_ws(' ', u.display_name, u.payroll_id)) ilike unaccent($6))
+       and ($6::text is null or ${fitsSearch('$6', 'u.display_name', 'u.payroll_id')})
        and ($7::date is null or (d.period_end, d.position) < ($7, $8))
      order by d.period_end desc, d.position desc limit $9`,
     [

@@ -3,7 +3,8 @@ import { uuid } from '@shiftlark/core/fields';
 import type { Page } from '@shiftlark/core/http';
 import type { Colleague } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
-import { containing, prepared } from '../../db/database';
+import { prepared } from '../../db/database';
+import { containing, fitsSearch } from '../../db/search';
 import { readCursor, toPage, type PageQuery } from '../../http/paging';
 
 export const COLLEAGUE_COLUMNS = 'u.id, u.display_name as "displayName", u.role, u.active';
@@ -20,7 +21,7 @@ const NEARNESS = 'case when u.id = $3 then 0 when u.supervisor_id in ($1, $3) th
 const BY_NAME = 'lower(u.display_name), u.id';
 
 const IS_WANTED = `
-  u.id <> $1 and u.workspace_id = $2 and u.active and unaccent(u.display_name) ilike (select unaccent($4))
+  u.id <> $1 and u.workspace_id = $2 and u.active and ${fitsSearch('$4', 'u.display_name')}
   and ((select $5::uuid) is null or (${NEARNESS}, ${BY_NAME}) >
     (select ${NEARNESS}, ${BY_NAME} from users u where u.id = (select $5) and u.workspace_id = $2))`;
 
