@@ -43,8 +43,7 @@ async function eraseAccount(tx: Context, person: User): Promise<void> {
   await endSessions(tx, person.id);
   await dropQueuedMail(tx, person);
   await tx.db.run(
-    `with codes as (delete from sign_in_codes where user_id = $1),
-       writes as (delete from applied_writes where user_id = $1),
+    `with writes as (delete from applied_writes where user_id = $1),
        limits as (delete from rate_limits where key like '%:' || $1::text)
      update users set first_name = 'Deleted', last_name = 'person', email = '', payroll_id = $2, supervisor_id = null,
        is_admin = false, language = default, invited_at = null, last_synced_at = null, erased_at = $3

@@ -5,6 +5,7 @@ import type { PhotoUpload } from '@shiftlark/core/team/schemas';
 import type { Photo } from '@shiftlark/core/team/types';
 import type { Context } from '../../context';
 import { ConnectionError } from '../../db/errors';
+import { releasingFiles } from '../../files/removal';
 import { conflict, notFound } from '../../http/errors';
 import type { Written } from '../../http/written';
 import { isShiftApproved } from '../attendance/photo-lock';
@@ -145,7 +146,7 @@ export async function uploadPhoto(
 }
 
 export async function deletePhoto(ctx: Context, user: User, photoId: string): Promise<void> {
-  const { file, thumbnail } = await ctx.transaction(async (tx) => {
+  await releasingFiles(ctx, async (tx) => {
     const photo = await tx.db.first<Home & PhotoFiles & { deleted: boolean }>(
       `select shift_id as "shiftId", thread_id as "threadId", storage_key as file, thumbnail_key as thumbnail,
          deleted_at is not null as deleted
@@ -153,13 +154,12 @@ export async function deletePhoto(ctx: Context, user: User, photoId: string): Pr
       [photoId, user.id],
     );
     if (!photo) throw notFound('photo');
-    if (photo.deleted) return photo;
+    if (photo.deleted) return [];
     if (photo.shiftId && (await isShiftApproved(tx, photo.shiftId))) {
       throw conflict('timesheet_approved', 'This shift’s timesheet is approved, so its photos are kept.');
     }
     await tx.db.run('update photos set deleted_at = $2, caption = null where id = $1', [photoId, tx.now()]);
     await announce(tx, user, photoId, photo);
-    return photo;
+    return [photo.file, photo.thumbnail];
   });
-  await Promise.all([ctx.files.remove(file), ctx.files.remove(thumbnail)]);
 }
