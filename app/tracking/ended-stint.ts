@@ -3,14 +3,14 @@ import type { SessionBase } from '../store/session';
 import type { Work, WorkState } from '../store/work';
 import { ignore, onAbort } from '../sync/flow';
 
-interface EndedStint {
+export interface EndedStint {
   restored: Promise<void>;
   clockInId(): string | null;
 }
 
 /**
  * The stint that was last clocked out of on this phone. A wrong clock can put that clock-out before the clock-in,
- * so that the server shows the stint as open, and that must not start the route again in the worker's home.
+ * so that the server shows the stint as open, and that must neither restart the route nor let a late fix in.
  */
 export function rememberEndedStint({ device, folder, signal }: SessionBase, work: Work): EndedStint {
   const record = storedRecord<string>(device.storage, `${folder.cache}/ended-stint`);

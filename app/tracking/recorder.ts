@@ -11,15 +11,16 @@ import { expectedServerMs } from '../store/server-clock';
 import type { SessionBase } from '../store/session';
 import { timeOnDuty, type Work } from '../store/work';
 import { createTurns, ignore } from '../sync/flow';
+import type { EndedStint } from './ended-stint';
 
 type StintSpan = Bounds & { shiftId: string; clockInId: string };
 type KeptFix = TimedPoint & { clockInId: string };
 
 /** Newest first, so that a fix at the very moment of a change of shift belongs to the new one. */
-function spansOf({ shifts, open }: WorkedTime): StintSpan[] {
+function spansOf({ shifts, open }: WorkedTime, endedHereId: string | null): StintSpan[] {
   const ended: StintSpan[] = [...shifts.values()].flatMap((shift) => shift.stints);
   return [
-    ...(open ? [{ ...open, endMs: open.cutoffMs }] : []),
+    ...(open && open.clockInId !== endedHereId ? [{ ...open, endMs: open.cutoffMs }] : []),
     ...ended.sort((a, b) => b.startMs - a.startMs),
   ];
 }
@@ -36,7 +37,11 @@ function toPoint(id: string, { lat, lng, accuracyM, atMs }: Fix): RoutePointInpu
  * Thins fixes and saves the rest in the outbox. The system may deliver them minutes late, so each is judged by
  * its own time: one from before the clock-out still counts after it, and one from outside a stint never does.
  */
-export function createRecorder(session: SessionBase, work: Work): (fixes: readonly Fix[]) => Promise<void> {
+export function createRecorder(
+  session: SessionBase,
+  work: Work,
+  ended: EndedStint,
+): (fixes: readonly Fix[]) => Promise<void> {
   const { device, clock, outbox, folder } = session;
   const record = storedRecord<KeptFix>(device.storage, `${folder.cache}/last-kept-fix`);
   const inTurn = createTurns();
@@ -50,7 +55,8 @@ export function createRecorder(session: SessionBase, work: Work): (fixes: readon
 
   async function save(fixes: readonly Fix[]): Promise<void> {
     let previous = lastKept === undefined ? await record.read().catch(() => null) : lastKept;
-    const spans = spansOf(timeOnDuty(work.store.getState().events, clock.now()));
+    await ended.restored;
+    const spans = spansOf(timeOnDuty(work.store.getState().events, clock.now()), ended.clockInId());
     const items: SavedPoints[] = [];
 
     // A mocked position is no evidence of where anyone was, so its minutes count as unknown.

@@ -195,6 +195,10 @@ test('a clock-out ends the route for good, though a flat battery has set the pho
   await handset.session.tracker.reconcile();
   expect([phone.state().route, handset.session.outbox.ofKind('clock_event')]).toEqual([null, []]);
   expect((await story.timesheet()).clockEvents).toMatchObject([{ type: 'out' }, { type: 'in' }]);
+
+  await handset.waitUntil(at('12:02'));
+  await handset.session.tracker.record([story.fix('12:01', 300)]);
+  expect(await storedTimes(story)).toEqual([]);
 });
 
 test('on a phone that is two hours slow, fixes timed by the satellites keep their true time', async () => {

@@ -41,9 +41,9 @@ export function createTracker(session: SessionBase, work: Work): Tracker {
     battery: null,
   }));
   const services = createRouteServices(device);
-  const save = createRecorder(session, work);
-  const pace = createPace();
   const ended = rememberEndedStint(session, work);
+  const save = createRecorder(session, work, ended);
+  const pace = createPace();
   let cutoffTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let canSave = true;
