@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { Lifecycle } from '../app/device';
 import { reportCrash } from './crashes';
+import { onlyChanges } from './network-changes';
 
 const CATCH_UP_TASK = 'shiftlark-catch-up';
 const CATCH_UP_MINUTES = 15;
@@ -20,7 +21,7 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
   onNetworkChange(listen) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listen(isConnected !== false));
+    const subscription = addNetworkStateListener(onlyChanges(listen));
     return () => subscription.remove();
   },
   onCatchUp(handle) {
