@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { DEFAULT_BRAND_COLOR } from '@shiftlark/core/theme/brand';
 import { endSessions } from '../../backend/src/services/account/sessions';
 import { at, beginStory } from '../../dev/simulation/story';
 import { Client } from '../../dev/testing/client';
@@ -46,6 +47,23 @@ test('signing out ends the token on the server, and the next launch asks for a s
 
   await handset.launch();
   expect(handset.runtime.auth.store.getState()).toEqual({ status: 'signed_out', expired: false });
+});
+
+test('when the signal goes just after signing in, the look is the default until the next sync', async () => {
+  const { company, handset } = await beginStory(server);
+  const color = () => handset.session.account.getState().workspace.primaryColor;
+  await company.admin.patch('/employer/settings', { primaryColor: '#6B21A8' });
+  await handset.runtime.auth.signOut();
+
+  handset.network.fateOf = ({ path }) => (path.startsWith('/auth/') ? 'pass' : 'lose_request');
+  await handset.signIn(await company.hire('Tomasz Nowak'));
+  expect([handset.runtime.auth.store.getState().status, color()]).toEqual(['signed_in', DEFAULT_BRAND_COLOR]);
+
+  handset.network.fateOf = () => 'pass';
+  await handset.sync();
+  handset.setReach('offline');
+  await handset.launch();
+  expect(color()).toBe('#6B21A8');
 });
 
 test('an expired session keeps the queue, and sends it after the next sign-in', async () => {

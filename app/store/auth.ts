@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Branding, SignedIn, SignInChallenge } from '@shiftlark/core/account/types';
+import { DEFAULT_BRAND_COLOR } from '@shiftlark/core/theme/brand';
 import { SECOND_MS } from '@shiftlark/core/time/units';
 import { createTurns, ignore, waitAtMost } from '../sync/flow';
 import { savedAccountOf, type SavedAccount } from './account';
@@ -10,6 +11,8 @@ import { openSession, type Phone, type Session } from './session';
 /** The longest that a poor connection may hold up the way in or out. */
 const PATIENCE_MS = 3 * SECOND_MS;
 const SECRET_KEY = 'session';
+/** The look until the employer's has been fetched. If that fails, the next sync brings it. */
+const UNBRANDED = { logoUrl: null, primaryColor: DEFAULT_BRAND_COLOR };
 
 export type AuthState =
   | { status: 'loading' }
@@ -126,7 +129,7 @@ export function createAuth(phone: Phone): Auth {
 
     async verify(answer) {
       const { token, user, workspace } = await publicApi.post<SignedIn>('/auth/verify', answer);
-      const account = { user, workspace, syncedAtMs: null };
+      const account = { user, workspace: { ...workspace, ...UNBRANDED }, syncedAtMs: null };
       await inTurn(async () => {
         if (current) await close(current, { expired: false });
         // With no room to remember the sign-in it still holds until the app closes, and lets the outbox empty.
