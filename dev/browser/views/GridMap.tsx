@@ -88,13 +88,13 @@ function Drawing({
           strokeWidth={2}
         />
         <polyline points={trail} fill="none" stroke={colors.plate} strokeWidth={7} />
-        <polyline data-testid="map-route" points={trail} fill="none" stroke={colors.info} strokeWidth={4} />
+        <polyline points={trail} fill="none" stroke={colors.info} strokeWidth={4} />
         <g transform={`translate(${pin.x} ${pin.y})`}>
           <path d={PIN} fill={color} stroke={colors.plate} strokeWidth={2} />
           <circle cy={-25} r={5} fill={colors.plate} />
         </g>
         {dot && (
-          <g data-testid="map-position" transform={`translate(${dot.x} ${dot.y})`} fill={colors.info}>
+          <g transform={`translate(${dot.x} ${dot.y})`} fill={colors.info}>
             <circle r={(position.accuracyM ?? 0) * pixelsPerM} fillOpacity={0.18} />
             <circle r={8} stroke={colors.plate} strokeWidth={3} />
           </g>
