@@ -25,6 +25,8 @@ export const VIEWS: Record<Sight['client'], [View, ...View[]]> = {
     { name: 'laptop-light', width: 1280, height: 800, colorScheme: 'light', screenfuls: 2 },
     { name: 'laptop-dark', width: 1280, height: 800, colorScheme: 'dark', screenfuls: 1 },
     { name: 'tablet-dark', width: 768, height: 1024, colorScheme: 'dark', screenfuls: 1 },
+    // The laptop's window with the browser zoomed to 200%.
+    { name: 'zoom-200', width: 640, height: 400, colorScheme: 'light', screenfuls: 3 },
   ],
 };
 
