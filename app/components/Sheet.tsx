@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../store/hooks';
@@ -32,6 +32,8 @@ function Grip(): ReactElement {
 /** A system modal keeps screen readers inside the sheet, and closes it on Android's back button. */
 function Layer({ title, onClose, unasked, children }: Omit<SheetProps, 'open'>): ReactElement {
   const { platform } = useRuntime().device;
+  // A keyboard that stayed up would hide the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   // iOS presents one modal at a time and drops a second, whereas a plain view waits beneath the first.
   if (unasked && platform === 'ios') {
     return (
@@ -56,7 +58,8 @@ function Layer({ title, onClose, unasked, children }: Omit<SheetProps, 'open'>):
 export function Sheet({ open, title, onClose, flush, unasked, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { largeText } = useTheme();
+  const { largeText, textScale } = useTheme();
+  const { height } = useWindowDimensions();
   if (!open) return null;
   return (
     <Layer title={title} onClose={onClose} unasked={unasked}>
@@ -64,6 +67,8 @@ export function Sheet({ open, title, onClose, flush, unasked, children }: SheetP
         <ColorScope>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
           <BottomSheet
+            // An open sheet can keep its old place when the window or the text changes size, and end up off screen.
+            key={`${height} ${textScale}`}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
