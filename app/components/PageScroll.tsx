@@ -3,6 +3,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -20,9 +21,14 @@ export function useKeptInView(focused: boolean, error: string | undefined): RefO
   const reveal = use(RevealContext);
   const typing = useKeyboardOpen() && focused;
   const field = useRef<View>(null);
+  const show = useEffectEvent(() => field.current && reveal?.(field.current));
   useEffect(() => {
-    if (field.current && (typing || error)) reveal?.(field.current);
-  }, [error, reveal, typing]);
+    if (error) show();
+  }, [error]);
+  // `reveal` changes with the room that the keyboard leaves.
+  useEffect(() => {
+    if (typing) show();
+  }, [reveal, typing]);
   return field;
 }
 
@@ -33,14 +39,19 @@ export function PageScroll({
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+  const revealing = useRef(false);
   const [height, setHeight] = useState(Infinity);
 
   const reveal = useCallback(
     (field: View) => {
-      if (!content.current) return;
+      // Of the fields that fail together, the first is shown.
+      if (!content.current || revealing.current) return;
+      revealing.current = true;
+      queueMicrotask(() => (revealing.current = false));
       field.measureLayout(content.current, (_left, top, _width, fieldHeight) => {
         const y = Math.min(top, top + fieldHeight + MARGIN - height);
         if (y > offset.current) scroller.current?.scrollTo({ y });
+        else if (top < offset.current) scroller.current?.scrollTo({ y: top - MARGIN });
       });
     },
     [height],
