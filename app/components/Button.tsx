@@ -7,6 +7,12 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface Look {
+  frame: string;
+  ink: ColorToken;
+  height: number;
+}
+
 const LOOKS = {
   primary: { frame: 'border-brand-edge bg-brand-fill', ink: 'onBrand', height: 56 },
   secondary: { frame: 'border-brand-text bg-card', ink: 'brandText', height: 56 },
@@ -15,9 +21,15 @@ const LOOKS = {
   clockIn: { frame: 'border-good bg-good', ink: 'onFill', height: 64 },
   clockOut: { frame: 'border-bad bg-bad', ink: 'onFill', height: 64 },
   clockWaiting: { frame: 'border-idle bg-idle', ink: 'onFill', height: 64 },
-} satisfies Record<string, { frame: string; ink: ColorToken; height: number }>;
+} satisfies Record<string, Look>;
 
-const DISABLED = { frame: 'border-idle-tint bg-idle-tint', ink: 'idleInk' } as const;
+type Variant = keyof typeof LOOKS;
+
+function disabledLook(variant: Variant): Look {
+  if (variant === 'clockWaiting') return LOOKS.clockWaiting;
+  if (variant === 'quiet') return { ...LOOKS.quiet, ink: 'secondary' };
+  return { ...LOOKS[variant], frame: 'border-idle-tint bg-idle-tint', ink: 'idleInk' };
+}
 
 export interface Action {
   label: string;
@@ -26,7 +38,7 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
-  variant?: keyof typeof LOOKS;
+  variant?: Variant;
   busy?: boolean;
   disabled?: boolean;
   /** Shown above the button while it is disabled. */
@@ -43,7 +55,7 @@ export function Button({
   disabledReason,
 }: ButtonProps): ReactElement {
   const { largeText } = useTheme();
-  const { frame, ink } = disabled && variant !== 'clockWaiting' ? DISABLED : LOOKS[variant];
+  const { frame, ink, height } = disabled ? disabledLook(variant) : LOOKS[variant];
   return (
     <View className="gap-2 self-stretch">
       {disabled && disabledReason !== undefined && (
@@ -57,7 +69,7 @@ export function Button({
         disabled={disabled || busy}
         onPress={onPress}
         className={`flex-row items-center justify-center gap-2 rounded-card border-2 px-3 py-2 ${frame}`}
-        style={{ minHeight: LOOKS[variant].height }}
+        style={{ minHeight: height }}
       >
         {busy ? <Spinner color={ink} /> : icon && !largeText && <Icon name={icon} color={ink} />}
         <Text variant="title" color={ink} className="shrink text-center">

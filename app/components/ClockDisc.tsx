@@ -13,13 +13,15 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const DISC_SHADOW = '0px 4px 8px rgba(0, 0, 0, 0.25)';
+
 export function ClockDisc({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
     <View className="self-center rounded-full p-3" style={{ backgroundColor: colors[`${tone}Tint`] }}>
       <View
         className="h-40 w-40 items-center justify-center gap-1 rounded-full px-5"
-        style={{ backgroundColor: colors[tone] }}
+        style={{ backgroundColor: colors[tone], boxShadow: DISC_SHADOW }}
       >
         {children}
       </View>

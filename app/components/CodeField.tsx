@@ -1,7 +1,8 @@
-import { codeDigitsIn } from '@shiftlark/core/account/sign-in-code';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
+import { codeDigitsIn } from '@shiftlark/core/account/sign-in-code';
 import { LIMITS } from '@shiftlark/core/limits';
+import { useTheme } from '../theme/theme';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { useKeptInView } from './PageScroll';
@@ -17,6 +18,7 @@ interface CodeFieldProps {
 
 /** One input laid over six boxes, so that paste and autofill work. */
 export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps): ReactElement {
+  const { dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const frame = useKeptInView(focused, error);
   const restingBorder = error ? 'border-bad-ink bg-card' : 'border-outline bg-card';
@@ -49,6 +51,7 @@ export function CodeField({ label, value, error, onChange, ref }: CodeFieldProps
           caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
+          keyboardAppearance={dark ? 'dark' : 'light'}
           // iOS sends no touches to a view that is wholly transparent.
           className="absolute inset-0 text-transparent opacity-[0.02]"
         />

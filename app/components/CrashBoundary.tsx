@@ -1,7 +1,9 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailedState } from './EmptyState';
+import { PageBody } from './PageBody';
 
 interface CrashBoundaryProps {
   onCrash: (error: unknown) => void;
@@ -10,15 +12,18 @@ interface CrashBoundaryProps {
 
 function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-page">
-      <FailedState
-        alone
-        icon="construct"
-        title={t('common.crashed')}
-        text={t('common.crashedAdvice')}
-        onRetry={onRetry}
-      />
+    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <PageBody>
+        <FailedState
+          alone
+          icon="construct"
+          title={t('common.crashed')}
+          text={t('common.crashedAdvice')}
+          onRetry={onRetry}
+        />
+      </PageBody>
     </View>
   );
 }

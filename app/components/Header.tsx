@@ -11,7 +11,7 @@ export function Header({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient colors={[colors.card, colors.page]} style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="min-h-16 flex-row items-center gap-2 border-b border-divider px-4 py-2">
+      <View className="min-h-16 flex-row items-center gap-2 border-b border-divider px-4 py-1.5">
         {children}
       </View>
     </LinearGradient>
@@ -26,14 +26,17 @@ interface TitleBarProps {
 
 export function TitleBar({ title, onBack, action }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   // Large text needs the room more than it needs to be centred.
-  const spacer = useTheme().largeText ? null : <View className="w-12" />;
+  const spacer = largeText ? null : <View className="w-12" />;
   return (
     <>
       {onBack ? <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} /> : spacer}
       <Text
         role="heading"
-        variant="header"
+        aria-level={1}
+        variant={largeText ? 'body' : 'header'}
+        weight="bold"
         numberOfLines={2}
         className={spacer ? 'flex-1 text-center' : 'flex-1'}
       >

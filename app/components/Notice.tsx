@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const FRAME = 'flex-row items-center gap-3 rounded-card px-4 py-3';
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: Tone;
   icon: IconName;
   text: string;

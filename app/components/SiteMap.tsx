@@ -15,7 +15,7 @@ export function SiteMap(props: SiteMapProps): ReactElement {
     return (
       <View className="grow items-center justify-center gap-2 bg-brand-tint p-4">
         <Icon name="location" size={40} color="brandText" />
-        <Text color="secondary" className="text-center">
+        <Text color="secondary" numberOfLines={2} className="text-center">
           {props.site.address}
         </Text>
       </View>

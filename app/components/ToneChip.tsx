@@ -8,11 +8,11 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export function ToneChip({ tone, icon, label }: { tone: Tone; icon: IconName; label: string }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   return (
     <View className="max-w-full flex-row">
       <View
-        className="shrink flex-row items-center gap-1 rounded-3xl py-1 pl-2 pr-2.5"
+        className={`shrink flex-row items-center rounded-3xl py-1 ${largeText ? 'gap-2 px-3.5' : 'gap-1 pl-2 pr-2.5'}`}
         style={{ backgroundColor: colors[`${tone}Tint`] }}
       >
         <Icon name={icon} inline size={16} color={`${tone}Ink`} />

@@ -32,6 +32,7 @@ function Tab({
       onPress={onPress}
       className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
     >
+      {active && <View className="absolute top-0 h-[3px] w-8 self-center rounded-b-full bg-brand-text" />}
       <Icon name={tab.icon} color={color} solid={active} />
       <Text variant="badge" color={color} weight={active ? 'semibold' : 'medium'} numberOfLines={1}>
         {name}
