@@ -4,6 +4,7 @@ import { REPOSITORY } from '../../dev/settings';
 import { succeed } from '../../dev/testing/client';
 import { expectAccessible } from '../support/accessibility';
 import { button, openTab, sees, stateOf, tap, words } from '../support/phone';
+import { setPhone } from '../support/scene';
 import { mailedCode } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
@@ -40,7 +41,11 @@ test('Check 1, fresh sign-in: after a few slips Amara is in, under her employerâ
   await sees(phone, 'Code expired');
   const secondCode = await mailedCode(server.inbox, amara.email, () => tap(phone, 'Resend code'));
   await sees(phone, /^Resend code in/);
+  await setPhone(phone, { signal: false });
   await type('6-digit code', secondCode);
+  await sees(phone, /^You need a connection/);
+  await setPhone(phone, { signal: true });
+  await tap(phone, 'Sign in');
 
   await sees(phone, 'Good morning, Amara');
   await expect(phone.getByRole('img', { name: `${company.name} logo` })).toBeVisible();

@@ -16,9 +16,8 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { useCountdown } from '../../hooks/use-countdown';
-import { useKeyboardOpen } from '../../hooks/use-keyboard';
 import { useAuthActions } from '../../store/hooks';
-import { EntryScreen } from './EntryScreen';
+import { EntryScreen, useCramped } from './EntryScreen';
 import type { AuthRoutes } from './routes';
 import { wordSignInError } from './sign-in-errors';
 
@@ -29,7 +28,7 @@ export function CodeEntryScreen({
   const { t } = useTranslation();
   const { identity, company, challengeId } = route.params;
   const { lookUp, verify } = useAuthActions();
-  const keyboardOpen = useKeyboardOpen();
+  const cramped = useCramped();
   const { secondsLeft, restart } = useCountdown(LIMITS.resendWaitSeconds * SECOND_MS);
   const [refusal, setRefusal] = useState<unknown>(null);
   const [resending, setResending] = useState(false);
@@ -42,11 +41,14 @@ export function CodeEntryScreen({
   const expired = errorCode(refusal) === 'code_expired';
 
   const submit = form.handleSubmit(async (attempt) => {
+    setRefusal(null);
     try {
       await verify(attempt);
     } catch (error) {
       setRefusal(error);
-      form.setValue('code', '');
+      // A code that the server never judged is still good for another try.
+      const reason = errorCode(error);
+      if (reason === 'wrong_code' || reason === 'code_expired') form.setValue('code', '');
     }
   });
 
@@ -74,7 +76,7 @@ export function CodeEntryScreen({
 
   const resendButton = (
     <Button
-      variant={expired ? 'primary' : 'secondary'}
+      variant={expired ? 'primary' : 'quiet'}
       icon="mail"
       label={secondsLeft > 0 ? t('signIn.resendIn', { seconds: secondsLeft }) : t('signIn.resend')}
       disabled={secondsLeft > 0}
@@ -96,7 +98,7 @@ export function CodeEntryScreen({
       <View className="grow justify-center gap-4">
         <View>
           <Hero
-            picture={!keyboardOpen && <CompanyLogo name={company.name} uri={company.logoUrl} size={80} />}
+            picture={!cramped && <CompanyLogo name={company.name} uri={company.logoUrl} size={80} />}
             title={t('signIn.checkEmail')}
             text={t('signIn.sentTo')}
           />

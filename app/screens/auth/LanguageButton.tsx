@@ -15,7 +15,7 @@ export function LanguageButton(): ReactElement {
       <Touchable
         label={t('profile.languageIs', { language })}
         onPress={() => setChoosing(true)}
-        className="flex-row items-center gap-1.5 self-end rounded-full bg-card/70 px-4"
+        className="flex-row items-center gap-1.5 self-end rounded-full border border-divider bg-card px-4"
       >
         <Icon name="globe" size={20} color="label" />
         <Text variant="caption" weight="semibold" color="label">

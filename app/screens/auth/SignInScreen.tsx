@@ -15,10 +15,9 @@ import { CompanyLogo } from '../../components/CompanyLogo';
 import { Field } from '../../components/Field';
 import { Hero } from '../../components/Hero';
 import { Notice } from '../../components/Notice';
-import { useKeyboardOpen } from '../../hooks/use-keyboard';
 import { useAuth, useAuthActions } from '../../store/hooks';
 import { useTheme } from '../../theme/theme';
-import { EntryScreen } from './EntryScreen';
+import { EntryScreen, useCramped } from './EntryScreen';
 import { LanguageButton } from './LanguageButton';
 import { RingedLogo } from './RingedLogo';
 import type { AuthRoutes, Identity } from './routes';
@@ -26,10 +25,12 @@ import { wordSignInError } from './sign-in-errors';
 
 const QUESTIONS = {
   companyCode: {
+    icon: 'business',
     schema: object({ answer: companyCodeField }),
     keyboard: { autoCapitalize: 'characters', autoComplete: 'off' },
   },
   email: {
+    icon: 'mail',
     schema: object({ answer: email() }),
     keyboard: { autoCapitalize: 'none', autoComplete: 'email', inputMode: 'email' },
   },
@@ -40,7 +41,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
   const auth = useAuth();
   const { lookUp } = useAuthActions();
   const { largeText } = useTheme();
-  const cramped = useKeyboardOpen() || largeText;
+  const cramped = useCramped();
   const logoSize = cramped ? 56 : 104;
   const intro = cramped ? undefined : t('signIn.intro');
   const { known, company } = route.params ?? {};
@@ -96,10 +97,11 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
           <ChoicePills
             fill
             label={t('signIn.method')}
-            options={[
-              { value: 'companyCode', label: t('signIn.companyCode.label'), icon: 'business' },
-              { value: 'email', label: t('signIn.email.label'), icon: 'mail' },
-            ]}
+            options={(['companyCode', 'email'] as const).map((value) => ({
+              value,
+              label: t(`signIn.${value}.label`),
+              icon: QUESTIONS[value].icon,
+            }))}
             value={asked}
             onChange={(method) => {
               setAsked(method);
@@ -111,7 +113,8 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
           key={asked}
           ref={field.ref}
           label={t(`signIn.${asked}.label`)}
-          placeholder={t(`signIn.${asked}.placeholder`)}
+          icon={QUESTIONS[asked].icon}
+          placeholder={largeText ? undefined : t(`signIn.${asked}.placeholder`)}
           value={field.value}
           onChangeText={field.onChange}
           error={
