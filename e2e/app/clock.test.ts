@@ -31,7 +31,9 @@ test('Check 3, verified clock-in: 40 m from the site, with a primer before each 
   const { clockEvents } = await timesheetOf(amara);
   expect(clockEvents).toMatchObject([{ type: 'in', verified: true, distanceM: expect.closeTo(40, 0) }]);
   await expect.poll(() => pinnedNotifications(phone)).toEqual(['Clocked in at Harbour House']);
-  await tap(phone, 'Done', 'Live map');
+  await tap(phone, 'Done');
+  await sees(phone, /^Clocked in since 10:/);
+  await tap(phone, 'Live map');
   await sees(phone, 'Inside site', '40 m');
 });
 
@@ -66,6 +68,10 @@ test('Check 5, override clock-in: 2 km away it takes a reason, and is saved as n
   expect((await timesheetOf(amara)).clockEvents).toMatchObject([
     { type: 'in', verified: false, overrideReason: 'Getting supplies' },
   ]);
+
+  await setPhone(phone, { position: site });
+  await tap(phone, 'Done', 'Clock out', 'Clock out');
+  await sees(phone, 'Shift summary', 'Not verified');
 });
 
 test('Check 6, route stops at clock-out: the walk at work is recorded, and the walk home is not', async ({

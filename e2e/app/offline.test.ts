@@ -27,9 +27,15 @@ test('Amara works a whole shift in a basement, her phone restarts, and no minute
   await sees(phone, /^Clocked in since 10:0\d$/, 'Offline', '1 item is waiting to be sent');
   await tap(phone, 'Start break', 'Done');
   await scene.pass(30);
-  await tap(phone, 'End break', 'Done', /Harbour House/);
-  await phone.getByRole('checkbox', { name: 'Empty bins' }).click();
+  await tap(phone, 'End break', 'Done');
+  const bins = phone.getByRole('checkbox', { name: 'Empty bins' });
+  await setPhone(phone, { storageFull: true });
+  await bins.click();
+  await sees(phone, 'Not saved', '0 of 2 done');
+  await setPhone(phone, { storageFull: false });
+  await bins.click();
   await sees(phone, '1 of 2 done');
+  await expect(words(phone, 'Not saved')).toBeHidden();
   await scene.pass(180);
   await tap(phone, 'Clock out');
   await sees(phone, '1 task is not ticked');

@@ -7,12 +7,12 @@ import { Unloaded } from '../../../components/QueryState';
 import { useLastDefined } from '../../../hooks/use-last-defined';
 import { useParams, type Routes } from '../../../navigation/routes';
 import { ClockStep } from './ClockStep';
-import { ConfirmStep, LocatingStep } from './DiscSteps';
+import { ConfirmStep } from './ConfirmStep';
 import { FailedStep } from './FailedStep';
+import { LocatingStep } from './LocatingStep';
+import { OutcomeStep } from './OutcomeStep';
 import { OverrideStep, useOverrideForm } from './OverrideStep';
 import { PermissionGate } from './PermissionGate';
-import { ResultStep } from './ResultStep';
-import { SummaryStep } from './SummaryStep';
 import { useClockFlow } from './use-clock-flow';
 
 function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): ReactElement {
@@ -55,11 +55,7 @@ function Steps({ shift, type }: { shift: ShiftView; type: ClockEventType }): Rea
         />
       );
     case 'done':
-      return type === 'out' ? (
-        <SummaryStep shift={shift} clocked={step.clocked} />
-      ) : (
-        <ResultStep shift={shift} type={type} clocked={step.clocked} />
-      );
+      return <OutcomeStep shift={shift} type={type} clocked={step.clocked} />;
   }
 }
 

@@ -7,12 +7,13 @@ import { Screen } from '../../../components/Screen';
 
 export function ClockStep({
   type,
+  title,
   children,
   ...buttons
-}: PageBodyProps & { type: ClockEventType }): ReactElement {
+}: PageBodyProps & { type: ClockEventType; title?: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t(`clock.action.${type}`)} {...buttons}>
+    <Screen title={title ?? t(`clock.action.${type}`)} {...buttons}>
       <View className="grow justify-center gap-4">{children}</View>
     </Screen>
   );

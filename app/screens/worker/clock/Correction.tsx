@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Shift } from '@shiftlark/core/rota/types';
 import type { ShiftView } from '../../../api/shifts';
 import { Button, type Action } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -21,6 +22,13 @@ export function CorrectionButton({ shiftId }: { shiftId: string }): ReactElement
 
 export function CorrectionNotice({ shiftId, text }: { shiftId: string; text: string }): ReactElement {
   return <Notice tone="warn" icon="warning" text={text} action={useAskCorrection(shiftId)} />;
+}
+
+export function SwitchNotice({ leftShift }: { leftShift: Shift | null }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!leftShift) return null;
+  const text = t('clock.result.switched', { site: leftShift.site.name });
+  return <CorrectionNotice shiftId={leftShift.id} text={text} />;
 }
 
 /** Whatever makes a shift's hours differ from what the worker may expect. */

@@ -2,60 +2,35 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ClockEventType } from '@shiftlark/core/attendance/types';
-import type { Shift } from '@shiftlark/core/rota/types';
-import { useClockDelivery } from '../../../api/clock';
-import { Button } from '../../../components/Button';
+import type { ShiftView } from '../../../api/shifts';
 import { ClockDisc, SpringingIcon } from '../../../components/ClockDisc';
 import { Hero } from '../../../components/Hero';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useFormats } from '../../../hooks/use-formats';
-import { useAppNavigation } from '../../../navigation/routes';
-import { wordFailure } from '../../../notifications/failure-words';
 import { ClockStep } from './ClockStep';
-import { CorrectionButton, CorrectionNotice } from './Correction';
-import { FailedStep } from './FailedStep';
+import { SwitchNotice } from './Correction';
 import { Receipt } from './Receipt';
 import type { Clocked } from './use-clock-flow';
 
-interface ResultStepProps {
-  shift: Shift;
+export interface ResultStepProps {
+  shift: ShiftView;
   type: ClockEventType;
   clocked: Clocked;
+  /** The server has the event. */
+  received: boolean;
+  footer: ReactElement;
 }
 
-export function ResultStep({ shift, type, clocked }: ResultStepProps): ReactElement {
-  const { eventId, atMs, reason, leftShift } = clocked;
-  const { t, i18n } = useTranslation();
+export function ResultStep({ shift, type, clocked, received, footer }: ResultStepProps): ReactElement {
+  const { atMs, reason, leftShift } = clocked;
+  const { t } = useTranslation();
   const { time } = useFormats();
-  const { goBack } = useAppNavigation();
-  const { failure } = useClockDelivery(eventId);
   const title = reason ? t('status.not_verified') : t('clock.result.verified');
   useAnnouncement(title);
 
-  const switchNotice = leftShift && (
-    <CorrectionNotice
-      shiftId={leftShift.id}
-      text={t('clock.result.switched', { site: leftShift.site.name })}
-    />
-  );
-
-  if (failure) {
-    return (
-      <FailedStep
-        type={type}
-        title={t('clock.result.refused')}
-        reason={wordFailure(i18n, failure)}
-        secondary={<CorrectionButton shiftId={shift.id} />}
-        footer={<Button label={t('common.close')} icon="close" onPress={goBack} />}
-      >
-        {switchNotice}
-      </FailedStep>
-    );
-  }
-
   return (
-    <ClockStep type={type} footer={<Button label={t('common.done')} icon="checkmark" onPress={goBack} />}>
+    <ClockStep type={type} footer={footer}>
       <View className="gap-1">
         <Hero
           picture={
@@ -77,8 +52,8 @@ export function ResultStep({ shift, type, clocked }: ResultStepProps): ReactElem
           </Text>
         )}
       </View>
-      <Receipt eventId={eventId} />
-      {switchNotice}
+      <Receipt received={received} />
+      <SwitchNotice leftShift={leftShift} />
     </ClockStep>
   );
 }

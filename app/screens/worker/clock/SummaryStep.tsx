@@ -4,37 +4,36 @@ import { View } from 'react-native';
 import { CLOCK_TOLERANCE_MS } from '@shiftlark/core/attendance/effective-time';
 import { formatMinutes } from '@shiftlark/core/time/format';
 import { useShiftAlbum } from '../../../api/photos';
-import type { ShiftView } from '../../../api/shifts';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SpringingIcon } from '../../../components/ClockDisc';
 import { Fact } from '../../../components/Fact';
-import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { ToneChip } from '../../../components/ToneChip';
 import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useFormats } from '../../../hooks/use-formats';
-import { useAppNavigation } from '../../../navigation/routes';
+import { ClockStep } from './ClockStep';
 import { CorrectionNotice, HoursNotices } from './Correction';
 import { Receipt } from './Receipt';
+import type { ResultStepProps } from './ResultStep';
 import { StintFacts } from './StintFacts';
-import type { Clocked } from './use-clock-flow';
 
-export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clocked }): ReactElement {
+export function SummaryStep({
+  shift,
+  clocked,
+  received,
+  footer,
+}: Omit<ResultStepProps, 'type'>): ReactElement {
   const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
   const { photos } = useShiftAlbum(shift.id);
-  const { eventId, atMs, reason } = clocked;
+  const { atMs, reason } = clocked;
+  const verified = !reason && shift.stints.every((stint) => stint.verified);
   useAnnouncement(t('clock.result.at.out', { time: useFormats().time(atMs) }));
 
   return (
-    <Screen
-      title={t('clock.summary.title')}
-      footer={<Button label={t('common.done')} icon="checkmark" onPress={goBack} />}
-    >
-      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-4">
+    <ClockStep type="out" title={t('clock.summary.title')} footer={footer}>
+      <View className="flex-row flex-wrap items-center justify-center gap-4 pb-2">
         <View
-          className={`h-20 w-20 items-center justify-center rounded-full ${reason ? 'bg-warn' : 'bg-good'}`}
+          className={`h-20 w-20 items-center justify-center rounded-full ${verified ? 'bg-good' : 'bg-warn'}`}
         >
           <SpringingIcon name="checkmark" size={48} />
         </View>
@@ -48,7 +47,7 @@ export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clo
         </View>
       </View>
       <View className="gap-2">
-        <Receipt eventId={eventId} />
+        <Receipt received={received} />
         <View className="items-center">
           <ToneChip tone="idle" icon="eye-off" label={t('clock.summary.trackingStopped')} />
         </View>
@@ -68,11 +67,11 @@ export function SummaryStep({ shift, clocked }: { shift: ShiftView; clocked: Clo
           />
         ))}
         <Fact
-          icon={reason ? 'warning' : 'shield-checkmark'}
+          icon={verified ? 'shield-checkmark' : 'warning'}
           label={t('permissions.location.name')}
-          value={reason ? t('status.not_verified') : t('clock.result.verified')}
+          value={verified ? t('clock.result.verified') : t('status.not_verified')}
         />
       </Card>
-    </Screen>
+    </ClockStep>
   );
 }

@@ -14,11 +14,12 @@ import { Tile } from '../../../components/Tile';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAccount } from '../../../store/hooks';
 import { NotificationsNotice } from '../../shared/permissions/NotificationsNotice';
+import { ClockBanner } from '../clock/ClockBanner';
 import { ClockBar } from '../clock/ClockBar';
 import { NoShifts } from '../schedule/NoShifts';
 import { ZoneNote } from '../schedule/ZoneNote';
 import { ShiftNotice } from '../shift/ShiftNotice';
-import { ClockBanner } from './ClockBanner';
+import { TaskChecklist } from '../shift/TaskChecklist';
 import { Greeting } from './Greeting';
 import { AutomaticClockOutNotice, RouteNotice, UnsentNotice } from './HomeNotices';
 import { NextShiftCard } from './NextShiftCard';
@@ -97,6 +98,7 @@ export function HomeScreen(): ReactElement {
       )}
       <NotificationsNotice untilRefused />
       <ZoneNote />
+      {next?.ownStatus === 'in_progress' && <TaskChecklist tasks={next.tasks} />}
     </Screen>
   );
 }

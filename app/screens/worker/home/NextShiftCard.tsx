@@ -50,7 +50,7 @@ export function NextShiftCard({ shift, onPress }: { shift: ShiftView; onPress: (
         {!largeText && <IconCircle name="business" />}
         <View className="flex-1">
           <Text weight="semibold">{shift.site.name}</Text>
-          <Text variant="caption" color="secondary" numberOfLines={largeText ? 3 : 1}>
+          <Text variant="caption" color="secondary">
             {shift.site.address}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMinutes } from '@shiftlark/core/time/format';
-import { useTickTask, type ShiftView } from '../../../api/shifts';
+import type { ShiftView } from '../../../api/shifts';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -10,7 +10,6 @@ import { Row, RowGroup } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SiteMap } from '../../../components/SiteMap';
 import { Text } from '../../../components/Text';
-import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HoursNotices } from '../clock/Correction';
 import { StintFacts } from '../clock/StintFacts';
@@ -74,28 +73,6 @@ export function Hours({ shift }: SectionProps): ReactElement | null {
         <StintFacts stints={shift.stints} />
         <Fact icon="time" label={t('clock.summary.worked')} value={formatMinutes(shift.workedMinutes)} />
       </Card>
-    </Section>
-  );
-}
-
-export function Tasks({ shift: { tasks } }: SectionProps): ReactElement | null {
-  const { t } = useTranslation();
-  const tick = useTickTask();
-  const trySave = useTrySave();
-  if (tasks.length === 0) return null;
-  const done = tasks.filter((task) => task.doneAt).length;
-  return (
-    <Section title={t('shifts.tasks')} detail={t('shifts.tasksDone', { done, total: tasks.length })}>
-      <RowGroup>
-        {tasks.map((task) => (
-          <Row
-            key={task.id}
-            title={task.title}
-            control={{ role: 'checkbox', checked: task.doneAt !== null }}
-            onPress={() => trySave(tick(task, task.doneAt === null))}
-          />
-        ))}
-      </RowGroup>
     </Section>
   );
 }

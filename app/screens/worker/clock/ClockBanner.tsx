@@ -7,18 +7,30 @@ import { MINUTE_MS, SECOND_MS } from '@shiftlark/core/time/units';
 import { useClockStatus, type ClockStatus } from '../../../api/clock';
 import { Pill } from '../../../components/ChoicePills';
 import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
+import { Notice, type NoticeProps } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/use-formats';
 import { useTheme } from '../../../theme/theme';
-import { useBreakAction } from '../clock/use-clock-action';
+import { useBreakAction } from './use-clock-action';
+
+function useStanding({ sinceMs, breakSinceMs }: ClockStatus): NoticeProps {
+  const { t } = useTranslation();
+  const { time } = useFormats();
+  return breakSinceMs === null
+    ? { ...STATUS_LOOKS.clocked_in, text: t('clock.since', { time: time(sinceMs) }) }
+    : { ...STATUS_LOOKS.on_break, text: t('clock.breakSince', { time: time(breakSinceMs) }) };
+}
+
+/** The banner's first line, for a screen that has a break button of its own. */
+export function ClockNotice({ status }: { status: ClockStatus }): ReactElement {
+  return <Notice {...useStanding(status)} />;
+}
 
 function Working({ status }: { status: ClockStatus }): ReactElement {
   const { t } = useTranslation();
-  const { time } = useFormats();
   const { colors } = useTheme();
-  const { sinceMs, breakSinceMs, workedMs } = status;
-  const { tone, icon } = STATUS_LOOKS[breakSinceMs === null ? 'clocked_in' : 'on_break'];
+  const { tone, icon, text } = useStanding(status);
+  const { workedMs } = status;
   const ink = `${tone}Ink` as const;
   const duration = formatMinutes(Math.floor(workedMs / MINUTE_MS));
   const seconds = String(Math.floor((workedMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0');
@@ -28,9 +40,7 @@ function Working({ status }: { status: ClockStatus }): ReactElement {
       <View className="flex-row items-center gap-2">
         <Icon inline name={icon} size={22} color={ink} />
         <Text weight="semibold" color={ink} className="flex-1">
-          {breakSinceMs === null
-            ? t('clock.since', { time: time(sinceMs) })
-            : t('clock.breakSince', { time: time(breakSinceMs) })}
+          {text}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
