@@ -15,7 +15,7 @@ export function NotificationsNotice({
   className,
 }: NotificationsNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { permissions, fix, primerSheet } = usePermissionFixer();
+  const { permissions, fixAction, primerSheet } = usePermissionFixer();
   const state = permissions?.notifications ?? 'granted';
   if (state === 'granted' || (untilRefused && state === 'denied')) return null;
   return (
@@ -24,10 +24,7 @@ export function NotificationsNotice({
         tone="info"
         icon="notifications-off"
         text={t('permissions.notificationsOff')}
-        action={{
-          label: state === 'askable' ? t('permissions.turnOn') : t('common.openSettings'),
-          onPress: () => fix('notifications'),
-        }}
+        action={fixAction('notifications')}
       />
       {primerSheet}
     </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { Button, type Action } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useRuntime } from '../../../store/hooks';
 import { Primer } from './Primer';
@@ -10,6 +10,8 @@ interface PermissionFixer {
   permissions: Permissions | null;
   /** The shortest way to a grant: the primer and the prompt while the system still asks, and Settings after that. */
   fix: (name: PermissionName) => void;
+  /** `fix` with the words for it, for a notice. */
+  fixAction: (name: PermissionName) => Action;
   /** To be rendered anywhere in the screen. */
   primerSheet: ReactNode;
 }
@@ -28,6 +30,11 @@ export function usePermissionFixer(): PermissionFixer {
     else void system.openSettings();
   }
 
+  const fixAction = (name: PermissionName): Action => ({
+    label: permissions?.[name] === 'askable' ? t('permissions.turnOn') : t('common.openSettings'),
+    onPress: () => fix(name),
+  });
+
   const primerSheet = primed && (
     <Sheet open title={t(`permissions.${primed}.title`)} onClose={() => setPrimed(null)}>
       <Primer name={primed} />
@@ -42,5 +49,5 @@ export function usePermissionFixer(): PermissionFixer {
     </Sheet>
   );
 
-  return { permissions, fix, primerSheet };
+  return { permissions, fix, fixAction, primerSheet };
 }

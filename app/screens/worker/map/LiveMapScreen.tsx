@@ -33,7 +33,7 @@ function Whereabouts({ fix, site }: { fix: Fix | null; site: Site }): ReactEleme
 function LiveMap({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
   const { distance } = useFormats();
-  const { permissions, fix: fixPermission, primerSheet } = usePermissionFixer();
+  const { permissions, fixAction, primerSheet } = usePermissionFixer();
   const canLocate = permissions?.location === 'granted' && permissions.servicesOn;
   const fix = useLivePosition(canLocate);
 
@@ -63,15 +63,7 @@ function LiveMap({ site }: { site: Site }): ReactElement {
         </View>
       )}
       {permissions && !canLocate && (
-        <Notice
-          tone="warn"
-          icon="location"
-          text={t('shifts.map.noAccess')}
-          action={{
-            label: permissions.location === 'askable' ? t('permissions.turnOn') : t('common.openSettings'),
-            onPress: () => fixPermission('location'),
-          }}
-        />
+        <Notice tone="warn" icon="location" text={t('shifts.map.noAccess')} action={fixAction('location')} />
       )}
       <View>
         <Text role="heading" aria-level={1} variant="title">

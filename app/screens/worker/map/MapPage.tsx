@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Site } from '@shiftlark/core/rota/types';
+import { CARD_SHADOW } from '@shiftlark/core/theme/tokens';
 import { IconButton } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { SiteMap } from '../../../components/SiteMap';
@@ -17,6 +18,14 @@ interface MapPageProps extends Pick<MapProps, 'position' | 'route'> {
   footer?: ReactNode;
   /** The bottom card. */
   children: ReactNode;
+}
+
+function Floating({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="rounded-3xl bg-card" style={{ boxShadow: CARD_SHADOW }}>
+      {children}
+    </View>
+  );
 }
 
 /** The card sits below the map and not over it, so that it hides neither the pin nor the map's credits. */
@@ -36,17 +45,25 @@ export function MapPage({ pill, footer, children, ...map }: MapPageProps): React
           className="absolute inset-x-4 flex-row items-center justify-between gap-2"
           style={{ top: insets.top + 8 }}
         >
-          <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
+          <Floating>
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
+          </Floating>
           {!largeText && Boolean(pill) && (
-            <View className="shrink rounded-3xl border border-divider bg-card p-1.5">{pill}</View>
+            <View className="shrink">
+              <Floating>
+                <View className="p-1.5">{pill}</View>
+              </Floating>
+            </View>
           )}
           <View className="w-12">
             {views.Map && (
-              <IconButton
-                icon="locate"
-                label={t('shifts.map.recentre')}
-                onPress={() => setFrameKey(frameKey + 1)}
-              />
+              <Floating>
+                <IconButton
+                  icon="locate"
+                  label={t('shifts.map.recentre')}
+                  onPress={() => setFrameKey(frameKey + 1)}
+                />
+              </Floating>
             )}
           </View>
         </View>

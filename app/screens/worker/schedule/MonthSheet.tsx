@@ -58,7 +58,7 @@ function MonthDay({ date, marking = {}, onPress }: MonthDayProps): ReactElement 
       date={date.dateString}
       isToday={marking.today ?? false}
       hasWork={marking.marked ?? false}
-      className={marking.selected ? 'w-full bg-brand-tint' : 'w-full bg-card'}
+      className={`w-full py-1 ${marking.selected ? 'bg-brand-tint' : 'bg-card'}`}
       onPress={() => onPress?.(date)}
     />
   );

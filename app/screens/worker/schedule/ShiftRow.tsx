@@ -3,14 +3,17 @@ import { View } from 'react-native';
 import { STATUS_LOOKS } from '@shiftlark/core/theme/statuses';
 import type { ShiftView } from '../../../api/shifts';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
+import { useTheme } from '../../../theme/theme';
 
 export function ShiftRow({ shift }: { shift: ShiftView }): ReactElement {
   const navigation = useAppNavigation();
   const { timeRange } = useFormats();
+  const { largeText } = useTheme();
   return (
     <Card
       flush
@@ -24,7 +27,16 @@ export function ShiftRow({ shift }: { shift: ShiftView }): ReactElement {
         </Text>
         <StatusChip status={shift.ownStatus} />
       </View>
-      <Text color="secondary">{shift.site.name}</Text>
+      <View className="flex-row gap-1">
+        {!largeText && (
+          <View className="pt-0.5">
+            <Icon inline name="location" size={18} color="muted" />
+          </View>
+        )}
+        <Text color="secondary" className="flex-1">
+          {shift.site.name}
+        </Text>
+      </View>
     </Card>
   );
 }
