@@ -9,7 +9,7 @@ export const clock: Translation<'es'>['clock'] = {
   },
   inAgain: 'Fichar otra entrada',
   switchShift: 'Cambiar a este turno',
-  opensAt: 'Ficha desde {{when}}',
+  opensAt: 'Podrás fichar: {{when}}',
   ended: 'Turno terminado',
   since: 'Trabajando desde las {{time}}',
   breakSince: 'En pausa desde las {{time}}',

@@ -30,13 +30,13 @@ export const shifts: Translation<'es'>['shifts'] = {
     'Aún no has fichado la salida en {{site}}. Al cambiar, fichas la salida allí y la entrada aquí.',
   map: {
     title: 'Mapa en directo',
-    hint: 'Mira a qué distancia estás del centro',
+    hint: 'Mira a qué distancia estás del trabajo',
     recentre: 'Centrar el mapa',
     inside: 'En el centro',
     outside: 'Fuera del centro',
     searching: 'Buscándote…',
     noAccess: 'Permite la ubicación para ver dónde estás.',
-    distance: 'Distancia al centro',
+    distance: 'Distancia al trabajo',
     accuracy: 'Precisión de {{distance}}',
   },
   route: {

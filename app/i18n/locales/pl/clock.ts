@@ -73,7 +73,7 @@ export const clock: Translation<'pl'>['clock'] = {
     saved: 'Zapisano w tym telefonie',
     received: 'Dotarło do pracodawcy',
     refused: 'Nie przyjęto',
-    switched: 'Właśnie zapisaliśmy koniec pracy na obiekcie {{site}}. Czy skończyła się wcześniej?',
+    switched: 'Właśnie zapisaliśmy koniec pracy na obiekcie {{site}}. Czy praca skończyła się tam wcześniej?',
   },
   summary: {
     title: 'Podsumowanie',
