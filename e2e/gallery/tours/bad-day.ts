@@ -65,8 +65,14 @@ async function setUp({ server, scene }: Venue) {
 export const badDay = tour('A bad day at a near-black firm with very long names', setUp, [
   ['Home', 'long names', SITE],
   ['TeamStatus', 'long names', COLLEAGUE, /^Team status/],
-  ['TeamStatus', 'long name in the sheet', 'Shifts and photos', new RegExp(COLLEAGUE)],
-  ['MemberShifts', 'failed', 'Try again', failing('/team/members/*/shifts*'), 'Shifts and photos'],
+  [
+    'TeamStatus',
+    'long name in the sheet',
+    'Shifts and photos',
+    failing('/team/members/*/shifts*'),
+    new RegExp(COLLEAGUE),
+  ],
+  ['MemberShifts', 'failed', 'Try again', 'Shifts and photos'],
   [
     'MemberShifts',
     'crashed',
