@@ -1,10 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
-import type { Coordinates, Fix, RoutePoint } from '@shiftlark/core/attendance/types';
-import { positionOf } from '@shiftlark/core/attendance/verification';
+import { useMemo } from 'react';
+import type { Coordinates, RoutePoint } from '@shiftlark/core/attendance/types';
 import { routePointsWrite } from '../outbox/route-batches';
-import { useRuntime } from '../store/hooks';
 import { defineQuery, type ServerQuery } from '../sync/queries';
-import { watchFixes } from '../tracking/fix';
 import { useQueued, useSaved, withData, type Loaded } from './hooks';
 
 const routeQuery = (shiftId: string): ServerQuery<RoutePoint[]> =>
@@ -28,16 +25,4 @@ export function useOwnRoute(shiftId: string): Loaded<Coordinates[]> {
     return stored.data || unsent.length > 0 ? [...(stored.data ?? []), ...unsent] : undefined;
   }, [stored.data, queued, shiftId]);
   return withData(stored, route);
-}
-
-export function useLivePosition(enabled: boolean): Fix | null {
-  const { device } = useRuntime();
-  const [fix, setFix] = useState<Fix | null>(null);
-  useEffect(() => {
-    if (!enabled) return undefined;
-    return watchFixes(device, (next) => {
-      if (positionOf(next)) setFix(next);
-    });
-  }, [device, enabled]);
-  return enabled ? fix : null;
 }
