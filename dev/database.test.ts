@@ -1,24 +1,54 @@
 import pg from 'pg';
-import { afterEach, expect, test, vi } from 'vitest';
-import { ownDatabase, scratchDatabase } from './database';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { lastingDatabase, scratchDatabase } from './database';
 
 afterEach(() => vi.unstubAllEnvs());
 
-test('a database of ours is found again, and one without our mark is refused', async () => {
-  const database = await scratchDatabase('test');
-  const name = new URL(database.url).pathname.slice(1);
-  const client = new pg.Client(database.url);
-  try {
-    expect((await ownDatabase(name)).url).toBe(database.url);
+async function run(url: string, sql: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(sql).finally(() => client.end())).rows;
+}
 
-    await client.connect();
-    await client.query(`comment on database ${name} is null`);
-    await expect(ownDatabase(name)).rejects.toThrow('exists and was not made by this command');
-  } finally {
-    await client.end();
-    await database.drop();
-  }
+async function namedScratch() {
+  const database = await scratchDatabase('test');
+  onTestFinished(() => database.drop());
+  return { database, name: new URL(database.url).pathname.slice(1) };
+}
+
+const makeTable = (table: string) => async (url: string) => void (await run(url, `create table ${table} ()`));
+
+async function tablesIn(url: string) {
+  const rows = await run(url, `select tablename from pg_tables where schemaname = 'public' order by 1`);
+  return rows.map(({ tablename }) => tablename);
+}
+
+test('a first start that is cut short is begun afresh, and a finished one is kept until a reset', async () => {
+  const { database, name } = await namedScratch();
+  await database.drop();
+  const cutShort = (url: string) => makeTable('half')(url).then(() => Promise.reject(new Error('Cut short')));
+
+  await expect(lastingDatabase(name, cutShort)).rejects.toThrow('Cut short');
+  expect(await tablesIn(await lastingDatabase(name, makeTable('first')))).toEqual(['first']);
+
+  await expect(lastingDatabase(name, cutShort)).rejects.toThrow('Cut short');
+  expect(await tablesIn(await lastingDatabase(name, makeTable('later')))).toEqual(['first', 'half', 'later']);
+
+  expect(await tablesIn(await lastingDatabase(name, makeTable('anew'), { reset: true }))).toEqual(['anew']);
 });
+
+test.each([false, true])(
+  'a database without our mark is refused and left alone (reset: %s)',
+  async (reset) => {
+    const { database, name } = await namedScratch();
+    await run(database.url, `comment on database ${name} is null`);
+
+    await expect(lastingDatabase(name, makeTable('demo'), { reset })).rejects.toThrow(
+      'was not made by this command',
+    );
+    expect(await tablesIn(database.url)).toEqual([]);
+  },
+);
 
 test('a PostgreSQL that turns us away is explained in one line, without the password', async () => {
   const database = await scratchDatabase('test');

@@ -4,14 +4,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 import { StartupError } from '../backend/src/config/startup-error';
-import { ownDatabase } from './database';
+import { lastingDatabase } from './database';
 import { DEMO_COMPANY_CODE, DEMO_LOGINS } from './demo/logins';
 import { seedDemo } from './demo/seed';
 import { QUIET_EXPO } from './expo';
 import { startInbox } from './mail/inbox';
 import { serveInbox } from './mail/inbox-site';
 import { freePort } from './ports';
-import { loopbackEnvironment } from './server-settings';
+import { loopbackEnvironment, type Environment } from './server-settings';
 import { LOOPBACK, REPOSITORY, SetupProblem } from './settings';
 
 const { values: flags } = parseArgs({ options: { phone: { type: 'boolean' }, reset: { type: 'boolean' } } });
@@ -54,17 +54,13 @@ async function develop(): Promise<void> {
   };
   const appOrigins = [urls.app, `http://${LOOPBACK}:${ports.app}`];
 
-  if (flags.reset) await (await ownDatabase(DEV_DATABASE)).drop();
-  const database = await ownDatabase(DEV_DATABASE);
   const inbox = await startInbox(({ to, subject }) => console.log(`[mail] ${to}: ${subject}`));
   const stopInboxSite = await serveInbox(inbox, ports.inbox, appOrigins);
-  const surroundings = loopbackEnvironment({
-    databaseUrl: database.url,
-    smtpUrl: inbox.smtpUrl,
-    filesDir: path.join(REPOSITORY, '.data', DEV_DATABASE),
-  });
+  const filesDir = path.join(REPOSITORY, '.data', DEV_DATABASE);
+  const settingsFor = (databaseUrl: string): Environment =>
+    loopbackEnvironment({ databaseUrl, smtpUrl: inbox.smtpUrl, filesDir });
   console.log(`Preparing the demo company in the database ${DEV_DATABASE}…`);
-  await seedDemo(surroundings);
+  const databaseUrl = await lastingDatabase(DEV_DATABASE, (url) => seedDemo(settingsFor(url)), flags);
 
   const expoProject = flags.phone ? 'dev/phone --dev-client' : 'dev --web';
   const commands: ConcurrentlyCommandInput[] = [
@@ -72,7 +68,7 @@ async function develop(): Promise<void> {
       name: 'server',
       command: 'tsx watch --clear-screen=false dev/server.ts',
       env: {
-        ...surroundings,
+        ...settingsFor(databaseUrl),
         HOST: DEV_HOST,
         PORT: ports.server,
         PUBLIC_URL: urls.server,
