@@ -72,7 +72,7 @@ export function CorrectionDrawer({
   });
   const { control } = form;
   const { touchedFields, isSubmitting } = form.formState;
-  const { fields, append, insert, remove, replace } = useFieldArray({ control, name: 'lines' });
+  const { fields, insert, remove, replace } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
   const addition = nextToAdd(fields);

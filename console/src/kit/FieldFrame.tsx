@@ -49,7 +49,7 @@ export function FieldFrame({ label, hint, optional, error, children }: FieldFram
 
 /** Fields side by side. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  return <div className="grid auto-cols-fr grid-flow-col gap-4">{children}</div>;
+  return <div className="grid auto-cols-fr gap-4 min-[480px]:grid-flow-col">{children}</div>;
 }
 
 /** Marks an input that opens a list. */

@@ -18,7 +18,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactEl
         <div className={`${COLUMN} flex-wrap items-center justify-between gap-x-6 gap-y-3 pb-5 pt-4 md:pt-6`}>
           <div className="min-w-0 flex-1 basis-56">
             <h1 className="text-2xl font-bold tracking-tight">{title}</h1>
-            {subtitle && <p className="mt-0.5 text-secondary">{subtitle}</p>}
+            {subtitle && <p className="mt-0.5 text-balance text-secondary">{subtitle}</p>}
           </div>
           {actions && <div className="flex max-w-full flex-wrap items-center gap-2">{actions}</div>}
         </div>

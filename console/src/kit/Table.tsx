@@ -115,7 +115,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
     props.rowHeightPx ?? ROW_HEIGHT_PX,
     props.drawAllUpTo,
   );
-  const frame = clsx('relative overflow-clip', plain ? 'rounded-xl border' : 'card max-md:overflow-x-auto');
+  const frame = clsx('relative overflow-clip max-md:overflow-x-auto', plain ? 'rounded-xl border' : 'card');
   if (rows.length === 0) return <div className={frame}>{empty}</div>;
 
   const hasFooter = columns.some((column) => column.footer !== undefined);
@@ -124,7 +124,7 @@ export function Table<Row>(props: TableProps<Row>): ReactElement {
       <table
         aria-label={label}
         aria-rowcount={rows.length + (hasFooter ? 2 : 1)}
-        className={clsx('w-full table-fixed tabular-nums', !plain && 'min-w-[38rem]')}
+        className={clsx('w-full table-fixed tabular-nums', plain ? 'min-w-[32rem]' : 'min-w-[37rem]')}
       >
         <thead className={clsx('bg-card', !plain && 'sticky top-0 z-10 shadow-[0_1px_rgb(var(--divider))]')}>
           <tr aria-rowindex={1} className="h-11 text-caption text-muted">

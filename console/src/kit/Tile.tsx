@@ -11,7 +11,8 @@ interface TileProps extends ChipLook {
 }
 
 export function Tile({ tone, icon, label, value, selected = false, onClick }: TileProps): ReactElement {
-  const frame = 'card flex min-w-0 items-center gap-3 border-2 p-3 text-left lg:gap-4 lg:p-4';
+  const frame =
+    'card flex min-w-0 items-center gap-2 border-2 p-2.5 text-left md:gap-3 md:p-3 lg:gap-4 lg:p-4';
   const content = (
     <>
       <IconCircle icon={icon} tone={tone} className="max-lg:size-10" />
@@ -39,5 +40,9 @@ export function Tile({ tone, icon, label, value, selected = false, onClick }: Ti
 }
 
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
-  return <div className="grid grid-cols-[repeat(auto-fit,minmax(9rem,1fr))] gap-3 lg:gap-4">{children}</div>;
+  return (
+    <div className="grid grid-cols-[repeat(auto-fit,minmax(8.75rem,1fr))] gap-2 md:gap-3 lg:gap-4">
+      {children}
+    </div>
+  );
 }

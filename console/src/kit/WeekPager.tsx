@@ -28,7 +28,7 @@ function WeekPicker({ weekStart, onChange }: WeekPagerProps): ReactElement {
       <button
         type="button"
         title="Choose a date"
-        className="flex min-h-10 min-w-44 items-center justify-center gap-2 rounded-full px-2 font-semibold tabular-nums transition hover:bg-idle-tint"
+        className="flex min-h-10 min-w-[11.5rem] items-center justify-center gap-2 rounded-full px-2 font-semibold tabular-nums transition hover:bg-idle-tint"
         onClick={openCalendar}
       >
         <Icon icon={calendarOutline} size={16} className="text-secondary" />

@@ -33,5 +33,8 @@ export function useTheme(brandColor: string | undefined): void {
     style.colorScheme = scheme;
     for (const [name, value] of Object.entries(cssVariables(paletteFor(scheme, brandColor))))
       style.setProperty(name, value);
+    // Or whatever fades on hover would reach its new colour after the page around it.
+    for (const animation of document.getAnimations())
+      if (animation instanceof CSSTransition) animation.finish();
   }, [scheme, brandColor]);
 }

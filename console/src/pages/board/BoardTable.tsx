@@ -69,10 +69,10 @@ export function BoardTable({ entries, nowMs, empty, onOpen }: BoardTableProps): 
           title={siteName}
           detail={
             <>
-              {cancelled && standing !== 'cancelled' && (
-                <span className="font-medium text-bad-ink">Cancelled · </span>
-              )}
               {formatTimeRange(start, end, zone)}
+              {cancelled && standing !== 'cancelled' && (
+                <span className="block font-medium text-bad-ink">Cancelled</span>
+              )}
             </>
           }
         />

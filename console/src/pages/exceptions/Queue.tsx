@@ -51,6 +51,7 @@ export function Queue({ items, empty }: { items: Exception[]; empty: ReactNode }
   const columns: Column<Exception>[] = [
     {
       header: 'Person',
+      className: 'max-lg:pl-1.5 max-lg:pr-0',
       cell: ({ userName, blocksApproval }) => (
         <PersonLines name={userName} detail={blocksApproval && 'Blocks approval'} />
       ),

@@ -27,6 +27,8 @@ import { NewShiftDrawer, type ShiftSeed } from './NewShiftDrawer';
 import { RotaGrid } from './RotaGrid';
 import { CONCERNS, GROUPINGS, narrowTo, personIdOf, rowsByPerson, rowsBySite, type RotaRow } from './rows';
 
+const HEADING = { title: 'Rota', subtitle: 'Who works where, and when' };
+
 export function RotaPage(): ReactElement {
   const [weekStart, setWeekStart] = useWeek();
   const [grouping, setGrouping] = useUrlChoice('by', GROUPINGS);
@@ -63,7 +65,7 @@ export function RotaPage(): ReactElement {
 
   if (sites.data?.length === 0) {
     return (
-      <Page title="Rota">
+      <Page {...HEADING}>
         <Card>
           <EmptyState
             icon={businessOutline}
@@ -83,8 +85,7 @@ export function RotaPage(): ReactElement {
 
   return (
     <Page
-      title="Rota"
-      subtitle="Who works where, and when"
+      {...HEADING}
       actions={
         <>
           <LinkButton
@@ -101,7 +102,7 @@ export function RotaPage(): ReactElement {
       <ConcernTiles cards={week.data} chosen={concern} onChoose={setConcern} />
       <Toolbar>
         <WeekPager weekStart={weekStart} onChange={setWeekStart} />
-        <div className="flex min-w-0 flex-1 basis-[23rem] items-center justify-end gap-3 first:*:shrink-0 last:*:min-w-0">
+        <div className="flex min-w-0 flex-1 basis-80 items-center justify-between gap-3 lg:justify-end first:*:shrink-0 last:*:min-w-0">
           <Pills
             label="Rows"
             options={GROUPINGS.map((value) => ({ value, label: `By ${value}` }))}

@@ -68,7 +68,7 @@ export function ShiftFields({ form: { control }, shiftId, children }: ShiftField
         options={sites}
       />
       <div>
-        <div className="grid grid-cols-[5fr_4fr_4fr] gap-3">
+        <div className="grid gap-3 min-[480px]:grid-cols-[5fr_4fr_4fr]">
           <TextField
             control={control}
             name="date"

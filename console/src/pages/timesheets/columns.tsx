@@ -35,7 +35,7 @@ export function weekColumns(weekStart: LocalDate, rows: readonly TimesheetRow[])
     return {
       header: `${formatDate(date, 'weekday')}\n${formatDate(date, 'dayOfMonth')}`,
       align: 'right',
-      className: 'w-11 px-0 max-xl:whitespace-pre-line max-xl:text-caption xl:w-16',
+      className: 'w-11 overflow-visible px-0 max-xl:whitespace-pre-line max-xl:text-caption xl:w-16',
       cell: (row) => {
         if (row.readiness !== 'approved' && row.days[day]?.unclockedShifts)
           return <Unclocked minutes={minutesOf(row)} />;
