@@ -13,7 +13,9 @@ export interface EndedStint {
  * so that the server shows the stint as open, and that must neither restart the route nor let a late fix in.
  */
 export function rememberEndedStint({ device, folder, signal }: SessionBase, work: Work): EndedStint {
-  const record = storedRecord<string>(device.storage, `${folder.cache}/ended-stint`);
+  // Beside the outbox, it outlives a sign-out. An updated phone may still have it in the cache.
+  const record = storedRecord<string>(device.storage, `${folder.outbox}/ended-stint`);
+  const cached = storedRecord<string>(device.storage, `${folder.cache}/ended-stint`);
   let clockInId: string | null = null;
 
   function follow({ taps }: WorkState): void {
@@ -26,7 +28,10 @@ export function rememberEndedStint({ device, folder, signal }: SessionBase, work
   onAbort(signal, work.store.subscribe(follow));
 
   return {
-    restored: record.read().then((saved) => void (clockInId ??= saved), ignore),
+    restored: record
+      .read()
+      .then((saved) => saved ?? cached.read())
+      .then((saved) => void (clockInId ??= saved), ignore),
     clockInId: () => clockInId,
   };
 }

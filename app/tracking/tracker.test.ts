@@ -199,6 +199,12 @@ test('a clock-out ends the route for good, though a flat battery has set the pho
   await handset.waitUntil(at('12:02'));
   await handset.session.tracker.record([story.fix('12:01', 300)]);
   expect(await storedTimes(story)).toEqual([]);
+
+  await handset.runtime.auth.signOut();
+  await handset.signIn(story.amara);
+  await handset.sync();
+  await handset.session.tracker.reconcile();
+  expect(phone.state().route).toBeNull();
 });
 
 test('on a phone that is two hours slow, fixes timed by the satellites keep their true time', async () => {
