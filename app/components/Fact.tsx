@@ -13,7 +13,7 @@ export function Fact({ icon, label, value }: { icon: IconName; label: string; va
       <Text color="secondary" className="grow">
         {label}
       </Text>
-      <Text weight="semibold" tabular>
+      <Text weight="semibold" className="ml-auto" tabular>
         {value}
       </Text>
     </View>

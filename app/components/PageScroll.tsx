@@ -39,16 +39,18 @@ export function PageScroll({
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
-  const revealing = useRef(false);
+  const tops = useRef<number[]>([]);
   const [height, setHeight] = useState(Infinity);
 
   const reveal = useCallback(
     (field: View) => {
-      // Of the fields that fail together, the first is shown.
-      if (!content.current || revealing.current) return;
-      revealing.current = true;
-      queueMicrotask(() => (revealing.current = false));
+      if (!content.current) return;
+      // Of the fields that fail together, the highest is shown.
+      const together = tops.current;
+      queueMicrotask(() => (tops.current = []));
       field.measureLayout(content.current, (_left, top, _width, fieldHeight) => {
+        if (together.some((other) => other < top)) return;
+        together.push(top);
         const y = Math.min(top, top + fieldHeight + MARGIN - height);
         if (y > offset.current) scroller.current?.scrollTo({ y });
         else if (top < offset.current) scroller.current?.scrollTo({ y: top - MARGIN });
