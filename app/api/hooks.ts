@@ -14,7 +14,6 @@ import { addNextPage } from './next-page';
 export interface Loaded<Data> {
   data: Data | undefined;
   error: Error | null;
-  isPending: boolean;
   isError: boolean;
   isFetching: boolean;
   dataUpdatedAt: number;
@@ -30,15 +29,7 @@ export interface LoadedPages<Item> extends Loaded<Item[]> {
 /** The state of `source` around data that was derived from it. */
 export function withData<Data>(source: Loaded<unknown>, data: Data | undefined): Loaded<Data> {
   const { error, isError, isFetching, dataUpdatedAt, refetch } = source;
-  return {
-    data,
-    error,
-    isError,
-    isFetching,
-    dataUpdatedAt,
-    refetch,
-    isPending: data === undefined && !isError,
-  };
+  return { data, error, isError, isFetching, dataUpdatedAt, refetch };
 }
 
 export function useSaved<Data>(query: ServerQuery<Data>, { enabled = true } = {}): Loaded<Data> {

@@ -7,8 +7,7 @@ import { useMemberShifts } from '../../api/team';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { List } from '../../components/List';
-import { QueryState } from '../../components/QueryState';
+import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { StatusChip } from '../../components/ToneChip';
@@ -87,19 +86,12 @@ export function MemberShiftsScreen(): ReactElement {
   const shifts = useMemberShifts(userId);
   return (
     <Screen title={displayName} scroll={false}>
-      <QueryState
+      <QueryList
         query={shifts}
         empty={<EmptyState icon="calendar" title={t('team.noShifts')} text={t('team.noShiftsAdvice')} />}
-      >
-        {(items) => (
-          <List
-            data={items}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ShiftReview shift={item} />}
-            onEndReached={shifts.loadMore}
-          />
-        )}
-      </QueryState>
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ShiftReview shift={item} />}
+      />
     </Screen>
   );
 }

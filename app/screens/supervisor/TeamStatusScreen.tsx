@@ -8,9 +8,8 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Chevron } from '../../components/Icon';
-import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
+import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
@@ -52,17 +51,17 @@ function Totals({
 function MemberRow({ member, onPress }: { member: TeamMemberStatus; onPress: () => void }): ReactElement {
   const { largeText } = useTheme();
   return (
-    <Card
-      stripe={member.concerns.length > 0 ? 'warn' : undefined}
-      onPress={onPress}
-      className="flex-row items-center"
-    >
+    <Card stripe={member.concerns.length > 0 ? 'warn' : undefined} onPress={onPress} className="flex-row">
       {!largeText && <Avatar name={member.displayName} />}
       <View className="flex-1">
-        <Text weight="semibold">{member.displayName}</Text>
+        <View className="flex-row gap-2">
+          <Text weight="semibold" className="flex-1">
+            {member.displayName}
+          </Text>
+          {!largeText && <Chevron />}
+        </View>
         <MemberStanding member={member} />
       </View>
-      <Chevron />
     </Card>
   );
 }
@@ -75,20 +74,16 @@ export function TeamStatusScreen(): ReactElement {
 
   return (
     <Screen title={t('team.title')} scroll={false}>
-      <QueryState
+      <QueryList
+        reorders
         query={status}
         empty={<EmptyState icon="people" title={t('team.empty')} text={t('team.emptyAdvice')} />}
-      >
-        {(members) => (
-          <List
-            data={members}
-            keyExtractor={({ userId }) => userId}
-            renderItem={({ item }) => <MemberRow member={item} onPress={() => setChosenId(item.userId)} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={<Totals members={members} updatedAtMs={status.dataUpdatedAt} />}
-          />
-        )}
-      </QueryState>
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <MemberRow member={item} onPress={() => setChosenId(item.userId)} />}
+        ListHeaderComponent={
+          status.data?.length ? <Totals members={status.data} updatedAtMs={status.dataUpdatedAt} /> : null
+        }
+      />
       {chosen && <MemberSheet member={chosen} onClose={() => setChosenId(null)} />}
     </Screen>
   );

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts, useMarkAlertsRead, useUnreadAlertCount } from '../../../api/alerts';
 import { EmptyState } from '../../../components/EmptyState';
-import { List } from '../../../components/List';
-import { QueryState } from '../../../components/QueryState';
+import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
-import { Spinner } from '../../../components/Spinner';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { useOpenTarget } from '../../../navigation/targets';
 import { alertTarget } from '../../../notifications/alert-words';
@@ -34,8 +32,9 @@ export function AlertsScreen(): ReactElement {
       }
       scroll={false}
     >
-      <List
-        data={alerts.data}
+      <QueryList
+        query={alerts}
+        empty={<EmptyState icon="notifications" title={t('alerts.none')} text={t('alerts.noneAdvice')} />}
         keyExtractor={({ id }) => id}
         renderItem={({ item: alert }) => (
           <AlertCard
@@ -46,14 +45,7 @@ export function AlertsScreen(): ReactElement {
             }}
           />
         )}
-        onEndReached={alerts.loadMore}
         ListHeaderComponent={<NotificationsNotice className="pb-3" />}
-        ListEmptyComponent={
-          <QueryState query={alerts}>
-            {() => <EmptyState icon="notifications" title={t('alerts.none')} text={t('alerts.noneAdvice')} />}
-          </QueryState>
-        }
-        ListFooterComponent={alerts.loadingMore ? <Spinner size="large" /> : null}
       />
     </Screen>
   );

@@ -7,8 +7,7 @@ import { useThreads } from '../../../api/threads';
 import { Button, type Action } from '../../../components/Button';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { EmptyState } from '../../../components/EmptyState';
-import { List } from '../../../components/List';
-import { QueryState } from '../../../components/QueryState';
+import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAccount } from '../../../store/hooks';
@@ -35,19 +34,18 @@ function NoMessages(): ReactElement {
 }
 
 function ThreadList(): ReactElement {
+  const threads = useThreads();
+  // A team's thread is listed before anyone has written in it.
+  const areSilent = threads.data?.length && threads.data.every(({ lastMessage }) => !lastMessage);
   return (
-    <QueryState query={useThreads()} empty={<NoMessages />}>
-      {(threads) => (
-        <List
-          data={threads}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ThreadRow thread={item} />}
-          // Holding the first row in place would hide a thread that moves above it.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListFooterComponent={threads.some(({ lastMessage }) => lastMessage) ? null : NoMessages}
-        />
-      )}
-    </QueryState>
+    <QueryList
+      reorders
+      query={threads}
+      empty={<NoMessages />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ThreadRow thread={item} />}
+      ListFooterComponent={areSilent ? NoMessages : null}
+    />
   );
 }
 

@@ -5,8 +5,7 @@ import { useIssues } from '../../../api/issues';
 import { directTo } from '../../../api/messages';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
-import { List } from '../../../components/List';
-import { QueryState } from '../../../components/QueryState';
+import { QueryList } from '../../../components/QueryList';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/use-formats';
@@ -47,19 +46,12 @@ export function IssueList(): ReactElement {
   const { t } = useTranslation();
   const issues = useIssues();
   return (
-    <QueryState
+    <QueryList
+      reorders
       query={issues}
       empty={<EmptyState icon="checkmark-done" title={t('issues.empty')} text={t('issues.emptyAdvice')} />}
-    >
-      {(items) => (
-        <List
-          data={items}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ListedIssue issue={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={issues.loadMore}
-        />
-      )}
-    </QueryState>
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ListedIssue issue={item} />}
+    />
   );
 }

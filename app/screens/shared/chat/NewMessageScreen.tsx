@@ -9,8 +9,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Field } from '../../../components/Field';
-import { List } from '../../../components/List';
-import { QueryState } from '../../../components/QueryState';
+import { QueryList } from '../../../components/QueryList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -42,6 +41,7 @@ export function NewMessageScreen(): ReactElement {
     <Screen title={t('chat.newMessage')} scroll={false}>
       <View className="border-b border-divider px-4 py-3">
         <Field
+          icon="search"
           label={t('chat.search')}
           value={search}
           onChangeText={setSearch}
@@ -50,19 +50,13 @@ export function NewMessageScreen(): ReactElement {
           inputMode="search"
         />
       </View>
-      <QueryState
+      <QueryList
+        reorders
         query={colleagues}
         empty={<EmptyState icon="search" title={t('chat.nobodyFound')} text={t('chat.nobodyFoundAdvice')} />}
-      >
-        {(found) => (
-          <List
-            data={found}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <ColleagueRow colleague={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
-        )}
-      </QueryState>
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ColleagueRow colleague={item} />}
+      />
     </Screen>
   );
 }

@@ -5,15 +5,14 @@ import { Across } from '../../../components/Across';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/ChoicePills';
 import type { IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
-import { useFormats } from '../../../hooks/use-formats';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { wordFailure } from '../../../notifications/failure-words';
 import type { WriteKind } from '../../../outbox/types';
 import type { UnsentItem } from '../../../outbox/unsent';
 import { CorrectionButton } from '../../worker/clock/Correction';
+import { ItemSummary } from '../ItemSummary';
 
 const ICONS: Record<WriteKind, IconName> = {
   clock_event: 'time',
@@ -34,23 +33,23 @@ const ICONS: Record<WriteKind, IconName> = {
 
 export function UnsentCard({ item, onDiscard }: { item: UnsentItem; onDiscard: () => void }): ReactElement {
   const { t, i18n } = useTranslation();
-  const { when } = useFormats();
   const trySave = useTrySave();
   const { kind, clockType, shiftId, state, failure, count } = item;
   const label = kind === 'route_points' ? t('unsent.positions', { count }) : item.label;
 
   return (
     <Card flush stripe={failure ? 'bad' : undefined}>
-      <Row
+      <ItemSummary
         icon={ICONS[kind]}
         tone={failure ? 'bad' : undefined}
         title={clockType ? t(`unsent.clockTypes.${clockType}`) : t(`unsent.kinds.${kind}`)}
-        subtitle={[when(item.atMs), label].filter(Boolean).join(' · ')}
-        subtitleLines={3}
-        end={<StatusChip status={state === 'sending' ? 'uploading' : state} />}
+        text={label}
+        textLines={3}
+        at={item.atMs}
+        chip={<StatusChip status={state === 'sending' ? 'uploading' : state} />}
       />
       {failure && (
-        <View className="gap-3 px-4 pb-4">
+        <View className="gap-3 px-3 pb-3">
           <Text variant="caption" weight="medium" color="badInk">
             {wordFailure(i18n, failure)}
           </Text>

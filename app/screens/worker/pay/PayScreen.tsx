@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PAY_KINDS, type PayKind } from '@shiftlark/core/pay/types';
 import { formatMinutes } from '@shiftlark/core/time/format';
+import { withData } from '../../../api/hooks';
 import { usePayDocuments, useSavedPdfIds } from '../../../api/pay-documents';
 import { useWeekMinutes } from '../../../api/timesheets';
 import { Card } from '../../../components/Card';
 import { ChoicePills } from '../../../components/ChoicePills';
 import { EmptyState } from '../../../components/EmptyState';
 import { Chevron, IconCircle } from '../../../components/Icon';
-import { List } from '../../../components/List';
-import { QueryState } from '../../../components/QueryState';
+import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -46,6 +46,7 @@ export function PayScreen(): ReactElement {
   const documents = usePayDocuments();
   const savedIds = useSavedPdfIds();
   const [filter, setFilter] = useState<PayKind | 'all'>('all');
+  const listed = documents.data?.filter(({ kind }) => filter === 'all' || kind === filter);
   const filters = [
     { value: 'all' as const, label: t('pay.all') },
     ...PAY_KINDS.map((value) => ({ value, label: t(`pay.kinds.${value}`) })),
@@ -53,8 +54,9 @@ export function PayScreen(): ReactElement {
 
   return (
     <Screen title={t('common.tabs.Pay')} scroll={false}>
-      <List
-        data={documents.data?.filter(({ kind }) => filter === 'all' || kind === filter)}
+      <QueryList
+        query={withData(documents, listed)}
+        empty={<EmptyState icon="wallet" title={t(`pay.none.${filter}`)} text={t('pay.noneAdvice')} />}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DocumentCard document={item} saved={savedIds.includes(item.id)} />}
         ListHeaderComponent={
@@ -70,11 +72,6 @@ export function PayScreen(): ReactElement {
               />
             </Section>
           </View>
-        }
-        ListEmptyComponent={
-          <QueryState query={documents}>
-            {() => <EmptyState icon="wallet" title={t(`pay.none.${filter}`)} text={t('pay.noneAdvice')} />}
-          </QueryState>
         }
       />
     </Screen>
