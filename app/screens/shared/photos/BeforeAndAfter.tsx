@@ -8,6 +8,10 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme/theme';
 import { PhotoTile } from './PhotoTile';
 
+export function latestPair(photos: PhotoView[]): PhotoView[] {
+  return WORK_PHOTO_KINDS.flatMap((kind) => photos.findLast((photo) => photo.kind === kind) ?? []);
+}
+
 /** Two columns, so that each Before stands beside its After. */
 export function BeforeAndAfter({ photos, quiet }: { photos: PhotoView[]; quiet?: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@shiftlark/core/limits';
-import { WORK_PHOTO_KINDS } from '@shiftlark/core/team/types';
 import { useShiftAlbum } from '../../../api/photos';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { useAppNavigation } from '../../../navigation/routes';
-import { BeforeAndAfter } from '../../shared/photos/BeforeAndAfter';
+import { BeforeAndAfter, latestPair } from '../../shared/photos/BeforeAndAfter';
 import { TakePhotoButton } from './TakePhotoButton';
 
 /** The part of Shift detail with the latest Before and the latest After. */
@@ -15,7 +14,6 @@ export function PhotosSection({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { photos } = useShiftAlbum(shiftId);
-  const latest = WORK_PHOTO_KINDS.flatMap((kind) => photos.filter((photo) => photo.kind === kind).slice(-1));
 
   return (
     <Section
@@ -23,7 +21,7 @@ export function PhotosSection({ shiftId }: { shiftId: string }): ReactElement {
       detail={t('photos.count', { taken: photos.length, limit: LIMITS.photosPerShift })}
     >
       <Card>
-        <BeforeAndAfter photos={latest} />
+        <BeforeAndAfter photos={latestPair(photos)} />
         <TakePhotoButton shiftId={shiftId} variant="secondary" />
         {photos.length > 0 && (
           <Button
