@@ -81,6 +81,12 @@ test('Check 12, supervisor status: a late worker shows as clocked in at the site
   await expect(shown(supervisor, 'Tasks done: 1 of 1')).toBeVisible();
   await succeed(sendPhoto(amara, { shiftId: shift.id, kind: 'after' }));
   await expect(buttonWith(supervisor, 'After photo')).toBeVisible();
+
+  await buttonWith(supervisor, 'Back').click();
+  await row.click();
+  await supervisor.getByRole('dialog').getByRole('button', { name: 'After photo' }).click();
+  await expect(supervisor.getByRole('heading', { name: 'After photo' })).toBeVisible();
+  await expect(supervisor.getByRole('dialog')).toBeHidden();
 });
 
 test('a chat started offline arrives once and in order, is read from its alert, and history pages back', async ({
@@ -90,7 +96,7 @@ test('a chat started offline arrives once and in order, is read from its alert, 
 }) => {
   const dana = await company.hire('Dana Whitfield', { role: 'supervisor' });
   const amara = await company.hire('Amara Okafor');
-  const ben = await company.hire('Ben Ito', { supervisorId: dana.id });
+  const ben = await company.hire('Ben Itō', { supervisorId: dana.id });
   const [hers, his] = await Promise.all([scene.phone(amara), scene.phone(ben)]);
   const lines = ['Cześć 👋 <b>Ben</b>', 'Have you got the key?'] as const;
 
@@ -100,7 +106,7 @@ test('a chat started offline arrives once and in order, is read from its alert, 
   await setPhone(hers, { signal: false });
   await hers.getByLabel('Search by name').fill('ito');
   await expect(buttonWith(hers, 'Dana Whitfield')).toBeHidden();
-  await buttonWith(hers, 'Ben Ito').click();
+  await buttonWith(hers, 'Ben Itō').click();
   for (const line of lines) await write(hers, line);
   await expect(shown(hers, 'Queued')).toHaveCount(2);
   await setPhone(hers, { signal: true });
@@ -132,6 +138,10 @@ test('a chat started offline arrives once and in order, is read from its alert, 
   }
   await shown(his, 'Dana Whitfield: Notice 45 $t(chat.all) {{name}}').click();
   await expect(shown(his, /^Notice 45 /)).toBeInViewport();
+  const aboveKeyboard = { width: his.viewportSize()!.width, height: 340 };
+  await his.setViewportSize(aboveKeyboard);
+  await expect(shown(his, /^Notice 45 /)).toBeInViewport();
+  await shown(his, /^Notice 45 /).hover();
   await expect(async () => {
     await his.mouse.wheel(0, -5000);
     await expect(shown(his, /^Notice 1 /)).toBeInViewport({ timeout: 200 });

@@ -8,6 +8,7 @@ export const chat = {
   messagePerson: 'Message {{name}}',
   yourTeam: 'Your team',
   teamOf: '{{name}}’s team',
+  writeToTeam: 'Write to the whole team',
   saidByYou: 'You: {{text}}',
   saidBy: '{{name}}: {{text}}',
   previews: {

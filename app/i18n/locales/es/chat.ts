@@ -10,6 +10,7 @@ export const chat: Translation<'es'>['chat'] = {
   messagePerson: 'Escribir a {{name}}',
   yourTeam: 'Tu equipo',
   teamOf: 'Equipo de {{name}}',
+  writeToTeam: 'Escribe a todo el equipo',
   saidByYou: 'Tú: {{text}}',
   saidBy: '{{name}}: {{text}}',
   previews: {

@@ -10,6 +10,7 @@ export const chat: Translation<'pl'>['chat'] = {
   messagePerson: 'Napisz do: {{name}}',
   yourTeam: 'Twój zespół',
   teamOf: 'Zespół: {{name}}',
+  writeToTeam: 'Napisz do całego zespołu',
   saidByYou: 'Ty: {{text}}',
   saidBy: '{{name}}: {{text}}',
   previews: {

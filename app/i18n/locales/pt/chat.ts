@@ -10,6 +10,7 @@ export const chat: Translation<'pt'>['chat'] = {
   messagePerson: 'Escrever a {{name}}',
   yourTeam: 'A sua equipa',
   teamOf: 'Equipa de {{name}}',
+  writeToTeam: 'Escreva a toda a equipa',
   saidByYou: 'Eu: {{text}}',
   saidBy: '{{name}}: {{text}}',
   previews: {

@@ -10,6 +10,7 @@ export const chat: Translation<'ro'>['chat'] = {
   messagePerson: 'Mesaj pentru {{name}}',
   yourTeam: 'Echipa ta',
   teamOf: 'Echipa: {{name}}',
+  writeToTeam: 'Scrie întregii echipe',
   saidByYou: 'Tu: {{text}}',
   saidBy: '{{name}}: {{text}}',
   previews: {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { countCharacters } from '@shiftlark/core/fields';
 import { LIMITS } from '@shiftlark/core/limits';
 import { useSendMessage, type Destination } from '../../../api/messages';
@@ -42,6 +42,7 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
   const isEmpty = length === 0 && !shot;
   const isTooLong = length > LIMITS.message.max;
   const canSend = !isEmpty && !isTooLong;
+  const hasRoomForShot = !(keyboardOpen && largeText);
 
   // The box is emptied first, so that a second tap sends nothing and the next message can be typed at once.
   async function send(): Promise<void> {
@@ -53,14 +54,15 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
   }
 
   async function attach(): Promise<void> {
+    Keyboard.dismiss();
     const taken = await camera.take({ screen: 'Thread', params: destination });
     if (taken) setShot(taken);
   }
 
   return (
     <>
-      {camera.refused && <CameraNotice />}
-      {shot && <AttachedShot shot={shot} onRemove={() => setShot(undefined)} />}
+      {camera.refused && !keyboardOpen && <CameraNotice />}
+      {shot && hasRoomForShot && <AttachedShot shot={shot} onRemove={() => setShot(undefined)} />}
       {isEmpty && !keyboardOpen && !largeText && (
         <View className="flex-row flex-wrap gap-2">
           {QUICK_REPLIES.map((reply) => {
@@ -73,9 +75,9 @@ export function Composer({ destination, recoveredShot }: ComposerProps): ReactEl
           })}
         </View>
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-end gap-2 py-1">
         <IconButton icon="camera" label={t('chat.attachPhoto')} disabled={camera.busy} onPress={attach} />
-        <View className="flex-1">
+        <View className="-my-1 flex-1">
           <Field
             hideLabel
             multiline

@@ -7,11 +7,12 @@ import type { IssueView } from '../../../api/chat-overlay';
 import { useAdvanceIssue } from '../../../api/issues';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/ChoicePills';
-import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { useAccount } from '../../../store/hooks';
+import { useTheme } from '../../../theme/theme';
 import { PhotoTiles } from '../photos/PhotoTile';
 import { CATEGORY_ICONS } from './category-icons';
 
@@ -21,27 +22,29 @@ const STEPS = ['acknowledged', 'resolved'] as const;
 export function IssueCard({ issue, children }: { issue: IssueView; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const { largeText } = useTheme();
   const advance = useAdvanceIssue();
   const trySave = useTrySave();
   const status = statusOfIssue(issue.status);
+  const { tone } = STATUS_LOOKS[status];
   const awaited = issue.photoIds.length - issue.photos.length;
   // Apart from its reporter, only those who handle an issue are shown it here.
   const handles = user.isAdmin || issue.userId !== user.id;
   const steps = STEPS.filter((step) => handles && movesForward(issue.status, step));
 
   return (
-    <Card stripe={STATUS_LOOKS[status].tone}>
-      <View className="gap-1">
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Icon name={CATEGORY_ICONS[issue.category]} color="text" />
-          <Text variant="title" className="grow">
-            {t(`issues.categories.${issue.category}`)}
+    <Card stripe={tone}>
+      <View className="flex-row gap-3">
+        {!largeText && <IconCircle name={CATEGORY_ICONS[issue.category]} tone={tone} />}
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="title">{t(`issues.categories.${issue.category}`)}</Text>
+            <StatusChip status={status} />
+          </View>
+          <Text variant="caption" weight="medium" color="secondary">
+            {issue.siteName}
           </Text>
-          <StatusChip status={status} />
         </View>
-        <Text variant="caption" weight="medium" color="secondary">
-          {issue.siteName}
-        </Text>
       </View>
       <Text selectable>{issue.description}</Text>
       {issue.photos.length > 0 && <PhotoTiles photos={issue.photos} quiet />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorToken } from '@shiftlark/core/theme/palette';
 import { STATUS_LOOKS } from '@shiftlark/core/theme/statuses';
+import { CARD_SHADOW } from '@shiftlark/core/theme/tokens';
 import type { Delivery, MessageView } from '../../../api/chat-overlay';
 import { FailureNotice } from '../../../components/FailureNotice';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -54,10 +55,13 @@ function Bubble({ message, namesSender }: MessageProps): ReactElement {
   const faint = isOwn ? 'onBrand' : 'muted';
   const side = isOwn
     ? 'self-end rounded-br border-brand-edge bg-brand-fill'
-    : 'self-start rounded-bl border-divider bg-card';
+    : 'self-start rounded-bl border-card bg-card';
 
   return (
-    <View className={`max-w-[80%] gap-1 rounded-sheet border px-3 py-2 ${side}`}>
+    <View
+      className={`max-w-[80%] gap-1 rounded-sheet border px-3 py-2 ${side}`}
+      style={{ boxShadow: CARD_SHADOW }}
+    >
       {namesSender && !isOwn && (
         <Text variant="caption" weight="bold" color="brandText">
           {message.senderName}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { MessageView } from '../../../api/chat-overlay';
 import type { LoadedPages } from '../../../api/hooks';
@@ -45,6 +45,19 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
     if (ownNewestId) void list.current?.scrollToEnd({ animated: false });
   }, [ownNewestId]);
 
+  // The keyboard and a growing composer take their room from the bottom, where the newest messages are.
+  const height = useRef(0);
+  function holdBottom({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lost = height.current - layout.height;
+    height.current = layout.height;
+    // A screen that another has covered can be laid out with no height at all.
+    if (lost <= 0 || layout.height === 0) return;
+    list.current?.scrollToOffset({
+      offset: list.current.getAbsoluteLastScrollOffset() + lost,
+      animated: false,
+    });
+  }
+
   return (
     <FlashList
       ref={list}
@@ -54,6 +67,7 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
       getItemType={({ message }) => (message.issue ? 'issue' : 'bubble')}
       maintainVisibleContentPosition={FROM_BOTTOM}
       keyboardShouldPersistTaps="handled"
+      onLayout={holdBottom}
       onStartReached={older.loadMore}
       ListHeaderComponent={
         older.hasMore ? (
@@ -66,7 +80,7 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
         ) : null
       }
       renderItem={({ item: { message, day } }) => (
-        <View className="px-4 py-1">
+        <View className="px-4 pb-2">
           {day !== null && (
             <Text
               role="heading"

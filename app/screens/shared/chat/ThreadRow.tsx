@@ -21,17 +21,23 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const { date, dateOf, time } = useFormats();
   const { lastMessageAt: at, unreadCount } = thread;
   const name = threadName(t, thread, userId);
+  const line = lastLine(t, thread, userId);
+  const when = at && (dateOf(at) === dateOf(clock.now()) ? time(at) : date(dateOf(at), 'dayMonth'));
 
   return (
     <Card
       flush
-      label={unreadCount > 0 ? t('common.unread', { name, count: unreadCount }) : undefined}
+      label={
+        unreadCount > 0
+          ? [t('common.unread', { name, count: unreadCount }), line, when].join(', ')
+          : undefined
+      }
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       <Row
         title={name}
-        subtitle={lastLine(t, thread, userId)}
-        subtitleLines={1}
+        subtitle={line}
+        subtitleLines={2}
         bold={unreadCount > 0}
         icon={thread.kind === 'team' ? 'people' : undefined}
         leading={<Avatar name={name} />}
@@ -39,7 +45,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
           at && (
             <View className={largeText ? 'flex-row items-center gap-3' : 'items-end gap-1'}>
               <Text variant="caption" color="muted" tabular>
-                {dateOf(at) === dateOf(clock.now()) ? time(at) : date(dateOf(at), 'dayMonth')}
+                {when}
               </Text>
               <CountBadge count={unreadCount} />
             </View>

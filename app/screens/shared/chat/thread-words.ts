@@ -13,7 +13,7 @@ function gist(t: TFunction, { content, issueStep, text }: MessagePreview): strin
 }
 
 export function lastLine(t: TFunction, { kind, lastMessage }: Thread, userId: string): string {
-  if (!lastMessage) return t('chat.empty');
+  if (!lastMessage) return t(kind === 'team' ? 'chat.writeToTeam' : 'chat.empty');
   const text = gist(t, lastMessage);
   if (lastMessage.senderId === userId && lastMessage.content !== 'issue') {
     return t('chat.saidByYou', { text });
