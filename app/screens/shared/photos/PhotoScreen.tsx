@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { PhotoView } from '../../../api/photo-overlay';
 import { usePendingPhotos } from '../../../api/photos';
+import { Card } from '../../../components/Card';
 import { FailureNotice } from '../../../components/FailureNotice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -28,6 +29,7 @@ export function PhotoScreen(): ReactElement {
   const formats = useFormats();
   const trySave = useTrySave();
   const photo = useOpenedPhoto();
+  const isOwn = photo.userId === userId;
   const [zoomed, setZoomed] = useState(false);
   const width = useWindowDimensions().width * (zoomed ? ZOOM : 1);
 
@@ -39,26 +41,32 @@ export function PhotoScreen(): ReactElement {
         label: t(zoomed ? 'common.zoomOut' : 'common.zoomIn'),
         onPress: () => setZoomed(!zoomed),
       }}
-      footer={photo.userId === userId && <DeletePhoto photo={photo} />}
+      footer={isOwn && <DeletePhoto photo={photo} />}
     >
-      <ScrollView horizontal tabIndex={0} className="-mx-4 -mt-4 shrink-0 grow-0">
-        <View className="bg-idle-tint" style={{ width, height: (width * photo.height) / photo.width }}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        className="-mx-4 -mt-4 shrink-0 grow bg-idle-tint"
+        contentContainerClassName="items-center"
+      >
+        <View style={{ width, height: (width * photo.height) / photo.width }}>
           <PhotoImage photo={photo} size="file" />
         </View>
       </ScrollView>
-      <View className="gap-1">
-        {photo.caption !== null && <Text weight="medium">{photo.caption}</Text>}
-        <Text variant="caption" color="secondary">
-          {t('common.byline', { name: photo.authorName, when: formats.when(photo.takenAt) })}
-        </Text>
-      </View>
-      {photo.failure ? (
+      <Card className="flex-row flex-wrap items-center justify-between">
+        <View className="max-w-full">
+          {photo.caption !== null && <Text weight="medium">{photo.caption}</Text>}
+          <Text variant="caption" color="secondary">
+            {t('common.byline', { name: photo.authorName, when: formats.when(photo.takenAt) })}
+          </Text>
+        </View>
+        {isOwn && <StatusChip status={photo.uploadState} />}
+      </Card>
+      {photo.failure && (
         <FailureNotice
           failure={photo.failure}
           action={{ label: t('common.tryAgain'), onPress: () => trySave(outbox.retry(photo.id)) }}
         />
-      ) : (
-        photo.userId === userId && <StatusChip status={photo.uploadState} />
       )}
     </Screen>
   );

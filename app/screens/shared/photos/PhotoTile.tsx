@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PhotoView } from '../../../api/photo-overlay';
+import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { Touchable } from '../../../components/Touchable';
 import { useTrySave } from '../../../hooks/use-try-save';
@@ -49,6 +50,11 @@ export function PhotoTiles({ photos, quiet }: { photos: PhotoView[]; quiet?: boo
       {photos.map((photo) => (
         <View key={photo.id} className={`p-1.5 ${hasChips ? chipWidth : 'w-1/3'}`}>
           <PhotoTile photo={photo} quiet={quiet} />
+          {!quiet && photo.caption !== null && (
+            <Text variant="caption" color="label" numberOfLines={2} className="pt-1">
+              {photo.caption}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -15,6 +15,7 @@ import { Phrases } from '../../../components/Phrases';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/toast';
+import { useLastDefined } from '../../../hooks/use-last-defined';
 import { useLeaveGuard } from '../../../hooks/use-leave-guard';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
@@ -100,8 +101,7 @@ export function ReportIssueScreen(): ReactElement {
   const { t } = useTranslation();
   const shift = useShift(useParams<'ReportIssue'>().shiftId);
   // The form stays, with its text, if the shift is taken from the worker while they write.
-  const [known, setKnown] = useState(shift.data);
-  if (!known && shift.data) setKnown(shift.data);
+  const known = useLastDefined(shift.data);
   if (known) return <ReportForm shift={known} />;
   return (
     <Screen title={t('issues.report')}>
