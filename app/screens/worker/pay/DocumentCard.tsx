@@ -40,8 +40,8 @@ export function DocumentCard({ document, saved }: { document: PayDocument; saved
         </Text>
         {saved && (
           <View className="flex-row items-center gap-1">
-            <Icon inline name="checkmark-circle" size={16} color="goodInk" />
-            <Text variant="caption" color="goodInk" className="shrink">
+            <Icon inline name="phone-portrait" size={14} color="muted" />
+            <Text variant="caption" color="muted" className="shrink">
               {t('pay.saved')}
             </Text>
           </View>

@@ -1,21 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import type { PayDocument } from '@shiftlark/core/pay/types';
+import { Button, type Action } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Figures } from './Figures';
 
-interface PasswordFormProps {
+interface LockedDocumentProps {
+  document: PayDocument;
+  share: Required<Action>;
   wasWrong: boolean;
   onSubmit: (password: string) => void;
 }
 
 /** The password only ever goes to the PDF view: it is neither saved nor sent. */
-export function PasswordForm({ wasWrong, onSubmit }: PasswordFormProps): ReactElement {
+export function LockedDocument({ document, share, wasWrong, onSubmit }: LockedDocumentProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const submit = (): void => onSubmit(typed);
   return (
-    <>
+    <Screen
+      title={t(`pay.kinds.${document.kind}`)}
+      action={share}
+      footer={<Button icon="lock-open" label={t('pay.pdf.unlock')} onPress={submit} />}
+    >
+      <Figures document={document} />
       <Notice tone="info" icon="lock-closed" text={t('pay.pdf.locked')} />
       <Field
         label={t('pay.pdf.password')}
@@ -29,7 +39,6 @@ export function PasswordForm({ wasWrong, onSubmit }: PasswordFormProps): ReactEl
         returnKeyType="go"
         error={wasWrong && typed === '' ? t('pay.pdf.wrongPassword') : undefined}
       />
-      <Button icon="lock-open" label={t('pay.pdf.unlock')} onPress={submit} />
-    </>
+    </Screen>
   );
 }
