@@ -13,6 +13,7 @@ import {
 } from '@shiftlark/core/attendance/worked-time';
 import { sumOf } from '@shiftlark/core/lists';
 import type { WorkerShift } from '@shiftlark/core/rota/types';
+import { daysOfWeek } from '@shiftlark/core/time/calendar';
 import { byStart } from '@shiftlark/core/time/order';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import { MINUTE_MS } from '@shiftlark/core/time/units';
@@ -42,6 +43,8 @@ export interface WeekView extends Pick<Timesheet, 'weekStart' | 'adjustments' | 
   status: TimesheetStatus | 'queued' | null;
   shifts: ShiftHours[];
   minutes: Record<'finished' | 'running' | 'adjustments' | 'total', number>;
+  /** Monday to Sunday, with the running stint. Adjustments belong to no day. */
+  days: { date: LocalDate; minutes: number }[];
 }
 
 export interface WeekSubmission extends Identified {
@@ -154,16 +157,21 @@ export function layOutWeek(sources: WeekSources): WeekView {
   const others = timesheet?.shifts
     .filter((stored) => !counted.some(({ shiftId }) => shiftId === stored.shiftId))
     .map((stored) => asStored(stored, timesheet));
+  const { adjustments = [], approval = null } = timesheet ?? {};
   const shifts = [...counted, ...(others ?? [])]
     .map((shift) => withQueuedRequests(shift, sources))
     .sort(byStart);
 
-  const { adjustments = [], approval = null } = timesheet ?? {};
+  const runningOf = ({ runningMinutes }: ShiftHours): number => (approval ? 0 : (runningMinutes ?? 0));
   const parts = {
     finished: sumOf(shifts, ({ workedMinutes }) => workedMinutes),
-    running: approval ? 0 : sumOf(shifts, ({ runningMinutes }) => runningMinutes ?? 0),
+    running: sumOf(shifts, runningOf),
     adjustments: sumOf(adjustments, ({ minutes }) => minutes),
   };
   const minutes = { ...parts, total: parts.finished + parts.running + parts.adjustments };
-  return { weekStart, status: statusOf(sources), shifts, adjustments, approval, minutes };
+  const days = daysOfWeek(weekStart).map((date) => ({
+    date,
+    minutes: sumOf(shifts, (shift) => (shift.date === date ? shift.workedMinutes + runningOf(shift) : 0)),
+  }));
+  return { weekStart, status: statusOf(sources), shifts, adjustments, approval, minutes, days };
 }

@@ -29,7 +29,9 @@ test('with no signal Amara asks for a missing night and a correction, then sees 
   await sees(phone, 'Open', 'You did not clock out, so it was done for you.', 'No time was recorded.');
 
   await setPhone(phone, { signal: false });
-  await tap(phone, 'Ask for a correction', 'I forgot to clock out');
+  await tap(phone, 'Ask for a correction', 'Send request');
+  await expect(button(phone, 'I forgot to clock out')).toBeInViewport();
+  await tap(phone, 'I forgot to clock out');
   await setTime(phone, 'Clocked out', '08:00');
   await tap(phone, 'Send request');
   await sees(phone, /^Check the order/);
@@ -59,6 +61,7 @@ test('with no signal Amara asks for a missing night and a correction, then sees 
     '“The site was closed”',
   );
   await expect(phone.getByLabel('Hours: from 12:00 to 8:10')).toBeVisible();
+  await expect(phone.getByLabel('Monday 7 June: 8:10')).toBeVisible();
   await expectAccessible(phone);
 
   await succeed(
@@ -84,4 +87,8 @@ test('taps that are still on the phone count the same on Home and in the timeshe
   await tap(phone, 'Hours this week: 1:35');
   await sees(phone, 'Total hours', 'Working now', '1:35', 'Queued');
   await expect(button(phone, 'Submit week')).toBeDisabled();
+  await expect(phone.getByLabel('Wednesday 9 June: 1:35')).toBeVisible();
+
+  await tap(phone, /choose another week/, /^Wednesday 2 June/);
+  await sees(phone, '31 May – 6 Jun 2027', 'No hours this week');
 });

@@ -9,6 +9,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
+import { Quote } from './Quote';
 
 /** Each opens the week in which the time was worked. */
 export function Adjustments({ adjustments }: { adjustments: Adjustment[] }): ReactElement | null {
@@ -35,9 +36,7 @@ export function Adjustments({ adjustments }: { adjustments: Adjustment[] }): Rea
             <Text variant="caption" weight="semibold">
               {t('timesheet.history.accepted', { name: byName })}
             </Text>
-            <Text variant="caption" color="secondary">
-              {t('timesheet.history.quote', { text: reason })}
-            </Text>
+            <Quote text={reason} />
           </View>
           <Chevron />
         </Card>

@@ -10,10 +10,8 @@ import { useRequestCorrection, useShiftToCorrect, type ShiftToCorrect } from '..
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
-import { Field } from '../../../components/Field';
 import { FieldError } from '../../../components/FieldError';
 import { Notice } from '../../../components/Notice';
-import { Phrases } from '../../../components/Phrases';
 import { Unloaded } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -23,10 +21,9 @@ import { useLeaveGuard } from '../../../hooks/use-leave-guard';
 import { useTrySave } from '../../../hooks/use-try-save';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
 import { useSession, useZone } from '../../../store/hooks';
+import { ReasonField } from './ReasonField';
 import { reviewLines } from './review-lines';
 import { TimeLines } from './TimeLines';
-
-const QUICK_REASONS = ['forgotIn', 'forgotOut', 'forgotBreak', 'phone'] as const;
 
 function ShiftHeading({ shift }: { shift: ShiftToCorrect }): ReactElement {
   const { t } = useTranslation();
@@ -119,22 +116,11 @@ function CorrectionForm({ shift }: { shift: ShiftToCorrect }): ReactElement {
           />
         </Card>
       )}
-      <Field
-        ref={reason.ref}
-        multiline
-        lines={2}
-        label={t('timesheet.correction.reason')}
+      <ReasonField
         value={reason.value}
-        onChangeText={reason.onChange}
-        limit={LIMITS.reason.max}
+        onChange={reason.onChange}
         error={error && t(`clock.override.${error.type === 'max' ? 'tooLong' : 'tooShort'}`, LIMITS.reason)}
       />
-      {reason.value.trim() === '' && (
-        <Phrases
-          phrases={QUICK_REASONS.map((key) => t(`timesheet.correction.reasons.${key}`))}
-          onChoose={reason.onChange}
-        />
-      )}
       {guard.sheet}
     </Screen>
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EventView } from '../../../api/timesheet-overlay';
 import { Fact } from '../../../components/Fact';
-import { Text } from '../../../components/Text';
 import { StatusChip, ToneChip } from '../../../components/ToneChip';
 import { useTheme } from '../../../theme/theme';
 import { CLOCK_ICONS } from '../clock/clock-icons';
+import { Quote } from './Quote';
 
 /** A tap that was verified and received needs no mark. */
 function useMark(event: EventView): ReactElement | null {
@@ -37,11 +37,7 @@ export function EventLine({ event, time }: { event: EventView; time: string }): 
       {mark && (
         <View className={`flex-row flex-wrap items-center gap-x-2 gap-y-1 ${largeText ? '' : 'pl-8'}`}>
           {mark}
-          {event.overrideReason !== null && event.overrideReason !== '' && (
-            <Text variant="caption" color="secondary">
-              {t('timesheet.history.quote', { text: event.overrideReason })}
-            </Text>
-          )}
+          {event.overrideReason ? <Quote text={event.overrideReason} /> : null}
         </View>
       )}
     </View>

@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
+import { Quote } from './Quote';
 import { Change, TimeChanges } from './TimeChanges';
 
 const PANEL = 'gap-1.5 rounded-field bg-page p-3';
@@ -25,15 +26,6 @@ function Heading({ title, at }: { title: string; at: Instant }): ReactElement {
         {useFormats().when(at)}
       </Text>
     </View>
-  );
-}
-
-function Quote({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Text variant="caption" color="label" className="italic">
-      {t('timesheet.history.quote', { text })}
-    </Text>
   );
 }
 

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LocalDate } from '@shiftlark/core/time/types';
 import { useThisWeek, useTimesheet } from '../../../api/timesheets';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
@@ -7,6 +8,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { WeekPager } from '../../../components/WeekPager';
 import { useAppNavigation, useParams } from '../../../navigation/routes';
+import { MonthSheet } from '../schedule/MonthSheet';
 import { ZoneNote } from '../schedule/ZoneNote';
 import { Adjustments } from './Adjustments';
 import { ShiftHoursCard } from './ShiftHoursCard';
@@ -18,6 +20,8 @@ export function TimesheetScreen(): ReactElement {
   const navigation = useAppNavigation();
   const thisWeek = useThisWeek();
   const { weekStart = thisWeek } = useParams<'Timesheet'>();
+  const [choosing, setChoosing] = useState(false);
+  const showWeek = (monday: LocalDate): void => navigation.setParams({ weekStart: monday });
   const query = useTimesheet(weekStart);
   const { data, isError } = query;
   // Until the server has answered or failed to, the week may turn out to be approved.
@@ -29,7 +33,7 @@ export function TimesheetScreen(): ReactElement {
       refreshable
       footer={data && isSettled && canSubmit(data) && <SubmitWeek week={data} />}
     >
-      <WeekPager weekStart={weekStart} onChange={(monday) => navigation.setParams({ weekStart: monday })} />
+      <WeekPager weekStart={weekStart} onChange={showWeek} onPressDates={() => setChoosing(true)} />
       <QueryState query={query}>
         {(week) => (
           <>
@@ -48,6 +52,9 @@ export function TimesheetScreen(): ReactElement {
           </>
         )}
       </QueryState>
+      {choosing && (
+        <MonthSheet weekStart={weekStart} onChange={showWeek} onClose={() => setChoosing(false)} />
+      )}
     </Screen>
   );
 }

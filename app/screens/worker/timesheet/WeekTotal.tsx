@@ -9,10 +9,11 @@ import { Fact } from '../../../components/Fact';
 import { Text } from '../../../components/Text';
 import { StatusChip } from '../../../components/ToneChip';
 import { useFormats } from '../../../hooks/use-formats';
+import { DayBars } from './DayBars';
 import { Remark } from './Remark';
 
 export function WeekTotal({
-  week: { status, minutes, adjustments, approval },
+  week: { status, minutes, days, adjustments, approval },
 }: {
   week: WeekView;
 }): ReactElement {
@@ -31,6 +32,7 @@ export function WeekTotal({
         </View>
         {status && <StatusChip status={statusOfWeek(status)} />}
       </View>
+      <DayBars days={days} />
       {(minutes.running > 0 || adjustments.length > 0) && (
         <View className="gap-2 border-t border-divider pt-3">
           <Fact
