@@ -47,7 +47,7 @@ test.each<[AlertContent, string, string, string]>([
       },
     },
     '$t(notifications.alerts.week) {{site}} has not clocked in',
-    'Harbour House, Wed 9 Jun, 22:00.',
+    'Harbour House, shift from Wed 9 Jun, 22:00.',
     'team',
   ],
   [

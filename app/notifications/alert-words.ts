@@ -48,7 +48,7 @@ export function wordAlert(words: i18n, alert: Alert, zone: string): { title: str
       const { cause, workerName: name, siteName: site, start } = alert.details;
       return {
         title: t(`notifications.alerts.attendance.${cause}`, { name }),
-        body: t('notifications.alerts.shift', { site, when: formatDateTime(start, zone, language) }),
+        body: t('notifications.alerts.shiftFrom', { site, when: formatDateTime(start, zone, language) }),
       };
     }
     case 'timesheet':

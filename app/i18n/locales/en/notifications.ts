@@ -36,6 +36,7 @@ export const notifications = {
     shift_cancelled_one: 'Shift cancelled',
     shift_cancelled_other: '{{count}} shifts cancelled',
     shift: '{{site}}, {{when}}.',
+    shiftFrom: '{{site}}, shift from {{when}}.',
     firstShift: 'The first is at {{site}}, {{when}}.',
     changes: {
       time: 'The time has changed.',

@@ -34,6 +34,7 @@ export const notifications: Translation<'es'>['notifications'] = {
     shift_cancelled_many: '{{count}} de turnos cancelados',
     shift_cancelled_other: '{{count}} turnos cancelados',
     shift: '{{site}}, {{when}}.',
+    shiftFrom: '{{site}}, turno del {{when}}.',
     firstShift: 'El primero es en {{site}}, {{when}}.',
     changes: {
       time: 'Ha cambiado la hora.',

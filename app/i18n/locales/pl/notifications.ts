@@ -40,6 +40,7 @@ export const notifications: Translation<'pl'>['notifications'] = {
     shift_cancelled_many: 'Odwołano {{count}} zmian',
     shift_cancelled_other: 'Odwołano {{count}} zmiany',
     shift: '{{site}}, {{when}}.',
+    shiftFrom: '{{site}}, początek zmiany: {{when}}.',
     firstShift: 'Pierwsza: {{site}}, {{when}}.',
     changes: {
       time: 'Zmienił się termin.',

@@ -34,6 +34,7 @@ export const notifications: Translation<'pt'>['notifications'] = {
     shift_cancelled_many: '{{count}} de turnos cancelados',
     shift_cancelled_other: '{{count}} turnos cancelados',
     shift: '{{site}}, {{when}}.',
+    shiftFrom: '{{site}}, turno de {{when}}.',
     firstShift: 'O primeiro é em {{site}}, {{when}}.',
     changes: {
       time: 'A hora mudou.',

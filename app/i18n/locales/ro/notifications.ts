@@ -34,6 +34,7 @@ export const notifications: Translation<'ro'>['notifications'] = {
     shift_cancelled_few: '{{count}} ture anulate',
     shift_cancelled_other: '{{count}} de ture anulate',
     shift: '{{site}}, {{when}}.',
+    shiftFrom: '{{site}}, tura de {{when}}.',
     firstShift: 'Prima este la {{site}}, {{when}}.',
     changes: {
       time: 'S-a schimbat ora.',
