@@ -5,8 +5,8 @@ import { drawKitchen, type PictureKind } from '../../../dev/demo/pictures';
 import { seedDemo } from '../../../dev/demo/seed';
 import sharp from 'sharp';
 import { shoot } from '../../support/camera';
-import { button } from '../../support/phone';
-import { choose, tour, type, type Step } from '../tour';
+import { button, words } from '../../support/phone';
+import { choose, phoneIs, tour, type, type Step } from '../tour';
 
 const BEFORE_HER_SHIFT = '2027-06-09T05:56:00+01:00';
 
@@ -19,6 +19,11 @@ const first =
   (name: string): Step =>
   ({ page }) =>
     button(page, name).first().click();
+
+const scrollTo =
+  (text: string): Step =>
+  ({ page }) =>
+    words(page, text).scrollIntoViewIfNeeded();
 
 const restartWithNoMap: Step = ({ page }) => page.goto(`${page.url()}&map=none`);
 
@@ -79,7 +84,23 @@ export const worker = tour(
     ['Thread', 'with an issue', 'Damage', /^Dana Whitfield(,|\s)/],
     ['Thread', 'team', 'Sent', 'Back', /’s team/, 'On my way'],
     ['NewMessage', 'colleagues', 'Your supervisor', 'Back', 'New message'],
-    ['Clock', 'clock out', '3 tasks are not ticked', 'Back', choose('tab', 'Home'), 'Clock out'],
+    [
+      'Profile',
+      'route stopped',
+      'Your route is not being recorded',
+      'Back',
+      choose('tab', 'Profile'),
+      phoneIs({ onScreen: false, permissions: { location: 'denied' } }),
+      phoneIs({ onScreen: true }),
+    ],
+    [
+      'Profile',
+      'route restarted',
+      'Recording your route',
+      phoneIs({ permissions: { location: 'granted' } }),
+      /then tap here/,
+    ],
+    ['Clock', 'clock out', '3 tasks are not ticked', choose('tab', 'Home'), 'Clock out'],
     ['Clock', 'summary', 'Received by your employer', 'Clock out'],
     ['Pay', 'documents', /^£/, 'Done', choose('tab', 'Pay')],
     ['PayDocument', 'payslip', 'Page 1 of 1', choose('radio', 'Payslip'), /^Payslip £/],
@@ -90,7 +111,7 @@ export const worker = tour(
     ['AskCorrection', 'errors', /^Set each time/, 'Add a break', 'Send request'],
     ['AskCorrection', 'leave sheet', 'Leave without sending?', 'Back'],
     ['Timesheet', 'approved', /^Approved by/, 'Discard request', 'Previous week', 'Previous week'],
-    ['Profile', 'all is well', 'Allowed', 'Back', choose('tab', 'Profile')],
+    ['Profile', 'all is well', 'Allowed', 'Back', choose('tab', 'Profile'), scrollTo('Amara Okafor')],
     ['Profile', 'appearance sheet', 'Dark', /^Appearance/],
     ['Profile', 'deletion sheet', 'Ask to delete your data?', 'Close', 'Request data deletion'],
     ['Profile', 'deletion pending', /^After that/, 'Send request', /^Data deletion/],

@@ -11,6 +11,7 @@ export const profile = {
     onlyAtWork: 'It runs only while you are clocked in.',
     lastFix: 'Last position: {{when}}',
     noFix: 'No position yet',
+    restart: 'Check the permissions above and your free storage, then tap here.',
     check: 'Check permissions',
   },
   battery: {
@@ -28,6 +29,7 @@ export const profile = {
   language: 'Language',
   languageIs: 'Language: {{language}}',
   account: 'Account',
+  version: 'Shiftlark, version {{version}}',
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',

@@ -11,6 +11,7 @@ export const profile: Translation<'es'>['profile'] = {
     onlyAtWork: 'Solo se registra entre la entrada y la salida.',
     lastFix: 'Última posición: {{when}}',
     noFix: 'Aún sin posición',
+    restart: 'Revisa los permisos de arriba y el espacio libre, y luego toca aquí.',
     check: 'Revisar permisos',
   },
   battery: {
@@ -28,6 +29,7 @@ export const profile: Translation<'es'>['profile'] = {
   language: 'Idioma',
   languageIs: 'Idioma: {{language}}',
   account: 'Cuenta',
+  version: 'Shiftlark, versión {{version}}',
   signOut: {
     action: 'Cerrar sesión',
     question: '¿Cerrar sesión?',

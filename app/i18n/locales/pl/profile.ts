@@ -11,6 +11,7 @@ export const profile: Translation<'pl'>['profile'] = {
     onlyAtWork: 'Działa tylko od początku do końca pracy.',
     lastFix: 'Ostatnia pozycja: {{when}}',
     noFix: 'Jeszcze brak pozycji',
+    restart: 'Sprawdź uprawnienia powyżej i wolne miejsce, a potem dotknij tutaj.',
     check: 'Sprawdź uprawnienia',
   },
   battery: {
@@ -28,6 +29,7 @@ export const profile: Translation<'pl'>['profile'] = {
   language: 'Język',
   languageIs: 'Język: {{language}}',
   account: 'Konto',
+  version: 'Shiftlark, wersja {{version}}',
   signOut: {
     action: 'Wyloguj się',
     question: 'Wylogować się?',

@@ -11,6 +11,7 @@ export const profile: Translation<'pt'>['profile'] = {
     onlyAtWork: 'Só funciona enquanto está em serviço.',
     lastFix: 'Última posição: {{when}}',
     noFix: 'Ainda sem posição',
+    restart: 'Veja as permissões acima e o espaço livre, e depois toque aqui.',
     check: 'Ver permissões',
   },
   battery: {
@@ -28,6 +29,7 @@ export const profile: Translation<'pt'>['profile'] = {
   language: 'Idioma',
   languageIs: 'Idioma: {{language}}',
   account: 'Conta',
+  version: 'Shiftlark, versão {{version}}',
   signOut: {
     action: 'Terminar sessão',
     question: 'Terminar sessão?',

@@ -11,6 +11,7 @@ export const profile: Translation<'ro'>['profile'] = {
     onlyAtWork: 'Funcționează doar între intrare și ieșire.',
     lastFix: 'Ultima poziție: {{when}}',
     noFix: 'Nicio poziție încă',
+    restart: 'Verifică permisiunile de mai sus și spațiul liber, apoi atinge aici.',
     check: 'Vezi permisiunile',
   },
   battery: {
@@ -28,6 +29,7 @@ export const profile: Translation<'ro'>['profile'] = {
   language: 'Limbă',
   languageIs: 'Limbă: {{language}}',
   account: 'Cont',
+  version: 'Shiftlark, versiunea {{version}}',
   signOut: {
     action: 'Deconectează-te',
     question: 'Te deconectezi?',

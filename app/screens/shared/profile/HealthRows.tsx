@@ -4,7 +4,7 @@ import { useTrackingHealth } from '../../../api/tracking';
 import { Row } from '../../../components/Row';
 import { useFormats } from '../../../hooks/use-formats';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useRuntime } from '../../../store/hooks';
+import { useRuntime, useSession } from '../../../store/hooks';
 import { useUnsentSummary } from '../unsent/use-unsent-summary';
 
 const ROUTE_TONES = { off: 'idle', recording: 'good', while_using: 'warn', not_recording: 'bad' } as const;
@@ -12,17 +12,25 @@ const ROUTE_TONES = { off: 'idle', recording: 'good', while_using: 'warn', not_r
 export function RouteRow(): ReactElement {
   const { t } = useTranslation();
   const { when } = useFormats();
+  const { tracker } = useSession();
   const { route, lastFixAtMs } = useTrackingHealth();
   const lastFix =
     lastFixAtMs === null
       ? t('profile.tracking.noFix')
       : t('profile.tracking.lastFix', { when: when(lastFixAtMs) });
+  const details = {
+    off: t('profile.tracking.onlyAtWork'),
+    recording: lastFix,
+    while_using: lastFix,
+    not_recording: `${lastFix}\n${t('profile.tracking.restart')}`,
+  };
   return (
     <Row
       icon="pulse"
       tone={ROUTE_TONES[route]}
       title={t(`profile.tracking.${route}`)}
-      subtitle={route === 'off' ? t('profile.tracking.onlyAtWork') : lastFix}
+      subtitle={details[route]}
+      onPress={route === 'not_recording' ? tracker.reconcile : undefined}
     />
   );
 }

@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useAccount } from '../../../store/hooks';
+import { useAccount, useRuntime } from '../../../store/hooks';
 import { useTheme } from '../../../theme/theme';
 import { DeletionRow } from './DeletionRow';
 import { BatteryRow, RouteRow, UnsentRow } from './HealthRows';
@@ -24,12 +24,14 @@ function Identity(): ReactElement {
       <Avatar name={user.displayName} size={64} filled />
       <View className={largeText ? '' : 'flex-1'}>
         <Text variant="header">{user.displayName}</Text>
-        <Text variant="caption" weight="semibold" color="brandText">
-          {t(`profile.roles.${user.role}`)}
-        </Text>
         <Text variant="caption" color="secondary">
           {workspace.name}
         </Text>
+        <View className="mt-1.5 self-start rounded-3xl bg-brand-tint px-2.5 py-1">
+          <Text variant="caption" weight="semibold" color="brandText">
+            {t(`profile.roles.${user.role}`)}
+          </Text>
+        </View>
       </View>
     </Card>
   );
@@ -37,6 +39,7 @@ function Identity(): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const { appVersion } = useRuntime().device;
   return (
     <Screen title={t('common.tabs.Profile')}>
       <Identity />
@@ -63,6 +66,9 @@ export function ProfileScreen(): ReactElement {
           <SignOutRow />
         </RowGroup>
       </Section>
+      <Text variant="caption" color="secondary" className="text-center">
+        {t('profile.version', { version: appVersion })}
+      </Text>
     </Screen>
   );
 }
