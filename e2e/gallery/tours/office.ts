@@ -59,7 +59,7 @@ async function setUp({ server, scene }: Venue) {
 export const office = tour('The supervisor and the office of the demo firm', setUp, [
   ['Home', 'supervisor', 'Cotton Mill Studios'],
   ['TeamStatus', 'full', 'Amara Okafor', /^Team status/],
-  ['TeamStatus', 'member sheet', 'Shifts and photos', /Amara Okafor/],
+  ['TeamStatus', 'member sheet', 'Before', /Amara Okafor/],
   ['MemberShifts', 'full', /^Tasks done/, 'Shifts and photos'],
   ['Chat', 'issues', 'Acknowledge', 'Back', 'Back', choose('tab', 'Chat'), choose('radio', 'Issues')],
 

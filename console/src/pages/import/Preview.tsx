@@ -14,8 +14,9 @@ import { Table, type Column } from '../../kit/Table';
 import { Tile, Tiles } from '../../kit/Tile';
 import { OUTCOME_LOOKS } from './words';
 
-const WIDTHS: Record<string, string> = {
+const COLUMN_CLASSES: Record<string, string> = {
   email: 'w-56',
+  role: 'capitalize',
   date: 'w-28 lg:w-36',
   start: 'w-16',
   end: 'w-20',
@@ -31,7 +32,7 @@ export function Preview({ kind, result }: { kind: ImportKind; result: ImportResu
     { header: 'Row', className: 'w-16', cell: ({ row }) => row },
     ...IMPORT_COLUMNS[kind].map(({ name, required }, index): Column<PreviewRow> => ({
       header: columnTitle(name),
-      className: WIDTHS[name],
+      className: COLUMN_CLASSES[name],
       wideOnly: !required,
       cell: ({ cells }) => (
         <p title={cells[index]} className="line-clamp-2 text-ellipsis whitespace-normal break-normal">
