@@ -47,12 +47,20 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
 
 interface MonthDayProps {
   date?: DateData;
+  /** `disabled` is a day of the month before or after, which only keeps its room. */
+  state?: string;
   marking?: Marks[string];
   onPress?: (date?: DateData) => void;
 }
 
-function MonthDay({ date, marking = {}, onPress }: MonthDayProps): ReactElement | null {
-  if (!date) return null;
+function MonthDay({ date, state, marking = {}, onPress }: MonthDayProps): ReactElement {
+  if (!date || state === 'disabled') {
+    return (
+      <View aria-hidden className="min-h-12 py-2">
+        <Text>{'\u00A0'}</Text>
+      </View>
+    );
+  }
   return (
     <DayButton
       date={date.dateString}
@@ -89,7 +97,8 @@ export function MonthSheet({ weekStart, onChange, onClose }: MonthSheetProps): R
       <Calendar
         initialDate={weekStart}
         firstDay={1}
-        hideExtraDays
+        // Months of one height keep the arrows under the thumb.
+        showSixWeeks
         markedDates={marks}
         customHeader={MonthHeader}
         dayComponent={MonthDay}
