@@ -1,10 +1,11 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { Lifecycle } from '../app/device';
 import { reportCrash } from './crashes';
 import { onlyChanges } from './network-changes';
+import { platform } from './settings';
 
 const CATCH_UP_TASK = 'shiftlark-catch-up';
 const CATCH_UP_MINUTES = 15;
@@ -21,7 +22,10 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
   onNetworkChange(listen) {
-    const subscription = addNetworkStateListener(onlyChanges(listen));
+    const report = onlyChanges(listen);
+    const subscription = addNetworkStateListener(report);
+    // Android reports nothing to an app that starts with no network.
+    if (platform === 'android') getNetworkStateAsync().then(report, reportCrash);
     return () => subscription.remove();
   },
   onCatchUp(handle) {

@@ -6,10 +6,20 @@ import { useConnection } from '../store/hooks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** It needs an account's time zone, whereas the banner also shows before sign-in. */
+function UpdatedAt({ atMs }: { atMs: number }): ReactElement {
+  const { t } = useTranslation();
+  const { when } = useFormats();
+  return (
+    <Text variant="caption" color="warnInk">
+      {t('common.updatedAt', { when: when(atMs) })}
+    </Text>
+  );
+}
+
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { online, syncedAtMs } = useConnection();
-  const formats = useFormats();
   if (online) return null;
   return (
     <View
@@ -21,11 +31,7 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="caption" weight="bold" color="warnInk">
         {t('status.offline')}
       </Text>
-      {syncedAtMs !== null && (
-        <Text variant="caption" color="warnInk">
-          {t('common.updatedAt', { when: formats.when(syncedAtMs) })}
-        </Text>
-      )}
+      {syncedAtMs !== null && <UpdatedAt atMs={syncedAtMs} />}
     </View>
   );
 }

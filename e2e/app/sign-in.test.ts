@@ -42,6 +42,7 @@ test('Check 1, fresh sign-in: after a few slips Amara is in, under her employerâ
   const secondCode = await mailedCode(server.inbox, amara.email, () => tap(phone, 'Resend code'));
   await sees(phone, /^Resend code in/);
   await setPhone(phone, { signal: false });
+  await sees(phone, 'Offline');
   await type('6-digit code', secondCode);
   await sees(phone, /^You need a connection/);
   await setPhone(phone, { signal: true });

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { PageBody, type PageBodyProps } from '../../components/PageBody';
 import { useKeyboardOpen } from '../../hooks/use-keyboard';
 import { useTheme } from '../../theme/theme';
@@ -17,6 +18,7 @@ export function EntryScreen(body: PageBodyProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient colors={[colors.entryFrom, colors.entryTo]} style={{ flex: 1, paddingTop: top }}>
+      <OfflineBanner />
       <PageBody {...body} floating />
     </LinearGradient>
   );

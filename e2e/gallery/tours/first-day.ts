@@ -40,7 +40,8 @@ async function setUp({ server, scene }: Venue) {
 
 export const firstDay = tour<Cast>('A first day at a yellow firm, with everything empty', setUp, [
   ['SignIn', 'company code', 'Welcome to Shiftlark'],
-  ['SignIn', 'language sheet', 'Polski', /^Language/],
+  ['SignIn', 'offline', 'Offline', phoneIs({ signal: false })],
+  ['SignIn', 'language sheet', 'Polski', phoneIs({ signal: true }), /^Language/],
   ['SignIn', 'unknown code', 'Unknown company code', 'Close', type('Company code', 'MOONBEAM'), 'Continue'],
   ['SignIn', 'work email', 'Sunbeam Services', type('Company code', 'SUNBEAM'), 'Continue'],
   ['CodeEntry', 'waiting', 'Check your email', type('Work email', NEWCOMER), askForCode(NEWCOMER)],
