@@ -136,7 +136,7 @@ test('a chat started offline arrives once and in order, is read from its alert, 
     const notice = { id: randomUUID(), threadId: dana.id, text: `Notice ${count} $t(chat.all) {{name}}` };
     await succeed(dana.post('/messages', { ...notice, deviceAt: server.clock.inMinutes(0) }));
   }
-  await shown(his, 'Dana Whitfield: Notice 45 $t(chat.all) {{name}}').click();
+  await shown(his, 'Dana: Notice 45 $t(chat.all) {{name}}').click();
   await expect(shown(his, /^Notice 45 /)).toBeInViewport();
   const aboveKeyboard = { width: his.viewportSize()!.width, height: 340 };
   await his.setViewportSize(aboveKeyboard);

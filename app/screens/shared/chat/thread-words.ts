@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { splitName } from '@shiftlark/core/account/full-name';
 import type { MessagePreview, Thread } from '@shiftlark/core/team/types';
 
 export function threadName(t: TFunction, { kind, person }: Thread, userId: string): string {
@@ -18,5 +19,7 @@ export function lastLine(t: TFunction, { kind, lastMessage }: Thread, userId: st
   if (lastMessage.senderId === userId && lastMessage.content !== 'issue') {
     return t('chat.saidByYou', { text });
   }
-  return kind === 'team' ? t('chat.saidBy', { name: lastMessage.senderName, text }) : text;
+  // A whole name could leave no room for what they said.
+  const name = splitName(lastMessage.senderName).firstName;
+  return kind === 'team' ? t('chat.saidBy', { name, text }) : text;
 }
