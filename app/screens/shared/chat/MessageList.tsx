@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import type { LocalDate } from '@shiftlark/core/time/types';
 import type { MessageView } from '../../../api/chat-overlay';
 import type { LoadedPages } from '../../../api/hooks';
@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/use-formats';
 import { useSession } from '../../../store/hooks';
 import { MessageItem } from './MessageItem';
+import { useHeldBottom } from './use-held-bottom';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
@@ -30,6 +31,7 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
   const { userId } = useSession();
   const formats = useFormats();
   const list = useRef<FlashListRef<Entry>>(null);
+  const holdBottom = useHeldBottom(list);
   const entries = useMemo(() => {
     const days = messages.map(({ sentAt }) => formats.dateOf(sentAt));
     return messages.map((message, at): Entry => ({
@@ -44,19 +46,6 @@ export function MessageList({ messages, older, namesSender }: MessageListProps):
   useEffect(() => {
     if (ownNewestId) void list.current?.scrollToEnd({ animated: false });
   }, [ownNewestId]);
-
-  // The keyboard and a growing composer take their room from the bottom, where the newest messages are.
-  const height = useRef(0);
-  function holdBottom({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const lost = height.current - layout.height;
-    height.current = layout.height;
-    // A screen that another has covered can be laid out with no height at all.
-    if (lost <= 0 || layout.height === 0) return;
-    list.current?.scrollToOffset({
-      offset: list.current.getAbsoluteLastScrollOffset() + lost,
-      animated: false,
-    });
-  }
 
   return (
     <FlashList
