@@ -31,7 +31,10 @@ interface PermissionControls {
   ask: (name: PermissionName) => Promise<void>;
 }
 
-/** Read again whenever the worker comes back, from another screen or from Settings. */
+/**
+ * Read again whenever the worker comes back, from another screen or from Settings, and when a stopped route restarts:
+ * Android's quick settings turn location on without leaving the app.
+ */
 export function usePermissions(): PermissionControls {
   const { device, tracker } = useSession();
   const [permissions, setPermissions] = useState<Permissions | null>(null);
@@ -40,8 +43,14 @@ export function usePermissions(): PermissionControls {
   useFocusEffect(
     useCallback(() => {
       void read();
-      return device.lifecycle.onScreenChange(() => void read());
-    }, [device, read]),
+      const stops = [
+        device.lifecycle.onScreenChange(() => void read()),
+        tracker.health.subscribe(({ route }, before) => {
+          if (before.route === 'not_recording' && route !== before.route) void read();
+        }),
+      ];
+      return () => stops.forEach((stop) => stop());
+    }, [device, tracker, read]),
   );
 
   return {
