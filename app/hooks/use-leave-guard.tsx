@@ -1,6 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useAppNavigation } from '../navigation/routes';
 
@@ -19,12 +18,9 @@ export function useLeaveGuard(
   const navigation = useAppNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsaved, ({ data: { action } }) => {
-    if (released.current) return navigation.dispatch(action);
-    // The question opens at the bottom, where a keyboard would cover it.
-    Keyboard.dismiss();
-    setHeld(action);
-  });
+  usePreventRemove(hasUnsaved, ({ data: { action } }) =>
+    released.current ? navigation.dispatch(action) : setHeld(action),
+  );
 
   function leave(): void {
     setHeld(null);

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconCircle } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -28,12 +29,7 @@ function Allowance({ taken, isFull }: { taken: number; isFull: boolean }): React
         <Text weight="semibold" tabular>
           {t('photos.count', { taken, limit })}
         </Text>
-        <View className="h-1.5 flex-row overflow-hidden rounded-full bg-idle-tint">
-          <View
-            className={isFull ? 'bg-warn-ink' : 'bg-brand-text'}
-            style={{ width: `${(100 * taken) / limit}%` }}
-          />
-        </View>
+        <ProgressBar share={taken / limit} color={isFull ? 'warnInk' : undefined} />
       </View>
     </Card>
   );

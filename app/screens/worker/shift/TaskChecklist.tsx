@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Task } from '@shiftlark/core/rota/types';
 import { useTickTask } from '../../../api/shifts';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Row, RowGroup } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { useTrySave } from '../../../hooks/use-try-save';
@@ -16,9 +16,7 @@ export function TaskChecklist({ tasks }: { tasks: Task[] }): ReactElement | null
   const done = tasks.filter((task) => task.doneAt).length;
   return (
     <Section title={t('shifts.tasks')} detail={t('shifts.tasksDone', { done, total })}>
-      <View className="mb-1 h-1.5 flex-row rounded-full bg-idle-tint">
-        <View className="rounded-full bg-brand-text" style={{ width: `${(100 * done) / total}%` }} />
-      </View>
+      <ProgressBar share={done / total} />
       <RowGroup>
         {tasks.map((task) => (
           <Row
