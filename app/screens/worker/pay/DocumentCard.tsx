@@ -40,7 +40,7 @@ export function DocumentCard({ document, saved }: { document: PayDocument; saved
         </Text>
         {saved && (
           <View className="flex-row items-center gap-1">
-            <Icon inline name="phone-portrait" size={14} color="muted" />
+            <Icon inline name="checkmark-circle" size={16} color="muted" />
             <Text variant="caption" color="muted" className="shrink">
               {t('pay.saved')}
             </Text>

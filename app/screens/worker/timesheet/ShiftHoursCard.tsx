@@ -29,7 +29,7 @@ function Heading({ shift }: { shift: ShiftHours }): ReactElement {
         <Text role="heading" variant="title">
           {date(shift.date, 'day')}
         </Text>
-        <View accessible role="group" aria-label={t('timesheet.shiftHours', { hours })}>
+        <View accessible role="group" aria-label={t('timesheet.shiftHours', { hours })} className="ml-auto">
           <Text variant="header" tabular>
             {hours}
           </Text>
