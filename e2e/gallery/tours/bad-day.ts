@@ -4,6 +4,7 @@ import { succeed } from '../../../dev/testing/client';
 import { USUAL_SITE } from '../../../dev/testing/company';
 import { issuePayslip, pdfOf } from '../../../dev/testing/pay';
 import { shoot } from '../../support/camera';
+import { sees } from '../../support/phone';
 import { choose, open, openRow, phoneIs, tour, type, type Step, type Venue } from '../tour';
 
 const FIRM = 'Greater Manchester and Cheshire Facilities Management Partnership';
@@ -28,6 +29,12 @@ const garbled =
         json: { items: [{ id: randomUUID() }], nextCursor: null },
       }),
     );
+
+/** No rule of the rota refuses a clock-out, so this sends it for a shift that the server does not know. */
+const misdirectClockEvents: Step = ({ page, server }) =>
+  page.route(`${server.url}/clock-events`, (route) =>
+    route.continue({ postData: { ...(route.request().postDataJSON() as object), shiftId: randomUUID() } }),
+  );
 
 async function setUp({ server, scene }: Venue) {
   const company = await server.company({ name: FIRM });
@@ -162,9 +169,9 @@ export const badDay = tour('A bad day at a near-black firm with very long names'
   ],
   ['Unsent', 'discard sheet', 'Discard this item?', 'Discard'],
   [
-    'Home',
-    'cancelled while working',
-    /Please clock out/,
+    'Clock',
+    'clock-out refused',
+    'Not accepted',
     'Keep it',
     'Back',
     async (hands) =>
@@ -176,6 +183,16 @@ export const badDay = tour('A bad day at a near-black firm with very long names'
     'Continue',
     ({ page }) => page.getByText('Received by your employer').waitFor(),
     'Done',
+    misdirectClockEvents,
+    'Clock out',
+    ({ page }) => sees(page, '1 task is not ticked'),
+    'Clock out',
+  ],
+  [
+    'Home',
+    'cancelled while working',
+    /Please clock out/,
+    'Close',
     ({ company, shift }) =>
       succeed(company.admin.patch(`/employer/shifts/${shift.id}`, { status: 'cancelled' })),
   ],
