@@ -35,14 +35,17 @@ export function matchHeaders(cells: readonly string[], columns: readonly Column[
 /** Ranks rows as the header: by how many columns they name and, among equals, by how many words they hold. */
 export function headerScorer(columns: readonly Column[]): (cells: readonly string[]) => number {
   const columnOf = new Map(
-    columns.flatMap(({ name, synonyms, parts = [], combined = [] }) =>
-      [name, ...synonyms, ...parts, ...combined].map((header) => [headerKey(header), name] as const),
+    columns.flatMap(({ name, synonyms, parts = [] }) =>
+      [name, ...synonyms, ...parts].map((header) => [headerKey(header), name] as const),
     ),
   );
+  const combinedKeys = new Set(columns.flatMap(({ combined = [] }) => combined.map(headerKey)));
   return (cells) => {
-    const words = cells.filter((cell) => /\p{L}/u.test(cell));
-    const named = new Set(words.flatMap((cell) => columnOf.get(headerKey(cell)) ?? [])).size;
+    const words = cells.filter((cell) => /\p{L}/u.test(cell)).map(headerKey);
+    const named = new Set(words.flatMap((word) => columnOf.get(word) ?? [])).size;
     // One known word proves nothing: it may be a title such as "Staff", or a role such as "supervisor".
-    return (named > 1 ? named : 0) + words.length / (words.length + 1);
+    // "Name" can be the second but adds no point, since a sheet of clients or sites has one too.
+    const isHeader = named > 1 || words.some((word) => combinedKeys.has(word));
+    return (isHeader ? named : 0) + words.length / (words.length + 1);
   };
 }

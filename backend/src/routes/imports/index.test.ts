@@ -65,7 +65,7 @@ test('a staff list with one column of names is split, and leaves a stored split 
     '"Bo Lee, Jr.",bo@example.com',
     'Sukarno,sukarno@example.com',
   ].join('\n');
-  expect((await send('people', `Staff list\nName,E-mail\n${rows}`)).body).toEqual({
+  expect((await send('people', `Staff list,Brightwell,March\nName,E-mail\n${rows}`)).body).toEqual({
     created: 4,
     updated: 0,
     unchanged: 2,
@@ -88,6 +88,15 @@ test('a staff list with one column of names is split, and leaves a stored split 
   expect(await wrongCells('people', 'Name,Surname,E-mail\nCy Ng,Ng,cy@example.com')).toEqual([
     expect.stringContaining('No column is headed “first name”'),
   ]);
+});
+
+test('a sheet of clients’ names and e-mails is not taken for the staff list beside it', async () => {
+  const { send } = await office();
+  const file = workbook({
+    Clients: [['Name', 'E-mail', 'Manager', 'Phone']],
+    Staff: [['Forename', 'Surname', 'E-mail']],
+  });
+  expect((await send('people/layout', file)).body).toMatchObject({ sheet: 'Staff' });
 });
 
 test('a supervisor whom a file makes an operative no longer oversees the leavers from their team', async () => {
