@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { choice, instant, integer, list, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
-import { ISSUE_CATEGORIES, PHOTO_KINDS } from './types';
+import { ISSUE_CATEGORIES, ISSUE_STEPS, PHOTO_KINDS } from './types';
 
 /** A place in a thread or a list, within PostgreSQL's `integer`. */
 export const ordinal = integer({ min: 1, max: 2 ** 31 - 1 });
@@ -37,7 +37,7 @@ export const issueReportSchema = issueFormSchema.shape({
 });
 export type IssueReport = InferType<typeof issueReportSchema>;
 
-export const issueStatusSchema = object({ id: uuid(), status: choice(['acknowledged', 'resolved']) });
+export const issueStatusSchema = object({ id: uuid(), status: choice(ISSUE_STEPS) });
 export type IssueStatusChange = InferType<typeof issueStatusSchema>;
 
 export const newMessageSchema = object({

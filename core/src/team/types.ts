@@ -37,9 +37,10 @@ export const ISSUE_CATEGORIES = ['damage', 'access', 'supplies', 'safety', 'othe
 export type IssueCategory = (typeof ISSUE_CATEGORIES)[number];
 
 /** In the order that an issue passes through them. */
-export const ISSUE_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
+export const ISSUE_STEPS = ['acknowledged', 'resolved'] as const;
+export type IssueStep = (typeof ISSUE_STEPS)[number];
+export const ISSUE_STATUSES = ['open', ...ISSUE_STEPS] as const;
 export type IssueStatus = (typeof ISSUE_STATUSES)[number];
-export type IssueStep = Exclude<IssueStatus, 'open'>;
 
 export interface Issue {
   id: string;

@@ -1,5 +1,5 @@
-import { ISSUE_CATEGORY_NAMES } from '@shiftlark/core/team/issues';
-import type { Issue, IssueStep } from '@shiftlark/core/team/types';
+import { ISSUE_CATEGORY_NAMES, movesForward } from '@shiftlark/core/team/issues';
+import { ISSUE_STEPS, type Issue, type IssueStep } from '@shiftlark/core/team/types';
 import { statusOfIssue } from '@shiftlark/core/theme/statuses';
 import { checkmarkOutline, eyeOutline } from 'ionicons/icons';
 import type { ReactElement } from 'react';
@@ -11,9 +11,15 @@ import { StatusChip } from '../../kit/StatusChip';
 import { toast, toastError } from '../../kit/Toasts';
 import { PhotoLink } from './PhotoGrid';
 
+const STEP_LOOKS = {
+  acknowledged: { label: 'Acknowledge', icon: eyeOutline },
+  resolved: { label: 'Resolve', icon: checkmarkOutline },
+};
+
 export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: () => void }): ReactElement {
   const nowMs = useNow();
   const advance = useAdvanceIssue(issue.id);
+  const steps = ISSUE_STEPS.filter((step) => movesForward(issue.status, step));
   const stepTo = (step: IssueStep): { busy: boolean; onClick: () => void } => ({
     busy: advance.isPending && advance.variables === step,
     onClick: () =>
@@ -53,12 +59,11 @@ export function IssueCard({ issue, onOpenShift }: { issue: Issue; onOpenShift?: 
       <p className="text-caption text-secondary">
         {issue.reporterName}, {formatAgo(issue.createdAt, nowMs)}
       </p>
-      {issue.status !== 'resolved' && (
+      {steps.length > 0 && (
         <div className="mt-auto flex flex-wrap gap-2 pt-1">
-          {issue.status === 'open' && (
-            <Button size="small" label="Acknowledge" icon={eyeOutline} {...stepTo('acknowledged')} />
-          )}
-          <Button size="small" label="Resolve" icon={checkmarkOutline} {...stepTo('resolved')} />
+          {steps.map((step) => (
+            <Button key={step} size="small" {...STEP_LOOKS[step]} {...stepTo(step)} />
+          ))}
         </div>
       )}
     </article>
