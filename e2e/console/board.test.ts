@@ -11,7 +11,8 @@ test('a no-show turns out to have had no signal, and the board follows without a
   server,
 }) => {
   const [amara, tom] = [await company.hire('Amara Okafor'), await company.hire('Tom Reilly')];
-  await succeed(amara.clock(await company.addShift([amara]), 'in'));
+  const clinic = await company.addSite({ name: 'Alder Road Clinic' });
+  await succeed(amara.clock(await company.addShift([amara], { siteId: clinic.id }), 'in'));
   const shift = await company.addShift([tom], {
     tasks: [{ title: 'Empty the bins' }, { title: 'Mop the floor' }],
   });
@@ -20,6 +21,8 @@ test('a no-show turns out to have had no signal, and the board follows without a
   const rows = page.locator('tbody tr');
   await expect(rows).toContainText([/Tom Reilly.*No-show.*May have no signal/, /Amara Okafor.*Clocked in/]);
   await expectAccessible(page);
+  await press(page, 'By site');
+  await expect(rows).toHaveText([/Amara Okafor.*Alder Road Clinic/, /Tom Reilly.*Harbour House/]);
   await page.getByRole('button', { name: '1 Late' }).click();
   await expect(rows).toHaveCount(1);
 
@@ -58,6 +61,7 @@ test('a no-show turns out to have had no signal, and the board follows without a
   await expect(drawer.getByRole('img', { name: 'with the recorded route' })).toBeVisible();
   await expect(drawer.getByRole('img', { name: 'Before photo by Tom Reilly' })).toBeVisible();
   await expectAccessible(page);
+  await expect(drawer.getByRole('button', { name: 'Acknowledge' })).toBeHidden();
   await drawer.getByRole('button', { name: 'Resolve' }).click();
   await expect(drawer.getByRole('article')).toContainText('Resolved');
   await expect(page.getByText('1 open issue.')).toBeHidden();

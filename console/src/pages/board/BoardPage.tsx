@@ -32,10 +32,7 @@ const FILTERS: { name: string; look: ChipLook; standings: Standing[] }[] = [
   { name: 'due', look: { ...STANDING_LOOKS.due, label: 'Due next' }, standings: ['due'] },
 ];
 
-const ORDERS = [
-  { value: 'status', label: 'By status' },
-  { value: 'site', label: 'By site' },
-] as const;
+const ORDERS = ['status', 'site'] as const;
 
 function Today({
   entries,
@@ -96,7 +93,7 @@ export function BoardPage(): ReactElement {
   const board = useBoard();
   const overview = useOverview();
   const [typed, setTyped] = useUrlText('search');
-  const [order, setOrder] = useUrlChoice('by', ['status', 'site']);
+  const [order, setOrder] = useUrlChoice('by', ORDERS);
   const [shiftId] = useUrlText('shift');
   const setParams = useSetUrlParams();
   const setUp = overview.data?.setUp;
@@ -109,7 +106,12 @@ export function BoardPage(): ReactElement {
       subtitle={`${formatDate(localDateOf(nowMs, zone), 'dayLong')}, ${localTimeOf(nowMs, zone)}`}
       actions={
         <>
-          <Pills label="Order" options={ORDERS} value={order} onChange={setOrder} />
+          <Pills
+            label="Order"
+            options={ORDERS.map((value) => ({ value, label: `By ${value}` }))}
+            value={order}
+            onChange={setOrder}
+          />
           <SearchBox label="Search people or sites" value={typed} onChange={setTyped} />
         </>
       }
