@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 
 const LOOKS: Record<Whereabouts, { label: string; color: string }> = {
   onSite: { label: 'On site', color: 'bg-good-ink' },
-  away: { label: 'Away', color: 'bg-warn' },
-  unknown: { label: 'Unknown', color: 'bg-outline/40' },
+  away: { label: 'Away', color: 'bg-warn-ink' },
+  unknown: { label: 'Unknown', color: 'bg-outline' },
 };
 
 export function PresenceBar({ stints }: { stints: readonly TimesheetStint[] }): ReactElement | null {
@@ -17,7 +17,7 @@ export function PresenceBar({ stints }: { stints: readonly TimesheetStint[] }): 
     <div>
       <div className="flex h-1.5 gap-0.5 overflow-hidden rounded-full">
         {parts.map(({ label, color, minutes }) => (
-          <span key={label} className={color} style={{ flexGrow: minutes }} />
+          <span key={label} className={`min-w-1 ${color}`} style={{ flexGrow: minutes }} />
         ))}
       </div>
       <ul className="mt-1.5 flex flex-wrap gap-x-4 text-caption tabular-nums text-secondary">
