@@ -30,7 +30,7 @@
   }
   .input {
     @apply block min-h-11 w-full rounded-lg border border-outline bg-field px-3 py-2 text-sm text-text;
-    @apply placeholder:text-secondary focus-visible:-outline-offset-1;
+    @apply text-ellipsis placeholder:text-secondary focus-visible:-outline-offset-1;
     @apply aria-[invalid=true]:border-bad-ink aria-[invalid=true]:outline-bad-ink;
   }
   .tick-box {

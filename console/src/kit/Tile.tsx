@@ -12,10 +12,10 @@ interface TileProps extends ChipLook {
 
 export function Tile({ tone, icon, label, value, selected = false, onClick }: TileProps): ReactElement {
   const frame =
-    'card flex min-w-0 items-center gap-2 border-2 p-2.5 text-left md:gap-3 md:p-3 lg:gap-4 lg:p-4';
+    'card flex min-w-0 items-start gap-2 border-2 p-2.5 text-left md:gap-3 md:p-3 lg:gap-4 lg:p-4';
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} className="max-lg:size-10" />
+      <IconCircle icon={icon} tone={tone} className="max-lg:mt-1 max-lg:size-10" />
       <span className="min-w-0">
         <span className="block text-2xl font-bold tabular-nums leading-7">{value}</span>{' '}
         <span className="block text-secondary">{label}</span>
