@@ -71,7 +71,7 @@ export function CorrectionDrawer({
     defaultValues: { reason: '', lines: startingLines(events, shift, zone, nowMs) },
   });
   const { control } = form;
-  const { touchedFields, isSubmitting } = form.formState;
+  const { touchedFields, isSubmitting, errors } = form.formState;
   const { fields, insert, remove, replace } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
   const blank = (type: ClockEventType): TimeLine => blankLine(type, shift, zone);
@@ -80,6 +80,7 @@ export function CorrectionDrawer({
   const outcome = lines.every((line) => timeLineSchema.isValidSync(line))
     ? outcomeOf(changeOfTimes(events, lines, zone), timesheet, shift, nowMs)
     : null;
+  const warning = outcome?.fault && CORRECTION_FAULTS[outcome.fault];
 
   function startAgain(): void {
     setBasis({ id: newId(), events: latest });
@@ -163,7 +164,7 @@ export function CorrectionDrawer({
           />
         </div>
       ))}
-      {outcome?.fault && !isSubmitting && <Notice tone="warn">{CORRECTION_FAULTS[outcome.fault]}</Notice>}
+      {warning && warning !== errors.root?.message && !isSubmitting && <Notice tone="warn">{warning}</Notice>}
       <div className="flex flex-wrap gap-2">
         <Button
           size="small"
