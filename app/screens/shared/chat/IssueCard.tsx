@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { movesForward } from '@shiftlark/core/team/issues';
+import { ISSUE_STEPS } from '@shiftlark/core/team/types';
 import { STATUS_LOOKS, statusOfIssue } from '@shiftlark/core/theme/statuses';
 import type { IssueView } from '../../../api/chat-overlay';
 import { useAdvanceIssue } from '../../../api/issues';
@@ -16,8 +17,6 @@ import { useTheme } from '../../../theme/theme';
 import { PhotoTiles } from '../photos/PhotoTile';
 import { CATEGORY_ICONS } from './category-icons';
 
-const STEPS = ['acknowledged', 'resolved'] as const;
-
 /** `children` end the card. */
 export function IssueCard({ issue, children }: { issue: IssueView; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function IssueCard({ issue, children }: { issue: IssueView; children: Rea
   const awaited = issue.photoIds.length - issue.photos.length;
   // Apart from its reporter, only those who handle an issue are shown it here.
   const handles = user.isAdmin || issue.userId !== user.id;
-  const steps = STEPS.filter((step) => handles && movesForward(issue.status, step));
+  const steps = ISSUE_STEPS.filter((step) => handles && movesForward(issue.status, step));
 
   return (
     <Card stripe={tone}>
