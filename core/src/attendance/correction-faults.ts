@@ -20,26 +20,21 @@ const LONGEST_OVERRUN_MS = 12 * HOUR_MS;
 export const liesInTheFuture = (drafts: readonly EventDraft[], nowMs: number): boolean =>
   drafts.some((draft) => effectiveMsOf(draft) > nowMs);
 
-function longestStintMs(ledger: readonly LedgerEntry[], shiftId: string, nowMs: number): number {
-  const time = countWorkedTime(ledger, nowMs);
+function longestStintMs(time: WorkedTime, shiftId: string, nowMs: number): number {
   const openMs = time.open?.shiftId === shiftId ? nowMs - time.open.startMs : 0;
   return Math.max(openMs, ...timeOnShift(time, shiftId).stints.map(({ startMs, endMs }) => endMs - startMs));
 }
 
 /** A wrong date adds a day or more to a stint. So up to a day always passes, and so does a long shift that overran. */
 export function stretchesTooFar(
-  ledgerBefore: readonly LedgerEntry[],
-  { ledger }: Amended,
+  before: WorkedTime,
+  after: WorkedTime,
   shift: PlannedShift,
   nowMs: number,
 ): boolean {
   const plannedMs = Date.parse(shift.end) - Date.parse(shift.start);
-  const allowedMs = Math.max(
-    DAY_MS,
-    plannedMs + LONGEST_OVERRUN_MS,
-    longestStintMs(ledgerBefore, shift.id, nowMs),
-  );
-  return longestStintMs(ledger, shift.id, nowMs) > allowedMs;
+  const allowedMs = Math.max(DAY_MS, plannedMs + LONGEST_OVERRUN_MS, longestStintMs(before, shift.id, nowMs));
+  return longestStintMs(after, shift.id, nowMs) > allowedMs;
 }
 
 function overlapsIn(time: WorkedTime): string[] {
@@ -79,5 +74,5 @@ export function correctionFault(
     );
   if (entered.some((event) => isNewlyIgnored(event) && !revivesTap(event))) return 'unpaired_event';
 
-  return stretchesTooFar(ledgerBefore, amended, shift, nowMs) ? 'too_long' : null;
+  return stretchesTooFar(before, after, shift, nowMs) ? 'too_long' : null;
 }

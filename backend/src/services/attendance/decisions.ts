@@ -88,24 +88,14 @@ async function insertDecision(
   );
 }
 
-/** Typed times can be wrong in any way. A phone's own are held only to their length, in case its date was wrong. */
-function faultOf(
-  kind: Ruling['kind'],
-  { ledger, shift }: LedgerView,
-  amended: Amended,
-  nowMs: number,
-): CorrectionFault | null {
-  if (kind === 'correction' || kind === 'request') return correctionFault(ledger, amended, shift, nowMs);
-  return stretchesTooFar(ledger, amended, shift, nowMs) ? 'too_long' : null;
-}
-
 /** Applies a correction or an answer, and records who made it, when and why. The worker's ledger must be locked. */
 export async function applyRuling(tx: Context, view: LedgerView, ruling: Ruling): Promise<Decision> {
   const { id, kind, verdict, reason, by } = ruling;
   const { worker, shift } = view;
   const now = tx.now();
   const amended = amendView(view, ruling.amendment, id, now.getTime());
-  const fault = faultOf(kind, view, amended, now.getTime());
+  const timesWereTyped = kind === 'correction' || kind === 'request';
+  const fault = timesWereTyped ? correctionFault(view.ledger, amended, shift, now.getTime()) : null;
   if (fault) throw refuseTimes(fault);
 
   const change = planChange(
@@ -113,6 +103,11 @@ export async function applyRuling(tx: Context, view: LedgerView, ruling: Ruling)
     { ledger: amended.ledger, newEvents: amended.entered, own: ruling.own },
     now.getTime(),
   );
+  // A phone's own times are held only to their length, in case its date was wrong.
+  if (!timesWereTyped && stretchesTooFar(change.before, change.after, shift, now.getTime())) {
+    throw refuseTimes('too_long');
+  }
+
   const decision: Decision = {
     id,
     userId: worker.id,
